@@ -1,0 +1,44 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { eventSchema } from "./events";
+import { clampedCount, idField, waitField } from "./fields";
+import { ticketRowSchema, ticketSchema } from "./tickets";
+
+export const feedQuerySchema = z.object({
+  since: z.string().max(512).optional(),
+  limit: clampedCount(1, LIMITS.feedPage).default(LIMITS.feedPage),
+  wait: waitField,
+  deviceId: idField.optional(),
+  /** `rows` sends each ticket as an array. */
+  format: z.enum(["objects", "rows"]).default("objects"),
+});
+export type FeedQuery = z.output<typeof feedQuerySchema>;
+
+export const memberSchema = z.object({ userId: z.string(), displayName: z.string() });
+export type Member = z.infer<typeof memberSchema>;
+
+export const doorStatusSchema = z.object({
+  deviceId: z.string(),
+  name: z.string().nullable(),
+  lastSeenAt: z.string(),
+  pending: z.number(),
+});
+export type DoorStatus = z.infer<typeof doorStatusSchema>;
+
+export const feedSchema = z.object({
+  tickets: z.array(ticketSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+  /** The cursor is not of this database's history, and this page is the list's first. */
+  reset: z.boolean(),
+  /** Tickets of every status, as of this reply. */
+  total: z.number(),
+  event: eventSchema,
+  serverTime: z.iso.datetime(),
+  members: z.array(memberSchema),
+  doors: z.array(doorStatusSchema),
+});
+export type Feed = z.infer<typeof feedSchema>;
+
+export const rowFeedSchema = feedSchema.extend({ tickets: z.array(ticketRowSchema) });
+export type RowFeed = z.infer<typeof rowFeedSchema>;

@@ -1,0 +1,83 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { clampedCount, emailField, optionalText, requiredText, text } from "./fields";
+import { channelSchema } from "./messages";
+import { scanResultSchema, ticketSchema } from "./tickets";
+
+export const guestFilterSchema = z.enum(["all", "checkedIn", "notCheckedIn", "refunded"]);
+export type GuestFilter = z.infer<typeof guestFilterSchema>;
+
+const telegramHandleField = z
+  .string()
+  .overwrite((typed) => typed.replace(/^(?:@|(?:https?:\/\/)?t\.me\/)/i, ""))
+  .regex(/^\w{4,32}$/, "Enter a Telegram handle, such as @name");
+
+export const guestInputSchema = z.object({
+  name: requiredText(200, "Enter the guest's name"),
+  email: optionalText(emailField),
+  phone: optionalText(text(40)),
+  telegramHandle: optionalText(telegramHandleField),
+});
+export type GuestInput = z.output<typeof guestInputSchema>;
+
+export const guestSchema = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  name: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  telegramHandle: z.string().nullable(),
+  telegramChatId: z.string().nullable(),
+});
+export type Guest = z.infer<typeof guestSchema>;
+
+export const guestQuerySchema = z.object({
+  q: text(LIMITS.searchLength).default(""),
+  filter: guestFilterSchema.default("all"),
+  limit: clampedCount(1, 1000).default(100),
+  after: z.string().max(4096).optional(),
+});
+export type GuestQuery = z.output<typeof guestQuerySchema>;
+
+export const guestPageSchema = z.object({
+  guests: z.array(guestSchema.extend({ tickets: z.array(ticketSchema) })),
+  next: z.string().nullable(),
+});
+export type GuestPage = z.infer<typeof guestPageSchema>;
+
+export const deliverySchema = z.object({
+  channel: channelSchema,
+  status: z.enum(["queued", "sent", "failed"]),
+  error: z.string().nullable(),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const guestDetailSchema = guestSchema.extend({
+  tickets: z.array(
+    ticketSchema.extend({
+      /** The payment service was asked and has not confirmed; a retry settles it. */
+      refundPending: z.boolean(),
+      /** The latest for each channel. */
+      deliveries: z.array(deliverySchema),
+    })
+  ),
+  /** Oldest first, refusals included. */
+  scans: z.array(
+    z.object({
+      id: z.string(),
+      eventId: z.string(),
+      ticketCode: z.string(),
+      deviceId: z.string(),
+      userId: z.string(),
+      scannedAt: z.string(),
+      result: scanResultSchema,
+      /** What the door showed, before the result was settled. */
+      shown: scanResultSchema,
+      manual: z.boolean(),
+      undoneAt: z.string().nullable(),
+    })
+  ),
+  /** Null once the guest has used it, or without a bot. */
+  telegramLink: z.string().nullable(),
+});
+export type GuestDetail = z.infer<typeof guestDetailSchema>;

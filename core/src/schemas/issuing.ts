@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { amountField, idField } from "./fields";
+import { guestInputSchema, guestSchema } from "./guests";
+import { channelSchema } from "./messages";
+import { ticketSchema } from "./tickets";
+
+export const issueModeSchema = z.enum(["invitation", "exchange", "cash"]);
+export type IssueMode = z.infer<typeof issueModeSchema>;
+
+export const issueSchema = z
+  .object({
+    id: idField.nullish(),
+    eventId: idField,
+    ticketTypeId: idField,
+    mode: issueModeSchema,
+    /** An exchange keeps its guest by default. */
+    guest: guestInputSchema.nullish(),
+    replacesTicketId: idField.nullish(),
+    cashReceivedMinor: amountField.nullish(),
+    overCapacity: z.boolean().nullish(),
+    /** The price that the screen showed. */
+    expectedPriceMinor: amountField.nullish(),
+  })
+  .refine(({ mode, guest }) => mode === "exchange" || guest, {
+    path: ["guest"],
+    error: "Enter the guest's name",
+  })
+  .refine(({ mode, replacesTicketId }) => mode !== "exchange" || replacesTicketId, {
+    path: ["replacesTicketId"],
+    error: "Choose the ticket to replace",
+  });
+export type Issue = z.output<typeof issueSchema>;
+
+export const issuedSchema = z.object({
+  ticket: ticketSchema,
+  guest: guestSchema,
+  changeMinor: z.number().nullable(),
+  telegramLink: z.string().nullable(),
+});
+export type Issued = z.infer<typeof issuedSchema>;
+
+export const refundSchema = z.object({ confirmUsed: z.boolean().nullish() });
+export const refundedSchema = z.object({ ticket: ticketSchema });
+
+export const resendSchema = z.object({ channel: channelSchema });

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { isTicketCode, readCode } from "../code";
+import { LIMITS } from "../limits";
+import { batchOf } from "./batch";
+import {
+  amountField,
+  currencyField,
+  dateField,
+  idField,
+  instantField,
+  requiredText,
+} from "./fields";
+import { guestInputSchema } from "./guests";
+
+export const orderSchema = z.object({
+  id: idField,
+  paymentRef: requiredText(200, "Name the payment"),
+  orderedAt: instantField.nullish(),
+  guest: guestInputSchema,
+  tickets: z
+    .array(
+      z.object({
+        ticketTypeId: idField,
+        amountPaidMinor: amountField,
+        currency: currencyField,
+        code: z
+          .string()
+          .overwrite(readCode)
+          .refine(isTicketCode, "A code is 32 hexadecimal digits")
+          .nullish(),
+      })
+    )
+    .min(1)
+    .max(LIMITS.batchItems),
+});
+export type Order = z.output<typeof orderSchema>;
+
+export const orderBatchSchema = z.object({
+  eventId: idField,
+  /** False loads the orders without mail or notifications. */
+  deliver: z.boolean().default(true),
+  orders: batchOf(orderSchema, "id"),
+});
+export type OrderBatch = z.output<typeof orderBatchSchema>;
+
+export const orderResultsSchema = z.object({
+  orders: z.array(
+    z.object({
+      id: z.string().nullable(),
+      tickets: z.array(z.object({ id: z.string(), code: z.string() })),
+      rejected: z.enum(["sold_out", "invalid", "conflict"]).nullable(),
+      /** The cause of a rejection, in words. */
+      message: z.string().nullable(),
+    })
+  ),
+});
+export type OrderResults = z.infer<typeof orderResultsSchema>;
+
+export const platformRefundSchema = z.object({ ticketId: idField });
+
+export const visitsSchema = z.object({
+  eventId: idField,
+  date: dateField,
+  pageVisits: z.int().min(0).max(LIMITS.amountMinor),
+});

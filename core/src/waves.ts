@@ -1,0 +1,14 @@
+interface WaveLimits {
+  endsAt: string | null;
+  quantityLimit: number | null;
+  /** Online and cash sales made while this wave was current. A refund does not lower it. */
+  sold: number;
+}
+
+/** The first wave, in order, that has reached neither its deadline nor its quantity. */
+export function currentWave<W extends WaveLimits>(waves: readonly W[], now: number): W | null {
+  const isOpen = ({ endsAt, quantityLimit, sold }: W): boolean =>
+    (endsAt === null || Date.parse(endsAt) > now) &&
+    (quantityLimit === null || sold < quantityLimit);
+  return waves.find(isOpen) ?? null;
+}

@@ -1,0 +1,77 @@
+import { ERROR_STATUS, errorReplySchema, LIMITS, SECOND } from "@event-organizer/core";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import type { z } from "zod";
+import { ApiFailure } from "./failure";
+
+export interface ClientOptions {
+  /** The server's address, without `/api`. */
+  serverUrl: string;
+  accessToken?: string;
+  /** Called on the server's own 401 alone, never on a network error. */
+  onUnauthorized?: () => void;
+  transport?: AxiosRequestConfig;
+}
+
+export type Call = Omit<AxiosRequestConfig, "signal"> & { signal?: AbortSignal };
+
+export interface ApiClient {
+  /** A call whose reply has a body, which must fit the schema. */
+  read<T>(schema: z.ZodType<T>, call: Call): Promise<T>;
+  /** A call that answers 204. */
+  send(call: Call): Promise<void>;
+}
+
+const unreadable = (): ApiFailure =>
+  new ApiFailure("unreadable", "The network answered, but not with the server's reply");
+
+export function createApiClient(options: ClientOptions): ApiClient {
+  const http = axios.create({
+    baseURL: `${options.serverUrl}/api`,
+    headers: options.accessToken ? { Authorization: `Bearer ${options.accessToken}` } : {},
+    validateStatus: null,
+    maxRedirects: 0,
+    ...options.transport,
+  });
+
+  // axios's own time-out measures only idle time on some platforms.
+  async function exchange({ signal, ...call }: Call): Promise<AxiosResponse<unknown>> {
+    const deadline = new AbortController();
+    const abort = (): void => deadline.abort();
+    const timer = setTimeout(abort, LIMITS.callTimeoutMs);
+    signal?.addEventListener("abort", abort);
+    if (signal?.aborted) abort();
+    try {
+      return await http.request({ ...call, signal: deadline.signal });
+    } catch {
+      throw deadline.signal.aborted && !signal?.aborted
+        ? new ApiFailure(
+            "timeout",
+            `No answer from the server in ${LIMITS.callTimeoutMs / SECOND} s`
+          )
+        : new ApiFailure("unreachable", "The server cannot be reached");
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener("abort", abort);
+    }
+  }
+
+  async function succeed(call: Call): Promise<AxiosResponse<unknown>> {
+    const response = await exchange(call);
+    if (response.status < 300) return response;
+    const refusal = errorReplySchema.safeParse(response.data).data?.error;
+    if (!refusal || ERROR_STATUS[refusal.code] !== response.status) throw unreadable();
+    if (refusal.code === "unauthorized") options.onUnauthorized?.();
+    throw new ApiFailure(refusal.code, refusal.message);
+  }
+
+  return {
+    async read(schema, call) {
+      const reply = schema.safeParse((await succeed(call)).data);
+      if (!reply.success) throw unreadable();
+      return reply.data;
+    },
+    async send(call) {
+      if ((await succeed(call)).status !== 204) throw unreadable();
+    },
+  };
+}

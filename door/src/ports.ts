@@ -1,0 +1,34 @@
+import type { Event, FeedQuery, Receipt, RowFeed, Upload } from "@event-organizer/core";
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The engine never overlaps calls on it. */
+export interface Sql {
+  /** Statements without parameters. */
+  exec(statements: string): Promise<void>;
+  /** One statement, reading or writing. Its text is a constant, so it can stay prepared. */
+  query<Row = never>(statement: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+export type PageRequest = Omit<FeedQuery, "format">;
+
+/** The server, as one signed-in user. Every failure is an `ApiFailure`. */
+export interface DoorApi {
+  listEvents(signal: AbortSignal): Promise<Event[]>;
+  readFeed(eventId: string, request: PageRequest, signal: AbortSignal): Promise<RowFeed>;
+  sendScans(eventId: string, upload: Upload, signal: AbortSignal): Promise<Receipt>;
+}
+
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the call. */
+  after(ms: number, call: () => void): () => void;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  after(ms, call) {
+    const timer = setTimeout(call, ms);
+    return () => clearTimeout(timer);
+  },
+};
