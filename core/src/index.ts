@@ -25,3 +25,4 @@ export * from "./schemas/sales";
 export * from "./schemas/scans";
 export * from "./schemas/team";
 export * from "./schemas/tickets";
+export * from "./sign-in";
