@@ -1,0 +1,65 @@
+import { SECOND } from "@event-organizer/core";
+import { Api, GrammyError, InputFile } from "grammy";
+import { SendFailure } from "./send-failure";
+
+const POLL_SECONDS = 20;
+
+export interface TelegramStart {
+  chatId: string;
+  token: string;
+}
+
+export interface TelegramBot {
+  username(): Promise<string>;
+  /** Plain text, as the caption of `photo` when there is one. Rejects with a `SendFailure`. */
+  send(chatId: string, text: string, photo?: Buffer): Promise<void>;
+  /** Waits for people to press Start. Asking from `next` confirms what came before it. */
+  starts(
+    from: number | undefined,
+    signal: AbortSignal
+  ): Promise<{ starts: TelegramStart[]; next: number | undefined }>;
+}
+
+// grammY types its signal with a polyfill's class, and takes the native one.
+type GrammySignal = Parameters<Api["getMe"]>[0];
+
+/** The original error is dropped, since it holds the bot's token or the ticket's code. */
+function fail(error: unknown): never {
+  if (!(error instanceof GrammyError)) throw new SendFailure("Telegram did not answer", false);
+  const { error_code: code, description, parameters } = error;
+  const pause = parameters.retry_after === undefined ? null : parameters.retry_after * SECOND;
+  throw new SendFailure(description, code === 400 || code === 403, pause);
+}
+
+export function telegramBot(token: string, apiRoot?: string): TelegramBot {
+  const connect = (timeoutSeconds: number): Api =>
+    new Api(token, { apiRoot: apiRoot?.replace(/\/+$/, ""), timeoutSeconds });
+  const api = connect(10);
+  const poller = connect(POLL_SECONDS + 10);
+  return {
+    username: () => api.getMe().then((me) => me.username, fail),
+    async send(chatId, text, photo) {
+      const sending = photo
+        ? api.sendPhoto(Number(chatId), new InputFile(photo, "ticket.png"), { caption: text })
+        : api.sendMessage(Number(chatId), text);
+      await sending.catch(fail);
+    },
+    async starts(offset, signal) {
+      const updates = await poller
+        .getUpdates(
+          { offset, timeout: POLL_SECONDS, allowed_updates: ["message"] },
+          signal as GrammySignal
+        )
+        .catch(fail);
+      const starts = updates.flatMap(({ message }) => {
+        const token = /^\/start ([\w-]{1,64})$/.exec(message?.text?.trim() ?? "")?.[1];
+        // A ticket sent to a group could be used by anyone in it.
+        return token && message?.chat.type === "private"
+          ? [{ chatId: String(message.chat.id), token }]
+          : [];
+      });
+      const last = updates.at(-1);
+      return { starts, next: last ? last.update_id + 1 : offset };
+    },
+  };
+}
