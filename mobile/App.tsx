@@ -1,0 +1,1 @@
+export { RootNavigator as App } from "@/navigation/RootNavigator";

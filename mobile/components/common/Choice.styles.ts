@@ -1,0 +1,20 @@
+import { PRESSED_OPACITY, radius, space, themedStyles, TOUCH_TARGET } from "@/theme";
+
+export const useStyles = themedStyles((colors) => ({
+  segments: { flexDirection: "row", backgroundColor: colors.well, borderRadius: radius.control },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  chip: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.well,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+  selected: { backgroundColor: colors.accent },
+  selectedLabel: { color: colors.onAccent },
+  faded: { opacity: PRESSED_OPACITY },
+}));

@@ -1,0 +1,88 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
+import { useColors } from "@/theme";
+import { useStyles } from "./Field.styles";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface Labelling {
+  label: string;
+  /** For a field whose icon and placeholder say what it is. Screen readers still get the label. */
+  labelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label above any control, and its error or hint below. */
+export function Labelled({
+  label,
+  labelHidden,
+  hint,
+  error,
+  style,
+  children,
+}: Labelling & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      {labelHidden ? null : <Text variant="label">{label}</Text>}
+      {children}
+      {error ? (
+        <Text variant="caption" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export interface FieldProps extends Labelling, Omit<TextInputProps, "style"> {
+  icon?: IconName;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  labelHidden,
+  hint,
+  error,
+  style,
+  icon,
+  trailing,
+  ...input
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Labelled {...{ label, labelHidden, hint, error, style }}>
+      <View style={[styles.box, !!error && styles.invalid, focused && styles.focused]}>
+        {icon ? <Icon name={icon} tone="muted" /> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+        {trailing}
+      </View>
+    </Labelled>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSessionStore } from "@/stores/session";
+import { Badge } from "./Badge";
+import { useStyles } from "./Header.styles";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A screen with nothing behind it: a large title and no Back. */
+  root?: boolean;
+  /** In place of leaving the screen. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function DemoMark(): ReactElement | null {
+  const demo = useSessionStore((state) => state.demo);
+  return demo ? <Badge label="Demo" tone="warning" /> : null;
+}
+
+export function Header({ title, subtitle, root, onBack, actions }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[!root && styles.bar, { paddingTop: top }]}>
+      <View style={[styles.content, root && styles.rootContent]}>
+        {root ? null : (
+          <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
+        )}
+        <View style={styles.words}>
+          <Text
+            role="heading"
+            variant={root ? "title" : subtitle ? "strong" : "heading"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <DemoMark />
+        {actions}
+      </View>
+    </View>
+  );
+}

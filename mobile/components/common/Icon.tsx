@@ -1,0 +1,20 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ComponentProps, ReactElement } from "react";
+import { type Tone, useColors } from "@/theme";
+
+export type IconName = ComponentProps<typeof Ionicons>["name"];
+
+export const ICON_FONT = Ionicons.font;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  /** For a ground that is not the theme's. */
+  color?: string;
+}
+
+export function Icon({ name, size = 20, tone = "text", color }: IconProps): ReactElement {
+  const colors = useColors();
+  return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
+}

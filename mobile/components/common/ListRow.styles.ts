@@ -1,0 +1,15 @@
+import { space, themedStyles } from "@/theme";
+
+export const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.well },
+  words: { flex: 1 },
+}));

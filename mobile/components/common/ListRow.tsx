@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import type { Tone } from "@/theme";
+import { Icon, type IconName } from "./Icon";
+import { useStyles } from "./ListRow.styles";
+import { Text } from "./Text";
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Of the title and the icon. */
+  tone?: Tone;
+  leading?: ReactNode;
+  /** In place of the chevron of a row that can be pressed. */
+  trailing?: ReactNode;
+  /** Cuts the title and the detail to one line each. */
+  truncate?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  truncate,
+  onPress,
+  disabled,
+  testID,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const lines = truncate ? 1 : undefined;
+  const content = (
+    <>
+      {icon ? (
+        <Icon name={icon} size={22} tone={disabled ? "muted" : (tone ?? "muted")} />
+      ) : (
+        leading
+      )}
+      <View style={styles.words}>
+        <Text variant="strong" tone={disabled ? "muted" : tone} numberOfLines={lines}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="muted" numberOfLines={lines}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? (onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : null)}
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      testID={testID}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View testID={testID} style={styles.row}>
+      {content}
+    </View>
+  );
+}

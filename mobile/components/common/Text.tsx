@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { type Tone, type typography, useColors } from "@/theme";
+import { styles } from "./Text.styles";
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+  /** Digits of equal width, for counts and money. */
+  tabular?: boolean;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  tone = "text",
+  tabular,
+  centered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const color = useColors()[tone];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        styles[variant],
+        { color },
+        tabular && styles.tabular,
+        centered ? styles.centered : styles.leading,
+        style,
+      ]}
+    />
+  );
+}

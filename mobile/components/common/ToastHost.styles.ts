@@ -1,0 +1,20 @@
+import { radius, space, themedStyles } from "@/theme";
+
+export const useStyles = themedStyles((colors) => ({
+  host: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    maxWidth: 480,
+    margin: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: "0 6px 20px #00000040",
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,25 @@
+import type { Door, DoorState } from "@event-organizer/door";
+import { createStore, useStore } from "zustand";
+
+const store = createStore<{ door: Door; state: DoorState } | null>(() => null);
+
+function opened<T>(value: T | null): T {
+  if (!value) throw new Error("The phone's database is not open yet");
+  return value;
+}
+
+/** Screens are shown only after this. */
+export function attachDoor(door: Door): void {
+  const publish = (): void => store.setState({ door, state: door.getState() });
+  door.subscribe(publish);
+  publish();
+}
+
+export function getDoor(): Door {
+  return opened(store.getState()).door;
+}
+
+/** The selector must return a part of the state or a primitive, never a new object. */
+export function useDoorState<T>(select: (state: DoorState) => T): T {
+  return useStore(store, (current) => select(opened(current).state));
+}
