@@ -1,0 +1,3 @@
+import type { Migrate } from "./columns";
+
+export const sales: Migrate = async () => {};

@@ -1,0 +1,23 @@
+import { type Kysely, Migrator } from "kysely";
+import type { Db } from "../tables";
+import { eventsAndDoor } from "./001-events-and-door";
+import { sales } from "./002-sales";
+import type { ColumnTypes, Migrate } from "./columns";
+
+const MIGRATIONS: Record<string, Migrate> = {
+  "001-events-and-door": eventsAndDoor,
+  "002-sales": sales,
+};
+
+/** Kysely holds an advisory lock on PostgreSQL, so processes that start together migrate once. */
+export async function migrate(db: Db, types: ColumnTypes): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, run]) => [
+      name,
+      { up: (transaction: Kysely<unknown>) => run(transaction, types) },
+    ])
+  );
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,116 @@
+import {
+  currentWave,
+  type Event,
+  type EventDay,
+  isOver,
+  type Role,
+  type TicketType,
+  type Wave,
+} from "@event-organizer/core";
+import { isAmong } from "../db/bulk";
+import type { Db, EventRow, TicketTypeRow, WaveRow } from "../db/tables";
+import { notFound } from "../errors";
+
+export interface StockedType extends TicketTypeRow {
+  waves: WaveRow[];
+}
+
+/** Each event's ticket types and their waves, in order, with their counters. */
+export async function readStocks(
+  db: Db,
+  eventIds: readonly string[]
+): Promise<Map<string, StockedType[]>> {
+  const ofEvents = isAmong("eventId", eventIds);
+  const types = await db
+    .selectFrom("ticketTypes")
+    .selectAll()
+    .where(ofEvents)
+    .orderBy("position")
+    .execute();
+  const waves = await db
+    .selectFrom("waves")
+    .selectAll()
+    .where(ofEvents)
+    .orderBy("position")
+    .execute();
+  const stocks = new Map(eventIds.map((id): [string, StockedType[]] => [id, []]));
+  for (const type of types) stocks.get(type.eventId)?.push({ ...type, waves: [] });
+  for (const wave of waves) {
+    const type = stocks.get(wave.eventId)?.find(({ id }) => id === wave.ticketTypeId);
+    type?.waves.push(wave);
+  }
+  return stocks;
+}
+
+export async function readStock(db: Db, eventId: string): Promise<StockedType[]> {
+  return (await readStocks(db, [eventId])).get(eventId) ?? [];
+}
+
+export function sumOf(
+  stock: readonly StockedType[],
+  counter: "capacity" | "sold" | "arrived" | "total"
+): number {
+  return stock.reduce((sum, type) => sum + type[counter], 0);
+}
+
+function toTicketType(type: StockedType, currency: string, now: number): TicketType {
+  const toWave = (wave: WaveRow): Wave => ({
+    id: wave.id,
+    ticketTypeId: wave.ticketTypeId,
+    order: wave.position,
+    priceMinor: wave.priceMinor,
+    currency,
+    endsAt: wave.endsAt,
+    quantityLimit: wave.quantityLimit,
+  });
+  const current = currentWave(type.waves, now);
+  return {
+    id: type.id,
+    eventId: type.eventId,
+    name: type.name,
+    capacity: type.capacity,
+    validDates: JSON.parse(type.validDates) as string[],
+    sold: type.sold,
+    waves: type.waves.map(toWave),
+    currentWave: current && toWave(current),
+  };
+}
+
+export function toEvent(row: EventRow, stock: StockedType[], role: Role, now: number): Event {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    title: row.title,
+    venue: row.venue,
+    startsAt: row.startsAt,
+    endsAt: row.endsAt,
+    timezone: row.timezone,
+    status: row.status === "published" && isOver(row, now) ? "ended" : row.status,
+    posterUrl: row.posterId && `/api/posters/${row.posterId}/image`,
+    posterThumbnailUrl: row.posterId && `/api/posters/${row.posterId}/thumbnail`,
+    posterAspect: row.posterAspect,
+    copiedFromId: row.copiedFromId,
+    createdAt: row.createdAt,
+    currency: row.currency,
+    role,
+    sold: sumOf(stock, "sold"),
+    arrived: sumOf(stock, "arrived"),
+    capacity: sumOf(stock, "capacity"),
+    days: JSON.parse(row.days) as EventDay[],
+    ticketTypes: stock.map((type) => toTicketType(type, row.currency, now)),
+  };
+}
+
+export async function readEventRow(db: Db, eventId: string): Promise<EventRow> {
+  const row = await db
+    .selectFrom("events")
+    .selectAll()
+    .where("id", "=", eventId)
+    .executeTakeFirst();
+  if (!row) throw notFound("event");
+  return row;
+}
+
+export async function readEvent(db: Db, eventId: string, role: Role, now: number): Promise<Event> {
+  return toEvent(await readEventRow(db, eventId), await readStock(db, eventId), role, now);
+}

@@ -1,0 +1,63 @@
+import { toInstant } from "@event-organizer/core";
+import type { Context } from "../context";
+import type { Db, EventRow } from "../db/tables";
+import { notFound } from "../errors";
+import { newSecret } from "../ids";
+
+export interface EventWrite {
+  /** The transaction. */
+  db: Db;
+  /** The locked row, with this write's version. */
+  event: EventRow;
+  now: string;
+  /** Set it when nothing that the feed shows has changed, so that no door is woken. */
+  quiet: boolean;
+  /** Further topics to wake after the commit. */
+  wakes: Set<string>;
+}
+
+export function feedTopic(eventId: string): string {
+  return `feed:${eventId}`;
+}
+
+export function newHistoryToken(): string {
+  return newSecret(9);
+}
+
+/**
+ * Every change to an event, its team or its tickets runs in here. Raising the version locks the
+ * event, so writes commit in the order of their versions and the feed skips none. The random token
+ * tells this version from one of the same number that a restore has undone.
+ */
+export async function writeEvent<T>(
+  context: Context,
+  eventId: string,
+  work: (write: EventWrite) => Promise<T>
+): Promise<T> {
+  const wakes = new Set<string>();
+  const result = await context.db.transaction().execute(async (db) => {
+    const event = await db
+      .updateTable("events")
+      .set((eb) => ({ version: eb("version", "+", 1), token: newHistoryToken() }))
+      .where("id", "=", eventId)
+      .returningAll()
+      .executeTakeFirst();
+    if (!event) throw notFound("event");
+    const { version, token } = event;
+    await db.insertInto("history").values({ eventId, version, token }).execute();
+
+    const write = { db, event, now: toInstant(context.clock.now()), quiet: false, wakes };
+    const outcome = await work(write);
+    if (!write.quiet) {
+      await db
+        .updateTable("events")
+        .set("shownVersion", version)
+        .where("id", "=", eventId)
+        .execute();
+      wakes.add(feedTopic(eventId));
+    }
+    return outcome;
+  });
+  for (const topic of wakes) context.wakeups.wake(topic);
+  return result;
+}

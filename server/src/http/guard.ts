@@ -1,0 +1,44 @@
+import { timingSafeEqual } from "node:crypto";
+import type { FastifyRequest } from "fastify";
+import { userOfSession } from "../accounts/sessions";
+import type { Context } from "../context";
+import { ApiError } from "../errors";
+import { sha256 } from "../ids";
+import { requireAccess } from "../team/access";
+import type { Api } from "./api";
+import { rateLimit } from "./rate-limit";
+
+export function bearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  if (!token) throw new ApiError("unauthorized", "Send a token as Authorization: Bearer");
+  return token;
+}
+
+function requirePlatformKey(given: string, key: string | null): void {
+  if (!key || !timingSafeEqual(Buffer.from(sha256(given)), Buffer.from(sha256(key)))) {
+    throw new ApiError("unauthorized", "That is not this server's platform key");
+  }
+}
+
+/** Closes every route of the API to all but the callers that its `config` names. */
+export function guardRoutes(api: Api, context: Context): void {
+  const countCall = rateLimit(api, {
+    perMinute: 10_000,
+    what: "calls",
+    keyGenerator: (request) => request.userId,
+  });
+  api.decorateRequest("userId", "");
+  api.decorateRequest("role");
+  api.addHook("onRequest", async (request) => {
+    const { caller, action } = request.routeOptions.config;
+    if (caller === "anyone") return;
+    const token = bearerToken(request);
+    if (caller === "platform") return requirePlatformKey(token, context.settings.platformKey);
+    request.userId = await userOfSession(context, token);
+    await countCall(request);
+    if (action) {
+      const { id } = request.params as { id: string };
+      request.role = await requireAccess(context.db, id, request.userId, action);
+    }
+  });
+}

@@ -1,0 +1,56 @@
+import { type Guest, type GuestInput, phoneDigits, searchText } from "@event-organizer/core";
+import { insertMany } from "../db/bulk";
+import type { GuestRow } from "../db/tables";
+import type { EventWrite } from "../events/write";
+import { newId } from "../ids";
+
+const SORTED_CHARACTERS = /^.{0,200}/su;
+
+export type NewGuest = GuestInput & Partial<Pick<GuestRow, "id" | "telegramLinkToken">>;
+
+export async function insertGuests(
+  { db, event }: EventWrite,
+  guests: readonly NewGuest[]
+): Promise<GuestRow[]> {
+  const rows = guests.map((guest): GuestRow => {
+    const searched = searchText(guest.name, guest.email);
+    return {
+      id: guest.id ?? newId(),
+      eventId: event.id,
+      name: guest.name,
+      email: guest.email,
+      phone: guest.phone,
+      telegramHandle: guest.telegramHandle,
+      telegramLinkToken: guest.telegramLinkToken ?? null,
+      telegramChatId: null,
+      searchText: searched,
+      sortKey: SORTED_CHARACTERS.exec(searched)?.[0] ?? "",
+      phoneDigits: phoneDigits(guest.phone),
+    };
+  });
+  await insertMany(db, "guests", rows);
+  return rows;
+}
+
+/** Links the chat, spends the one-time link, and lets the doors know. */
+export async function linkTelegram(
+  { db, event }: EventWrite,
+  guestId: string,
+  telegramChatId: string
+): Promise<void> {
+  await db
+    .updateTable("guests")
+    .set({ telegramChatId, telegramLinkToken: null })
+    .where("id", "=", guestId)
+    .execute();
+  await db
+    .updateTable("tickets")
+    .set("version", event.version)
+    .where("guestId", "=", guestId)
+    .execute();
+}
+
+export function toGuest(row: GuestRow): Guest {
+  const { id, eventId, name, email, phone, telegramHandle, telegramChatId } = row;
+  return { id, eventId, name, email, phone, telegramHandle, telegramChatId };
+}
