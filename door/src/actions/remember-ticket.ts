@@ -1,0 +1,38 @@
+import { isClosed, packTicket, type Ticket } from "@event-organizer/core";
+import { copyOf, type Engine } from "../engine";
+import { PRIORITY } from "../store/database";
+import { listsOf } from "../store/lists";
+import { selectTickets, storeRows } from "../store/tickets";
+
+/** A reply can be older than the copy, so of a known ticket it gives only the closing. */
+function combine(known: Ticket | undefined, replied: Ticket): Ticket | null {
+  if (!known) return replied;
+  if (isClosed(known.status) || !isClosed(replied.status)) return null;
+  return { ...replied, admissions: known.admissions };
+}
+
+export function rememberTicket(engine: Engine, ticket: Ticket): Promise<void> {
+  const { eventId, replacesTicketId } = ticket;
+  const copy = copyOf(engine, eventId);
+  return engine.database.write(PRIORITY.screen, async (tx) => {
+    for (const list of await listsOf(tx, eventId)) {
+      const find = async (id: string): Promise<Ticket | undefined> =>
+        (await selectTickets(tx, copy, "l.id = ? AND t.id = ?", [list.id, id]))[0]?.known;
+      const replaced = replacesTicketId ? await find(replacesTicketId) : undefined;
+      const changed = [
+        combine(await find(ticket.id), ticket),
+        replaced &&
+          combine(replaced, {
+            ...replaced,
+            status: "void",
+            closedAt: ticket.issuedAt,
+            refundable: false,
+          }),
+      ];
+      const rows = changed.flatMap((each) => (each ? [packTicket(each)] : []));
+      if (list.cursor) await storeRows(tx, copy, list.id, rows);
+    }
+    const { ticketsAhead } = engine;
+    tx.afterCommit(() => ticketsAhead.set(eventId, (ticketsAhead.get(eventId) ?? 0) + 1));
+  });
+}

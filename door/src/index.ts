@@ -1,0 +1,7 @@
+export * from "./api/client";
+export * from "./api/door-api";
+export * from "./api/failure";
+export * from "./door";
+export * from "./ports";
+export * from "./sightings";
+export type * from "./types";

@@ -1,0 +1,72 @@
+import PQueue from "p-queue";
+import type { Sql } from "../ports";
+import { MIGRATIONS } from "./migrations";
+
+/** Who goes first when several wait for the one connection. */
+export const PRIORITY = { verdict: 3, screen: 2, sync: 1, cleanup: 0 } as const;
+export type Priority = (typeof PRIORITY)[keyof typeof PRIORITY];
+
+export interface Transaction extends Sql {
+  /** For what is mirrored in memory, which must not change if the transaction fails. */
+  afterCommit(call: () => void): void;
+}
+
+export const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -64000;
+  PRAGMA temp_store = MEMORY;
+`;
+
+/** Runs one job at a time, because an open transaction would take in anyone else's statements. */
+export class Database {
+  private readonly turns = new PQueue({ concurrency: 1 });
+
+  private constructor(private readonly sql: Sql) {}
+
+  static async open(sql: Sql): Promise<Database> {
+    await sql.exec(PRAGMAS);
+    const database = new Database(sql);
+    const [stored] = await sql.query<{ user_version: number }>("PRAGMA user_version");
+    const version = stored?.user_version ?? 0;
+    if (version > MIGRATIONS.length) {
+      throw new Error("This phone's tickets and scans are from a newer version. Update the app.");
+    }
+    if (version < MIGRATIONS.length) {
+      const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
+      await database.write(PRIORITY.screen, (tx) => tx.exec(steps.join(";")));
+    }
+    return database;
+  }
+
+  /** Outside a transaction, with nothing else running. */
+  alone<T>(priority: Priority, job: (sql: Sql) => Promise<T>): Promise<T> {
+    return this.turns.add(() => job(this.sql), { priority, throwOnTimeout: true });
+  }
+
+  write<T>(priority: Priority, job: (tx: Transaction) => Promise<T>): Promise<T> {
+    return this.alone(priority, async (sql) => {
+      const onCommit: (() => void)[] = [];
+      let result: T;
+      try {
+        await sql.exec("BEGIN IMMEDIATE");
+        result = await job({
+          exec: (statements) => sql.exec(statements),
+          query: (statement, params) => sql.query(statement, params),
+          afterCommit: (call) => onCommit.push(call),
+        });
+        await sql.exec("COMMIT");
+      } catch (error) {
+        // On a full disk SQLite has already rolled back, and says so with a second error.
+        await sql.exec("ROLLBACK").catch(() => {});
+        throw error;
+      }
+      for (const call of onCommit) call();
+      return result;
+    });
+  }
+
+  idle(): Promise<void> {
+    return this.turns.onIdle();
+  }
+}

@@ -1,0 +1,181 @@
+import type { Event, Receipt, Undo, UploadedScan } from "@event-organizer/core";
+import type { Sql } from "../ports";
+import type { Queue } from "../types";
+import type { Transaction } from "./database";
+
+export interface StoredQueue extends Queue {
+  mark: string | null;
+  /** Of the latest scan or undo. */
+  lastUsedAt: string;
+}
+
+export interface Batch {
+  scans: (UploadedScan & { position: number })[];
+  undos: (Undo & { code: string; delivery: "pending" | "waiting" })[];
+}
+
+/** Called with each page of the feed, which also proves that the user may send to the event. */
+export async function openQueue(tx: Transaction, event: Event): Promise<void> {
+  await tx.query(
+    `INSERT INTO queues (event_id, title) VALUES (?, ?)
+    ON CONFLICT DO UPDATE SET title = excluded.title, parked = NULL
+    WHERE title <> excluded.title OR parked IS NOT NULL`,
+    [event.id, event.title]
+  );
+}
+
+export async function parkQueue(
+  tx: Transaction,
+  eventId: string,
+  reason: Queue["parked"]
+): Promise<void> {
+  await tx.query("UPDATE queues SET parked = ? WHERE event_id = ?", [reason, eventId]);
+}
+
+/** Undos count only for their author, who alone can send them. */
+export function readQueues(sql: Sql, userId: string | null): Promise<StoredQueue[]> {
+  return sql.query<StoredQueue>(
+    `SELECT event_id AS eventId, title, mark, parked,
+      (SELECT count(*) FROM scans s WHERE s.event_id = q.event_id AND s.delivery = 'pending') +
+      (SELECT count(*) FROM undos u
+        WHERE u.event_id = q.event_id AND u.delivery = 'pending' AND u.user_id = ?) AS pending,
+      max(
+        ifnull((SELECT scanned_at FROM scans s WHERE s.event_id = q.event_id
+          ORDER BY position DESC LIMIT 1), ''),
+        ifnull((SELECT max(undone_at) FROM undos u WHERE u.event_id = q.event_id), '')
+      ) AS lastUsedAt
+    FROM queues q ORDER BY event_id`,
+    [userId]
+  );
+}
+
+export async function queueScan(
+  tx: Transaction,
+  eventId: string,
+  userId: string,
+  scan: UploadedScan
+): Promise<void> {
+  await tx.query(
+    `INSERT INTO scans (id, event_id, code, scanned_at, shown, manual, user_id)
+    VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [scan.id, eventId, scan.ticketCode, scan.scannedAt, scan.result, Number(scan.manual), userId]
+  );
+}
+
+/** Replaces only an undo that the server rejected: any other would still be in force. */
+export async function queueUndo(
+  tx: Transaction,
+  eventId: string,
+  userId: string,
+  undo: Undo & { code: string }
+): Promise<void> {
+  await tx.query(
+    `INSERT OR REPLACE INTO undos (event_id, code, scan_id, undone_at, user_id)
+    VALUES (?, ?, ?, ?, ?)`,
+    [eventId, undo.code, undo.scanId, undo.undoneAt, userId]
+  );
+}
+
+/** Oldest first. Undos go only with the last scans, so that none overtakes the one it cancels. */
+export async function nextBatch(
+  sql: Sql,
+  eventId: string,
+  userId: string,
+  size: number
+): Promise<Batch> {
+  const rows = await sql.query<Omit<Batch["scans"][number], "manual"> & { manual: 0 | 1 }>(
+    `SELECT position, id, code AS ticketCode, scanned_at AS scannedAt, shown AS result, manual
+    FROM scans WHERE event_id = ? AND delivery = 'pending' ORDER BY scanned_at, position LIMIT ?`,
+    [eventId, size]
+  );
+  const scans = rows.map((row) => ({ ...row, manual: row.manual === 1 }));
+  if (scans.length === size) return { scans, undos: [] };
+  const undos = await sql.query<Batch["undos"][number]>(
+    `SELECT scan_id AS scanId, undone_at AS undoneAt, code, delivery FROM undos
+    WHERE event_id = ? AND user_id = ? AND delivery IN ('pending', 'waiting')
+    ORDER BY delivery, undone_at LIMIT ?`,
+    [eventId, userId, size]
+  );
+  return { scans, undos };
+}
+
+/** The server was restored from a backup, and may have lost anything that it acknowledged. */
+async function requeueSent(tx: Transaction, eventId: string): Promise<void> {
+  for (const table of ["scans", "undos"]) {
+    await tx.query(
+      `UPDATE ${table} SET delivery = 'pending' WHERE event_id = ? AND delivery = 'sent'`,
+      [eventId]
+    );
+  }
+}
+
+/** Gives undos that met `unknown_scan` another try once the feed has brought their scan. */
+export async function requeueWaitingUndos(
+  tx: Transaction,
+  eventId: string,
+  listId: number
+): Promise<boolean> {
+  const requeued = await tx.query(
+    `UPDATE undos SET delivery = 'pending'
+    WHERE event_id = ? AND delivery = 'waiting' AND EXISTS (
+      SELECT 1 FROM tickets t, json_each(t.data, '$[#-1]') AS admission
+      WHERE t.list_id = ? AND t.code = undos.code AND admission.value ->> 'id' = undos.scan_id
+    ) RETURNING 1`,
+    [eventId, listId]
+  );
+  return requeued.length > 0;
+}
+
+/**
+ * An item leaves the queue only when the receipt names it. Returns how many of the batch it does
+ * not name, and the codes of the tickets on which something was rejected.
+ */
+export async function storeReceipt(
+  tx: Transaction,
+  eventId: string,
+  batch: Batch,
+  receipt: Receipt
+): Promise<{ unanswered: number; rejectedCodes: string[] }> {
+  if (receipt.forgotten) await requeueSent(tx, eventId);
+  const rejectedCodes: string[] = [];
+
+  const scanAnswers = new Map(receipt.scans.map((answer) => [answer.id, answer]));
+  const scans = batch.scans.flatMap(({ id, position, ticketCode }) => {
+    const answer = scanAnswers.get(id);
+    if (answer?.rejected) rejectedCodes.push(ticketCode);
+    return answer ? [[position, answer.result, answer.rejected]] : [];
+  });
+  if (scans.length > 0) {
+    await tx.query(
+      `UPDATE scans SET result = answer.value ->> 1, rejection = answer.value ->> 2,
+        delivery = iif(answer.value ->> 2 IS NULL, 'sent', 'rejected')
+      FROM json_each(?) AS answer WHERE position = answer.value ->> 0`,
+      [JSON.stringify(scans)]
+    );
+  }
+
+  const undoAnswers = new Map(receipt.undos.map(({ scanId, rejected }) => [scanId, rejected]));
+  const undos = batch.undos.flatMap(({ scanId, code }) => {
+    const rejected = undoAnswers.get(scanId);
+    if (rejected === undefined) return [];
+    if (rejected === null) return [[code, scanId, "sent", null]];
+    if (rejected === "unknown_scan") return [[code, scanId, "waiting", null]];
+    rejectedCodes.push(code);
+    return [[code, scanId, "rejected", rejected]];
+  });
+  if (undos.length > 0) {
+    await tx.query(
+      `UPDATE undos SET delivery = answer.value ->> 2, rejection = answer.value ->> 3
+      FROM json_each(?) AS answer
+      WHERE event_id = ? AND code = answer.value ->> 0 AND scan_id = answer.value ->> 1`,
+      [JSON.stringify(undos), eventId]
+    );
+  }
+
+  await tx.query("UPDATE queues SET mark = ?, parked = NULL WHERE event_id = ?", [
+    receipt.mark,
+    eventId,
+  ]);
+  const unanswered = batch.scans.length + batch.undos.length - scans.length - undos.length;
+  return { unanswered, rejectedCodes };
+}

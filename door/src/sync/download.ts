@@ -1,0 +1,143 @@
+import type { RowFeed } from "@event-organizer/core";
+import { failedWith } from "../api/failure";
+import { type Connection, copyOf, type Engine } from "../engine";
+import { PRIORITY, type Transaction } from "../store/database";
+import { saveTeam } from "../store/events";
+import { advanceList, type List, listsOf, startFreshList, sweepDroppedLists } from "../store/lists";
+import { openQueue, requeueWaitingUndos } from "../store/queue";
+import { storeRows } from "../store/tickets";
+import { dropEvent } from "./event-list";
+import { PageSize } from "./page-size";
+
+interface Fetched {
+  page: RowFeed;
+  receivedAt: number;
+  fetchMs: number;
+  /** `engine.ticketsAhead` when the request began. */
+  ticketsAhead: number | undefined;
+}
+
+export interface DownloadListener {
+  /** A page has come, so the server is in reach. */
+  onPage(): void;
+  /** The server was restored, or has at last got a scan that an undo waits for. */
+  onResendDue(): void;
+}
+
+/** Keeps an event's ticket copy level with the server's feed. */
+export class Downloader {
+  private readonly pageSize = new PageSize();
+
+  constructor(
+    private readonly engine: Engine,
+    private readonly listener: DownloadListener
+  ) {}
+
+  /** With `wait`, a copy that is already level waits up to that many seconds for a change. */
+  async catchUp(connection: Connection, eventId: string, wait = 0): Promise<void> {
+    try {
+      let isLevel = await this.followPages(connection, eventId, wait);
+      while (!isLevel) isLevel = await this.followPages(connection, eventId, 0);
+    } catch (error) {
+      if (connection.signal.aborted) throw error;
+      if (failedWith(error, "not_member", "not_found")) return dropEvent(this.engine, eventId);
+      this.pageSize.failed();
+      throw error;
+    }
+  }
+
+  /** False when the list has to be started again. */
+  private async followPages(
+    connection: Connection,
+    eventId: string,
+    wait: number
+  ): Promise<boolean> {
+    const { database, events, clock } = this.engine;
+    let list = await database.write(PRIORITY.sync, async (tx) => {
+      if (connection.signal.aborted || !events.get(eventId)) return null;
+      return (await listsOf(tx, eventId)).at(-1) ?? startFreshList(tx, eventId);
+    });
+    if (!list) return true;
+
+    const wasLoading = list.state === "loading";
+    let coming = this.fetch(connection, eventId, list.cursor, wasLoading ? 0 : wait);
+    for (;;) {
+      const fetched = await coming;
+      const { page } = fetched;
+      if (page.more) {
+        // The server prepares the next page while this one is written.
+        coming = this.fetch(connection, eventId, page.cursor, 0);
+        coming.catch(() => {});
+        await new Promise<void>((resolve) => clock.after(0, resolve));
+      }
+
+      const expected: List = list;
+      let writeStart = 0;
+      list = await database.write(PRIORITY.sync, async (tx) => {
+        writeStart = clock.now();
+        return connection.signal.aborted ? null : this.store(tx, eventId, expected, fetched);
+      });
+      if (page.more) {
+        this.pageSize.measured(page.tickets.length, fetched.fetchMs, clock.now() - writeStart);
+      }
+      const wasReplaced = list?.state !== expected.state || list.id !== expected.id;
+      this.engine.announce(page.tickets.length > 0 || wasReplaced ? "records" : "status");
+      if (!list) return false;
+      if (page.more) continue;
+
+      if (wasReplaced) await sweepDroppedLists(database);
+      const isComparable = fetched.ticketsAhead === this.engine.ticketsAhead.get(eventId);
+      if (list.total === page.total || !isComparable) return true;
+      if (wasLoading) throw new Error(`The list has ${list.total} of ${page.total} tickets`);
+      await database.write(PRIORITY.sync, async (tx) => {
+        if (events.get(eventId)) await startFreshList(tx, eventId);
+      });
+      return false;
+    }
+  }
+
+  private async fetch(
+    { api, signal }: Connection,
+    eventId: string,
+    cursor: string | null,
+    wait: number
+  ): Promise<Fetched> {
+    const { clock, phone } = this.engine;
+    const ticketsAhead = this.engine.ticketsAhead.get(eventId);
+    const sentAt = clock.now();
+    const { deviceId } = phone.record;
+    const request = { since: cursor ?? undefined, limit: this.pageSize.limit, wait, deviceId };
+    const page = await api.readFeed(eventId, request, signal);
+    const receivedAt = clock.now();
+    this.listener.onPage();
+    return { page, receivedAt, fetchMs: receivedAt - sentAt, ticketsAhead };
+  }
+
+  /** The page and its cursor, together. Null when the page does not belong in any list. */
+  private async store(
+    tx: Transaction,
+    eventId: string,
+    expected: List,
+    { page, receivedAt }: Fetched
+  ): Promise<List | null> {
+    const { events, phone } = this.engine;
+    const current = (await listsOf(tx, eventId)).at(-1);
+    if (current?.id !== expected.id || current.cursor !== expected.cursor) return null;
+
+    await events.save(tx, page.event);
+    await saveTeam(tx, eventId, page);
+    await openQueue(tx, page.event);
+    await phone.setClock(tx, { serverTime: page.serverTime, receivedAt });
+
+    const list = page.reset ? await startFreshList(tx, eventId) : current;
+    if (list.role !== null && list.role !== page.event.role) {
+      await startFreshList(tx, eventId);
+      return null;
+    }
+    await storeRows(tx, copyOf(this.engine, eventId), list.id, page.tickets);
+    const hasUndosToRetry =
+      page.tickets.length > 0 && (await requeueWaitingUndos(tx, eventId, list.id));
+    if (page.reset || hasUndosToRetry) tx.afterCommit(() => this.listener.onResendDue());
+    return advanceList(tx, list, page);
+  }
+}

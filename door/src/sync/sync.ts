@@ -1,0 +1,169 @@
+import { LIMITS, MINUTE, SECOND } from "@event-organizer/core";
+import { ApiFailure } from "../api/failure";
+import type { Connection, Engine } from "../engine";
+import type { DoorApi } from "../ports";
+import type { SyncStatus } from "../views/state";
+import { Downloader } from "./download";
+import { refreshEvents } from "./event-list";
+import { Link, type Traffic } from "./link";
+import { Loop } from "./loop";
+import { Uploader } from "./upload";
+
+const LONGEST_RETRY_MS = { eventOpen: 5 * SECOND, otherwise: 30 * SECOND };
+const THOROUGH_EVERY_MS = MINUTE;
+
+/** One per phone: uploads every queue, and follows the feed of the open event. */
+export class Sync {
+  private session: { userId: string; api: DoorApi; end: AbortController } | null = null;
+  private followed: string | null = null;
+  private link = new Link();
+  private lastThoroughAt = -Infinity;
+  /** Whether the next feed request may wait. The first after any doubt must answer at once. */
+  private isLevel = false;
+  private readonly uploader: Uploader;
+  private readonly downloader: Downloader;
+  private readonly uploads: Loop;
+  private readonly downloads: Loop;
+
+  constructor(private readonly engine: Engine) {
+    this.uploader = new Uploader(engine, () => this.heard("upload"));
+    this.downloader = new Downloader(engine, {
+      onPage: () => this.heard("download"),
+      onResendDue: () => this.reportSoon(),
+    });
+    const longestRetryMs = (): number =>
+      LONGEST_RETRY_MS[this.followed ? "eventOpen" : "otherwise"];
+    this.uploads = new Loop(engine.clock, {
+      run: (signal, afterFailure) => this.uploadRound(signal, afterFailure),
+      longestRetryMs,
+    });
+    this.downloads = new Loop(engine.clock, {
+      run: (signal) => this.downloadRound(signal),
+      longestRetryMs,
+    });
+  }
+
+  status(): SyncStatus {
+    return { followed: this.followed, ...this.link.status() };
+  }
+
+  connect(userId: string, api: DoorApi): void {
+    this.disconnect();
+    this.session = { userId, api, end: new AbortController() };
+    this.tryNow();
+  }
+
+  disconnect(): void {
+    this.session?.end.abort();
+    this.session = null;
+    this.link = new Link();
+    this.uploads.interrupt();
+    this.downloads.interrupt();
+  }
+
+  start(): void {
+    this.uploads.start();
+    this.downloads.start();
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all([this.uploads.stop(), this.downloads.stop()]);
+  }
+
+  follow(eventId: string | null): void {
+    if (eventId === this.followed) return;
+    this.followed = eventId;
+    this.isLevel = false;
+    this.link.succeeded("download");
+    this.downloads.interrupt();
+    this.engine.announce("status");
+  }
+
+  tryNow(): void {
+    this.lastThoroughAt = -Infinity;
+    this.isLevel = false;
+    this.uploads.interrupt();
+    this.downloads.interrupt();
+  }
+
+  queued(): void {
+    this.uploads.wake();
+  }
+
+  /** The followed event may have come only now. */
+  eventsChanged(): void {
+    this.downloads.wake();
+  }
+
+  /** Sends this phone's name and mark, even with nothing queued. */
+  reportSoon(): void {
+    this.lastThoroughAt = -Infinity;
+    this.uploads.wake();
+  }
+
+  upload(thorough = true, signal?: AbortSignal): Promise<void> {
+    return this.call("upload", signal, (connection) =>
+      this.uploader.sendAll(connection, { followed: this.followed, thorough })
+    );
+  }
+
+  download(eventId: string, wait = 0, signal?: AbortSignal): Promise<void> {
+    return this.call("download", signal, (connection) =>
+      this.downloader.catchUp(connection, eventId, wait)
+    );
+  }
+
+  refreshEvents(): Promise<void> {
+    return this.call("events", undefined, async (connection) => {
+      await refreshEvents(this.engine, connection);
+      this.heard("events");
+      this.eventsChanged();
+    });
+  }
+
+  private async uploadRound(signal: AbortSignal, afterFailure: boolean): Promise<number | null> {
+    if (!this.session) return null;
+    const now = this.engine.clock.now();
+    const thorough = afterFailure || Math.abs(now - this.lastThoroughAt) >= THOROUGH_EVERY_MS;
+    if (thorough) this.lastThoroughAt = now;
+    await this.upload(thorough, signal);
+    return THOROUGH_EVERY_MS;
+  }
+
+  private async downloadRound(signal: AbortSignal): Promise<number | null> {
+    const { followed, isLevel } = this;
+    if (!this.session || !followed || !this.engine.events.get(followed)) return null;
+    this.isLevel = false;
+    await this.download(followed, isLevel ? LIMITS.waitSeconds : 0, signal);
+    this.isLevel = !signal.aborted;
+    if (!isLevel) this.reportSoon();
+    return 0;
+  }
+
+  /** When one kind of traffic gets through again, the others need not sit out their back-off. */
+  private heard(traffic: Traffic): void {
+    if (!this.link.heard()) return;
+    if (traffic !== "upload") this.reportSoon();
+    if (traffic !== "download") this.downloads.wake();
+  }
+
+  /** A loop's `signal` is aborted too when the session ends. */
+  private async call(
+    traffic: Traffic,
+    signal: AbortSignal | undefined,
+    work: (connection: Connection) => Promise<void>
+  ): Promise<void> {
+    if (!this.session) throw new ApiFailure("unauthorized", "Sign in first");
+    const { userId, api, end } = this.session;
+    const connection = { userId, api, signal: signal ?? end.signal };
+    try {
+      await work(connection);
+      this.link.succeeded(traffic);
+    } catch (error) {
+      if (!connection.signal.aborted) this.link.failed(traffic, error);
+      throw error;
+    } finally {
+      this.engine.announce("status");
+    }
+  }
+}

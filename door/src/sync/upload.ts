@@ -1,0 +1,108 @@
+import { DAY, LIMITS } from "@event-organizer/core";
+import PQueue from "p-queue";
+import { ApiFailure, failedWith } from "../api/failure";
+import { type Connection, copyOf, type Engine } from "../engine";
+import type { Sql } from "../ports";
+import { PRIORITY } from "../store/database";
+import { nextBatch, parkQueue, readQueues, type StoredQueue, storeReceipt } from "../store/queue";
+import { restate } from "../store/tickets";
+
+/** After a failure, in case the link is too slow for a full batch. */
+const CAUTIOUS_BATCH = 100;
+/** For this long after its last use, an empty queue still checks that the server has it all. */
+const WATCHED_MS = 7 * DAY;
+
+export interface UploadRound {
+  followed: string | null;
+  /** Also reports empty queues, to learn of a restore, and tries the parked ones again. */
+  thorough: boolean;
+}
+
+/** Sends every event's queue, whichever screen is open. */
+export class Uploader {
+  /** A receipt's mark must be stored before the next batch leaves. */
+  private readonly rounds = new PQueue({ concurrency: 1 });
+  private batchSize: number = LIMITS.batchItems;
+
+  constructor(
+    private readonly engine: Engine,
+    private readonly onReceipt: () => void
+  ) {}
+
+  sendAll(connection: Connection, round: UploadRound): Promise<void> {
+    return this.rounds.add(async () => {
+      const failures: unknown[] = [];
+      for (const { eventId } of await this.dueQueues(connection, round)) {
+        await this.drain(connection, eventId).catch((error) => failures.push(error));
+      }
+      if (failures.length > 0) throw failures[0];
+    });
+  }
+
+  private async dueQueues(connection: Connection, round: UploadRound): Promise<StoredQueue[]> {
+    const { database, phone } = this.engine;
+    const queues = await database.alone(PRIORITY.sync, (sql) => readQueues(sql, connection.userId));
+    const watchedSince = Date.parse(phone.now()) - WATCHED_MS;
+    const isFollowed = (queue: StoredQueue): boolean => queue.eventId === round.followed;
+    const isDue = (queue: StoredQueue): boolean =>
+      round.thorough
+        ? queue.pending > 0 || isFollowed(queue) || Date.parse(queue.lastUsedAt) > watchedSince
+        : queue.pending > 0 && !queue.parked;
+    return queues.filter(isDue).sort((a, b) => Number(isFollowed(b)) - Number(isFollowed(a)));
+  }
+
+  private async drain(connection: Connection, eventId: string): Promise<void> {
+    try {
+      while (!connection.signal.aborted && (await this.sendBatch(connection, eventId)));
+    } catch (error) {
+      if (connection.signal.aborted) throw error;
+      if (!failedWith(error, "not_member", "not_found")) {
+        this.batchSize = CAUTIOUS_BATCH;
+        throw error;
+      }
+      const reason = error.reason === "not_member" ? "not_member" : "not_found";
+      await this.engine.database.write(PRIORITY.sync, (tx) => parkQueue(tx, eventId, reason));
+      this.engine.announce("status");
+    }
+  }
+
+  /** True while more is left to send. */
+  private async sendBatch({ api, signal, userId }: Connection, eventId: string): Promise<boolean> {
+    const { database, phone, clock } = this.engine;
+    const readQueue = async (sql: Sql): Promise<StoredQueue | undefined> =>
+      (await readQueues(sql, userId)).find((queue) => queue.eventId === eventId);
+    const { queue, batch } = await database.alone(PRIORITY.sync, async (sql) => ({
+      queue: await readQueue(sql),
+      batch: await nextBatch(sql, eventId, userId, this.batchSize),
+    }));
+    if (!queue) return false;
+
+    const pendingUndos = batch.undos.filter(({ delivery }) => delivery === "pending");
+    const left = queue.pending - batch.scans.length - pendingUndos.length;
+    const upload = {
+      deviceId: phone.record.deviceId,
+      deviceName: phone.record.deviceName,
+      scans: batch.scans.map(({ position, ...scan }) => scan),
+      undos: batch.undos.map(({ scanId, undoneAt }) => ({ scanId, undoneAt })),
+      pending: left,
+      mark: queue.mark,
+    };
+    const receipt = await api.sendScans(eventId, upload, signal);
+    const reading = { serverTime: receipt.serverTime, receivedAt: clock.now() };
+    this.onReceipt();
+
+    const unanswered = await database.write(PRIORITY.sync, async (tx) => {
+      const stored = await storeReceipt(tx, eventId, batch, receipt);
+      await restate(tx, copyOf(this.engine, eventId), stored.rejectedCodes);
+      await phone.setClock(tx, reading);
+      return stored.unanswered;
+    });
+    const wasEmpty = batch.scans.length + batch.undos.length === 0 && !receipt.forgotten;
+    this.engine.announce(wasEmpty ? "status" : "records");
+    if (unanswered > 0) {
+      throw new ApiFailure("unreadable", `The server's receipt leaves out ${unanswered} scans`);
+    }
+    this.batchSize = Math.min(LIMITS.batchItems, this.batchSize * 2);
+    return left > 0 || receipt.forgotten;
+  }
+}

@@ -1,0 +1,63 @@
+import { FILTER_STATUS, searchTerms, type Ticket } from "@event-organizer/core";
+import type { Engine } from "../engine";
+import type { Sql, SqlValue } from "../ports";
+import { ANSWERING_LIST } from "../store/lists";
+import type { GuestSearch, LocalGuest, LocalGuestPage } from "../types";
+import { ticketsBy } from "./answering";
+
+const PAGE_SIZE = 100;
+
+function byIssue(a: Ticket, b: Ticket): number {
+  return Date.parse(a.issuedAt) - Date.parse(b.issuedAt) || (a.id < b.id ? -1 : 1);
+}
+
+export async function readGuests(
+  engine: Engine,
+  sql: Sql,
+  eventId: string,
+  guestIds: string[]
+): Promise<LocalGuest[]> {
+  const guests = new Map<string, LocalGuest>();
+  const tickets = await ticketsBy(engine, sql, eventId, "guest_id", guestIds);
+  for (const ticket of tickets.sort(byIssue)) {
+    const { guestId: id, guestName: name, guestEmail: email, guestPhone: phone } = ticket;
+    const guest = guests.get(id) ?? { id, name, email, phone, tickets: [] };
+    guest.tickets.push(ticket);
+    guests.set(id, guest);
+  }
+  return guestIds.flatMap((id) => guests.get(id) ?? []);
+}
+
+function conditions({ query, filter }: GuestSearch): { where: string; params: SqlValue[] } {
+  const { words, digits } = searchTerms(query);
+  const status = FILTER_STATUS[filter];
+  const hasWords = words.map(() => "instr(search, ?)").join(" AND ") || "true";
+  return {
+    where: `(${hasWords}${digits ? " OR instr(digits, ?)" : ""})${status ? " AND status = ?" : ""}`,
+    params: [...words, digits, status].filter((value) => value !== null),
+  };
+}
+
+/** Walks the name index, which holds all that a search needs, and stops when the page is full. */
+export async function searchGuests(
+  engine: Engine,
+  sql: Sql,
+  eventId: string,
+  search: GuestSearch
+): Promise<LocalGuestPage> {
+  const limit = search.limit ?? PAGE_SIZE;
+  const after: string[] = search.after ? JSON.parse(search.after) : ["", ""];
+  const { where, params } = conditions(search);
+  const found = await sql.query<{ search: string; guestId: string }>(
+    `SELECT DISTINCT search, guest_id AS guestId FROM tickets INDEXED BY tickets_by_name
+    WHERE list_id = ${ANSWERING_LIST} AND (search, guest_id) > (?, ?) AND ${where}
+    ORDER BY search, guest_id LIMIT ?`,
+    [eventId, ...after, ...params, limit + 1]
+  );
+  const guestIds = found.slice(0, limit).map(({ guestId }) => guestId);
+  const last = found.length > limit ? found[limit - 1] : undefined;
+  return {
+    guests: await readGuests(engine, sql, eventId, guestIds),
+    next: last ? JSON.stringify([last.search, last.guestId]) : null,
+  };
+}
