@@ -10,6 +10,7 @@ import type { Api, Routes, Worker } from "./http/api";
 import { replyWithError } from "./http/error-reply";
 import { guardRoutes } from "./http/guard";
 import { loggerOptions, type LogStream } from "./http/logging";
+import { connectOutside } from "./outside";
 import type { Settings } from "./settings";
 
 export interface ServerOptions {
@@ -49,7 +50,8 @@ export async function serve(
 ): Promise<RunningServer> {
   const app = createApp(settings, logStream);
   const { db, wakeups } = await openDatabase(settings.database, app.log);
-  const context: Context = { settings, db, wakeups, clock, log: app.log };
+  const outside = connectOutside(settings);
+  const context: Context = { settings, db, wakeups, clock, outside, log: app.log };
   const workers: Worker[] = [];
   const add = (scope: Api, features: Routes[]): void => {
     workers.push(...features.flatMap((feature) => feature(scope, context) ?? []));

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from "fastify";
 import type { Db } from "./db/tables";
 import type { Wakeups } from "./db/wakeups";
+import type { Outside } from "./outside";
 import type { Settings } from "./settings";
 
 export interface Clock {
@@ -14,5 +15,6 @@ export interface Context {
   db: Db;
   clock: Clock;
   wakeups: Wakeups;
+  outside: Outside;
   log: FastifyBaseLogger;
 }

@@ -20,7 +20,7 @@ export interface Payments {
 /** These turn away one call, and say nothing of an earlier one with the same key. */
 const UNDECIDED = new Set([401, 403, 408, 409, 425, 429]);
 
-export function paymentService(url: string, key: string | null | undefined): Payments {
+export function paymentService(url: string, key: string): Payments {
   return {
     async refund(request) {
       const response = await fetch(url, {
@@ -28,7 +28,7 @@ export function paymentService(url: string, key: string | null | undefined): Pay
         headers: {
           "Content-Type": "application/json",
           "Idempotency-Key": request.ticketId,
-          ...(key ? { Authorization: `Bearer ${key}` } : {}),
+          Authorization: `Bearer ${key}`,
         },
         body: JSON.stringify(request),
         redirect: "manual",

@@ -10,7 +10,8 @@ export interface TelegramStart {
 }
 
 export interface TelegramBot {
-  username(): Promise<string>;
+  /** Null while Telegram cannot be reached. Answers within two seconds, since sales wait for it. */
+  username(): Promise<string | null>;
   /** Plain text, as the caption of `photo` when there is one. Rejects with a `SendFailure`. */
   send(chatId: string, text: string, photo?: Buffer): Promise<void>;
   /** Waits for people to press Start. Asking from `next` confirms what came before it. */
@@ -31,13 +32,17 @@ function fail(error: unknown): never {
   throw new SendFailure(description, code === 400 || code === 403, pause);
 }
 
-export function telegramBot(token: string, apiRoot?: string): TelegramBot {
-  const connect = (timeoutSeconds: number): Api =>
-    new Api(token, { apiRoot: apiRoot?.replace(/\/+$/, ""), timeoutSeconds });
+export function telegramBot(token: string, apiRoot: string): TelegramBot {
+  const connect = (timeoutSeconds: number): Api => new Api(token, { apiRoot, timeoutSeconds });
   const api = connect(10);
   const poller = connect(POLL_SECONDS + 10);
+  const impatient = connect(2);
+  let me: { username: string } | null = null;
   return {
-    username: () => api.getMe().then((me) => me.username, fail),
+    async username() {
+      me ??= await impatient.getMe().catch(() => me);
+      return me?.username ?? null;
+    },
     async send(chatId, text, photo) {
       const sending = photo
         ? api.sendPhoto(Number(chatId), new InputFile(photo, "ticket.png"), { caption: text })

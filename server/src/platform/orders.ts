@@ -1,0 +1,120 @@
+import { isMalformed, type Order, type OrderBatch, type OrderResults } from "@event-organizer/core";
+import type { Context } from "../context";
+import { insertMany, isAmong } from "../db/bulk";
+import type { Tables } from "../db/tables";
+import { queueTickets } from "../delivery/outbox";
+import { readStock } from "../events/view";
+import { type EventWrite, writeEvent } from "../events/write";
+import { newId } from "../ids";
+import { announceSales } from "../sales/notifications";
+import { insertGuests, type NewGuest } from "../store/guests";
+import { insertTickets, type NewTicket } from "../store/tickets";
+import { OrderDesk, type Rejection } from "./order-desk";
+
+interface SoldTicket {
+  orderId: string | null;
+  id: string;
+  code: string;
+}
+
+async function earlierTickets({ db, event }: EventWrite, orders: Order[]): Promise<SoldTicket[]> {
+  const orderIds = orders.map(({ id }) => id);
+  const known = await db
+    .selectFrom("orders")
+    .select("guestId")
+    .where("eventId", "=", event.id)
+    .where(isAmong("id", orderIds))
+    .execute();
+  if (known.length === 0) return [];
+  const guestIds = known.map(({ guestId }) => guestId);
+  return db
+    .selectFrom("tickets")
+    .select(["orderId", "id", "code"])
+    .where(isAmong("guestId", guestIds))
+    .where("source", "=", "online")
+    .orderBy("id")
+    .execute();
+}
+
+async function takenCodes({ db, event }: EventWrite, orders: Order[]): Promise<Set<string>> {
+  const codes = orders.flatMap(({ tickets }) => tickets.flatMap(({ code }) => code ?? []));
+  const taken = await db
+    .selectFrom("tickets")
+    .select("code")
+    .where("eventId", "=", event.id)
+    .where(isAmong("code", codes))
+    .execute();
+  return new Set(taken.map(({ code }) => code));
+}
+
+function toResults(
+  batch: OrderBatch,
+  sold: readonly SoldTicket[],
+  rejections: ReadonlyMap<Order, Rejection>
+): OrderResults {
+  const byOrder = new Map<string | null, { id: string; code: string }[]>();
+  for (const { orderId, id, code } of sold) {
+    const tickets = byOrder.get(orderId) ?? [];
+    tickets.push({ id, code });
+    byOrder.set(orderId, tickets);
+  }
+  const orders = batch.orders.map((order) => {
+    const { id } = order;
+    const rejection = isMalformed(order)
+      ? { rejected: "invalid" as const, message: order.message }
+      : rejections.get(order);
+    return rejection
+      ? { id, tickets: [], ...rejection }
+      : { id, tickets: byOrder.get(id) ?? [], rejected: null, message: null };
+  });
+  return { orders };
+}
+
+/** One transaction, and a handful of statements however many orders there are. */
+export function takeOrders(context: Context, batch: OrderBatch): Promise<OrderResults> {
+  return writeEvent(context, batch.eventId, async (write) => {
+    const { db, event, now } = write;
+    const orders = batch.orders.filter((order): order is Order => !isMalformed(order));
+    const earlier = await earlierTickets(write, orders);
+    const taken = new Set(earlier.map(({ orderId }) => orderId));
+    const desk = new OrderDesk(
+      event,
+      await readStock(db, event.id),
+      await takenCodes(write, orders)
+    );
+
+    const rejections = new Map<Order, Rejection>();
+    const rows: Tables["orders"][] = [];
+    const newGuests: NewGuest[] = [];
+    const newTickets: NewTicket[] = [];
+    for (const order of orders) {
+      if (taken.has(order.id)) continue;
+      const rejection = desk.rejectionOf(order);
+      if (rejection) {
+        rejections.set(order, rejection);
+        continue;
+      }
+      const guestId = newId();
+      const orderedAt = order.orderedAt && order.orderedAt < now ? order.orderedAt : now;
+      taken.add(order.id);
+      rows.push({ eventId: event.id, id: order.id, guestId, orderedAt });
+      newGuests.push({ ...order.guest, id: guestId });
+      newTickets.push(...desk.take(order, guestId, orderedAt));
+    }
+
+    write.quiet = rows.length === 0;
+    await insertMany(db, "orders", rows);
+    const guests = await insertGuests(write, newGuests);
+    const tickets = await insertTickets(write, newTickets);
+    if (batch.deliver) {
+      const guestById = new Map(guests.map((guest) => [guest.id, guest]));
+      const posts = tickets.flatMap((ticket) => {
+        const guest = guestById.get(ticket.guestId);
+        return guest ? [{ ticket, guest, channel: "email" as const }] : [];
+      });
+      await queueTickets(context, write, posts);
+      await announceSales(write, tickets);
+    }
+    return toResults(batch, [...earlier, ...tickets], rejections);
+  });
+}

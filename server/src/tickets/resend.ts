@@ -1,0 +1,51 @@
+import { type Channel, isClosed } from "@event-organizer/core";
+import type { Context } from "../context";
+import { spendMails } from "../delivery/mail-limit";
+import { addressOf, OUTBOX_TOPIC, queueTickets, requireChannel } from "../delivery/outbox";
+import { ApiError } from "../errors";
+import { writeEvent } from "../events/write";
+import { requireAccess } from "../team/access";
+import { readGuest, readTicket } from "./read";
+
+const NO_CONTACT: Record<Channel, string> = {
+  email: "This guest has no email address",
+  telegram: "Telegram not linked: the guest has to open their link first",
+};
+
+export async function resendTicket(
+  context: Context,
+  userId: string,
+  id: string,
+  channel: Channel
+): Promise<void> {
+  const { eventId } = await readTicket(context.db, id);
+  await requireAccess(context.db, eventId, userId, "resend");
+  await writeEvent(context, eventId, async (write) => {
+    const ticket = await readTicket(write.db, id);
+    if (isClosed(ticket.status)) {
+      throw new ApiError("conflict", `That ticket is ${ticket.status}, so it cannot be sent`);
+    }
+    requireChannel(context, channel);
+    const guest = await readGuest(write.db, ticket.guestId);
+    if (addressOf(guest, channel) === null) throw new ApiError("no_contact", NO_CONTACT[channel]);
+
+    write.quiet = true;
+    write.wakes.add(OUTBOX_TOPIC);
+    // One that is waiting for its next try goes now, instead of being joined by a second.
+    const hastened = await write.db
+      .updateTable("deliveries")
+      .set("dueAt", write.now)
+      .where("ticketId", "=", id)
+      .where("channel", "=", channel)
+      .where("status", "=", "queued")
+      .where("claim", "is", null)
+      .where("attempts", ">", 0)
+      .returning("id")
+      .executeTakeFirst();
+    if (hastened) return;
+    const isMetered = channel === "email" && ticket.orderId === null;
+    const overLimit = await spendMails(context, write, Number(isMetered));
+    if (overLimit) throw overLimit;
+    await queueTickets(context, write, [{ ticket, guest, channel }]);
+  });
+}
