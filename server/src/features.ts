@@ -1,4 +1,5 @@
 import { deliveryWorker } from "./delivery/worker";
+import { demoRoutes } from "./demo/routes";
 import { messageRoutes } from "./messages/routes";
 import { platformRoutes } from "./platform/routes";
 import { salesRoutes } from "./sales/routes";
@@ -15,4 +16,4 @@ export const FEATURES: Routes[] = [
 ];
 
 /** At the root and open to anyone, in demo mode alone. */
-export const DEMO_FEATURES: Routes[] = [];
+export const DEMO_FEATURES: Routes[] = [demoRoutes];

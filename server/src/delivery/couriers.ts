@@ -1,10 +1,10 @@
 import { setTimeout } from "node:timers/promises";
 import { type Channel, SECOND } from "@event-organizer/core";
-import { toBuffer } from "qrcode";
 import type { DeliveryRow } from "../db/sales-tables";
 import { MAIL_CONNECTIONS, type Mailer } from "../outside/mail";
 import type { TelegramBot } from "../outside/telegram";
 import type { Letter } from "./letters";
+import { qrImage } from "./qr";
 
 /** Carries one channel's deliveries, a few at once, with a rest between rounds. */
 export interface Courier {
@@ -18,7 +18,7 @@ export interface Courier {
 const CHAT_GAP_MS = 1.1 * SECOND;
 
 async function qrOf({ code }: Letter): Promise<Buffer | undefined> {
-  return code === undefined ? undefined : toBuffer(code, { scale: 8 });
+  return code === undefined ? undefined : qrImage(code);
 }
 
 export function mailCourier(mailer: Mailer): Courier {
