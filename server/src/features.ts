@@ -1,13 +1,26 @@
+import { accountRoutes } from "./accounts/routes";
 import { deliveryWorker } from "./delivery/worker";
+import { demoIssuer } from "./demo/issuer-mount";
 import { demoRoutes } from "./demo/routes";
+import { doorRoutes } from "./door/routes";
+import { eventRoutes } from "./events/routes";
+import { guestRoutes } from "./guests/routes";
+import type { Routes } from "./http/api";
+import { serviceRoutes } from "./http/service-routes";
 import { messageRoutes } from "./messages/routes";
 import { platformRoutes } from "./platform/routes";
 import { salesRoutes } from "./sales/routes";
+import { teamRoutes } from "./team/routes";
 import { ticketRoutes } from "./tickets/routes";
-import type { Routes } from "./http/api";
 
 /** Under `/api`, behind the guard. */
 export const FEATURES: Routes[] = [
+  serviceRoutes,
+  accountRoutes,
+  eventRoutes,
+  teamRoutes,
+  doorRoutes,
+  guestRoutes,
   ticketRoutes,
   messageRoutes,
   salesRoutes,
@@ -16,4 +29,4 @@ export const FEATURES: Routes[] = [
 ];
 
 /** At the root and open to anyone, in demo mode alone. */
-export const DEMO_FEATURES: Routes[] = [demoRoutes];
+export const DEMO_FEATURES: Routes[] = [demoIssuer, demoRoutes];

@@ -1,2 +1,3 @@
 export { type RunningServer, serve, type ServerOptions } from "./app";
+export { backUp } from "./backup";
 export { readSettings, type Settings } from "./settings";

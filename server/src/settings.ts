@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import { fileURLToPath } from "node:url";
 import { type Provider, providerSchema } from "@event-organizer/core";
 import { z } from "zod";
 
@@ -63,7 +64,7 @@ const environmentSchema = z.object({
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must list IP addresses or ranges")
   ),
   WEB_ORIGINS: listOf(origin),
-  WEB_DIR: z.string().default("mobile/dist"),
+  WEB_DIR: z.string().default(fileURLToPath(new URL("../../mobile/dist", import.meta.url))),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: z
@@ -131,15 +132,24 @@ function databaseOf({ DATABASE_URL: url, DATA_DIR }: Values, demo: boolean): Dat
   return { kind: "sqlite", file: url ?? resolve(DATA_DIR, name) };
 }
 
-/** Throws with every problem named. A blank variable counts as unset. */
-export function readSettings(environment: Environment): Settings {
-  const { data: values, error } = environmentSchema.safeParse(
+function readValues(environment: Environment): Values {
+  const { data, error } = environmentSchema.safeParse(
     Object.fromEntries(
       Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
     )
   );
-  if (error) refuse(error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`));
+  return data ?? refuse(error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`));
+}
 
+/** Where the data may be, the real database first. A backup job need not know the other settings. */
+export function databaseLocations(environment: Environment): DatabaseSettings[] {
+  const values = readValues(environment);
+  return [databaseOf(values, false), databaseOf(values, true)];
+}
+
+/** Throws with every problem named. A blank variable counts as unset. */
+export function readSettings(environment: Environment): Settings {
+  const values = readValues(environment);
   const providers = providersOf(values);
   const demo = providers.length === 0;
   const problems = missingSettings(values, demo);

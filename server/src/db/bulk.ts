@@ -58,10 +58,11 @@ export async function updateMany<T extends keyof Tables>(
   await sql`${head} from ${table} where ${sql.raw(matches.join(" and "))}`.execute(db);
 }
 
-/** `column in (values)` for a text column and any number of values, none included. */
-export function isAmong(column: string, values: readonly string[]): RawBuilder<SqlBool> {
+/** `column in (values)` for any number of values, none included. */
+export function isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
   // PostgreSQL plans for a hundred rows from any function, which misleads it when there is one.
   if (values.length === 1) return sql`${sql.ref(column)} = ${values[0]}`;
-  const table = jsonTable(values.map((value) => [value]));
-  return sql`${sql.ref(column)} in (select bulk.value ->> 0 from ${table})`;
+  if (values.length === 0) return sql`false`;
+  const { table, cells } = unpack(values.map((value) => ({ value })));
+  return sql`${sql.ref(column)} in (select ${sql.raw([...cells.values()].join())} from ${table})`;
 }

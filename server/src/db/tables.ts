@@ -115,8 +115,6 @@ export interface TicketRecord {
   /** The ticket that was sold, online or for cash: this one, or the first of its exchanges. */
   soldTicketId: string | null;
   soldAt: string | null;
-  /** The date of `soldAt` in the event's zone. */
-  soldOn: string | null;
   cashReceivedMinor: number | null;
   refundPending: Flag;
 }
@@ -140,7 +138,8 @@ export interface DoorRow {
   deviceId: string;
   name: string | null;
   lastSeenAt: string;
-  pending: number;
+  /** Null until the phone has said. */
+  pending: number | null;
 }
 
 export interface Tables extends SalesTables {

@@ -114,3 +114,21 @@ export async function readEventRow(db: Db, eventId: string): Promise<EventRow> {
 export async function readEvent(db: Db, eventId: string, role: Role, now: number): Promise<Event> {
   return toEvent(await readEventRow(db, eventId), await readStock(db, eventId), role, now);
 }
+
+export async function listEvents(db: Db, userId: string, now: number): Promise<Event[]> {
+  const rows = await db
+    .selectFrom("memberships")
+    .innerJoin("events", "events.id", "memberships.eventId")
+    .selectAll("events")
+    .select("memberships.role")
+    .where("memberships.userId", "=", userId)
+    .where("memberships.status", "=", "active")
+    .orderBy("events.startsAt")
+    .orderBy("events.id")
+    .execute();
+  const stocks = await readStocks(
+    db,
+    rows.map(({ id }) => id)
+  );
+  return rows.map((row) => toEvent(row, stocks.get(row.id) ?? [], row.role, now));
+}

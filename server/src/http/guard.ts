@@ -29,7 +29,8 @@ export function guardRoutes(api: Api, context: Context): void {
   });
   api.decorateRequest("userId", "");
   api.decorateRequest("role");
-  api.addHook("onRequest", async (request) => {
+  api.addHook("onRequest", async (request, reply) => {
+    reply.header("cache-control", "no-store");
     const { caller, action } = request.routeOptions.config;
     if (caller === "anyone") return;
     const token = bearerToken(request);

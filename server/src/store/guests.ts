@@ -6,7 +6,7 @@ import { newId } from "../ids";
 
 const SORTED_CHARACTERS = /^.{0,200}/su;
 
-export type NewGuest = GuestInput & Partial<Pick<GuestRow, "id" | "telegramLinkToken">>;
+export type NewGuest = GuestInput & { id?: string };
 
 export async function insertGuests(
   { db, event }: EventWrite,
@@ -21,7 +21,7 @@ export async function insertGuests(
       email: guest.email,
       phone: guest.phone,
       telegramHandle: guest.telegramHandle,
-      telegramLinkToken: guest.telegramLinkToken ?? null,
+      telegramLinkToken: null,
       telegramChatId: null,
       searchText: searched,
       sortKey: SORTED_CHARACTERS.exec(searched)?.[0] ?? "",

@@ -21,7 +21,6 @@ type Optional =
   | "waveId"
   | "soldTicketId"
   | "soldAt"
-  | "soldOn"
   | "cashReceivedMinor";
 
 export type NewTicket = Pick<TicketRecord, Given> & {
@@ -87,7 +86,6 @@ export async function insertTickets(
       waveId: ticket.waveId ?? null,
       soldTicketId: isSale ? id : (ticket.soldTicketId ?? null),
       soldAt: ticket.soldAt ?? null,
-      soldOn: ticket.soldOn ?? null,
       cashReceivedMinor: ticket.cashReceivedMinor ?? null,
       refundPending: 0,
     };

@@ -173,7 +173,6 @@ const createTickets: Migrate = async ({ schema }, { text }) => {
     .addColumn("waveId", text)
     .addColumn("soldTicketId", text)
     .addColumn("soldAt", text)
-    .addColumn("soldOn", text)
     .addColumn("cashReceivedMinor", "integer")
     .addColumn("refundPending", "integer", required)
     .addUniqueConstraint("ticketsByCode", ["eventId", "code"])
@@ -207,7 +206,7 @@ const createTickets: Migrate = async ({ schema }, { text }) => {
     .addColumn("deviceId", text, required)
     .addColumn("name", text)
     .addColumn("lastSeenAt", text, required)
-    .addColumn("pending", "integer", required)
+    .addColumn("pending", "integer")
     .addPrimaryKeyConstraint("doorsKey", ["eventId", "deviceId"])
     .execute();
 };

@@ -1,0 +1,33 @@
+import {
+  feedQuerySchema,
+  feedSchema,
+  receiptSchema,
+  rowFeedSchema,
+  uploadSchema,
+} from "@event-organizer/core";
+import { idParams, type Routes } from "../http/api";
+import { readFeed } from "./feed";
+import { createIntake } from "./intake";
+
+// Neither route names an action: both check membership beside the data they read or write.
+export const doorRoutes: Routes = (api, context) => {
+  const takeUpload = createIntake(context);
+
+  api.get(
+    "/events/:id/tickets",
+    {
+      schema: {
+        params: idParams,
+        querystring: feedQuerySchema,
+        response: { 200: feedSchema.or(rowFeedSchema) },
+      },
+    },
+    ({ params, userId, query }) => readFeed(context, { eventId: params.id, userId }, query)
+  );
+
+  api.post(
+    "/events/:id/scans",
+    { schema: { params: idParams, body: uploadSchema, response: { 200: receiptSchema } } },
+    ({ params, userId, body }) => takeUpload(params.id, { userId, upload: body })
+  );
+};

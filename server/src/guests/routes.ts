@@ -1,0 +1,38 @@
+import {
+  guestDetailSchema,
+  guestPageSchema,
+  guestQuerySchema,
+  idField,
+} from "@event-organizer/core";
+import { idParams, type Routes } from "../http/api";
+import { readGuest } from "./detail";
+import { searchGuests } from "./search";
+
+export const guestRoutes: Routes = (api, context) => {
+  const config = { action: "searchGuests" } as const;
+
+  api.get(
+    "/events/:id/guests",
+    {
+      config,
+      schema: {
+        params: idParams,
+        querystring: guestQuerySchema,
+        response: { 200: guestPageSchema },
+      },
+    },
+    ({ params, role, query }) => searchGuests(context.db, params.id, role, query)
+  );
+
+  api.get(
+    "/events/:id/guests/:guestId",
+    {
+      config,
+      schema: {
+        params: idParams.extend({ guestId: idField }),
+        response: { 200: guestDetailSchema },
+      },
+    },
+    ({ params, role }) => readGuest(context, params.id, params.guestId, role)
+  );
+};

@@ -1,0 +1,94 @@
+import {
+  FILTER_STATUS,
+  type GuestPage,
+  type GuestQuery,
+  idField,
+  type Role,
+  searchTerms,
+  type Ticket,
+} from "@event-organizer/core";
+import { type RawBuilder, sql, type SqlBool } from "kysely";
+import { z } from "zod";
+import { isAmong } from "../db/bulk";
+import type { Db } from "../db/tables";
+import { ApiError } from "../errors";
+import { decodeOpaque, encodeOpaque } from "../http/opaque";
+import { toGuest } from "../store/guests";
+import { selectTickets, toTicket } from "../store/ticket-view";
+
+const afterSchema = z.tuple([z.string().refine((sortKey) => !sortKey.includes("\0")), idField]);
+
+function contains(column: "searchText" | "phoneDigits", part: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+}
+
+function matches(query: string): RawBuilder<SqlBool> {
+  const { words, digits } = searchTerms(query);
+  if (words.length === 0) return sql`true`;
+  const byWords = sql.join(
+    words.map((word) => contains("searchText", word)),
+    sql` and `
+  );
+  return sql`(${byWords} or ${digits === null ? sql`false` : contains("phoneDigits", digits)})`;
+}
+
+function follows(after: string | undefined): RawBuilder<SqlBool> {
+  if (!after) return sql`true`;
+  const last = decodeOpaque(afterSchema, after);
+  if (!last) throw new ApiError("invalid", "after: Use the `next` of the page before");
+  return sql`("sortKey", id) > (${last[0]}, ${last[1]})`;
+}
+
+export async function ticketsByGuest(
+  db: Db,
+  guestIds: string[],
+  role: Role
+): Promise<Map<string, Ticket[]>> {
+  const rows = await selectTickets(db)
+    .where(isAmong("tickets.guestId", guestIds))
+    .orderBy("tickets.issuedAt")
+    .orderBy("tickets.id")
+    .execute();
+  const byGuest = new Map(guestIds.map((id): [string, Ticket[]] => [id, []]));
+  for (const row of rows) byGuest.get(row.guestId)?.push(toTicket(row, role));
+  return byGuest;
+}
+
+export async function searchGuests(
+  db: Db,
+  eventId: string,
+  role: Role,
+  { q, filter, limit, after }: GuestQuery
+): Promise<GuestPage> {
+  const status = FILTER_STATUS[filter];
+  const rows = await db
+    .selectFrom("guests")
+    .selectAll()
+    .where("eventId", "=", eventId)
+    .where(follows(after))
+    .where(matches(q))
+    .$if(status !== null, (query) =>
+      query.where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom("tickets")
+            .select("tickets.id")
+            .whereRef("guestId", "=", "guests.id")
+            .where("status", "=", status)
+        )
+      )
+    )
+    .orderBy("sortKey")
+    .orderBy("id")
+    .limit(limit + 1)
+    .execute();
+  const last = rows.splice(limit).length > 0 ? rows.at(-1) : undefined;
+  const tickets = await ticketsByGuest(
+    db,
+    rows.map(({ id }) => id),
+    role
+  );
+  return {
+    guests: rows.map((row) => ({ ...toGuest(row), tickets: tickets.get(row.id) ?? [] })),
+    next: last ? encodeOpaque([last.sortKey, last.id]) : null,
+  };
+}

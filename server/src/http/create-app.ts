@@ -1,0 +1,76 @@
+import { LIMITS, MINUTE } from "@event-organizer/core";
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import Fastify, { LogController } from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import type { z } from "zod";
+import type { Settings } from "../settings";
+import type { Api } from "./api";
+import { replyWithError } from "./error-reply";
+import { loggerOptions, type LogStream } from "./logging";
+
+// There is no form-action, since a sign-in's form post ends in a redirect to the app's scheme.
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  workerSrc: ["'self'", "blob:"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", "blob:", "data:"],
+  mediaSrc: ["'self'", "blob:", "data:"],
+  fontSrc: ["'self'", "data:"],
+  connectSrc: ["'self'", "blob:", "data:"],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Many clients name JSON as the type of every call, also of one that has no body. */
+function allowEmptyJson(app: Api): void {
+  const parse = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => (body === "" ? done(null, undefined) : parse(request, body, done))
+  );
+}
+
+/** Fastify with everything that all routes share, and no routes yet. */
+export async function createApp(settings: Settings, logStream?: LogStream): Promise<Api> {
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 2 * MINUTE,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    routerOptions: { maxParamLength: 1024 },
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error } : { value: data };
+  });
+  // Reply schemas type the handlers and fill the OpenAPI document; running them costs too much.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(replyWithError);
+  allowEmptyJson(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    // It would cut the app off from its sign-in popup.
+    crossOriginOpenerPolicy: false,
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: "deny" },
+  });
+  if (settings.webOrigins.length > 0) {
+    await app.register(cors, {
+      origin: settings.webOrigins,
+      methods: ["GET", "POST", "PATCH", "DELETE"],
+    });
+  }
+  await app.register(compress, { globalDecompression: false, threshold: 4096 });
+  await app.register(rateLimit, { global: false });
+  return app;
+}

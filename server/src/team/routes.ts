@@ -1,0 +1,50 @@
+import {
+  idField,
+  invitationSchema,
+  membershipListSchema,
+  membershipSchema,
+  roleChangeSchema,
+} from "@event-organizer/core";
+import { idParams, noContent, type Routes } from "../http/api";
+import { changeRole, inviteMember, listMemberships, removeMember } from "./memberships";
+
+const memberParams = idParams.extend({ membershipId: idField });
+
+export const teamRoutes: Routes = (api, context) => {
+  api.get(
+    "/events/:id/memberships",
+    {
+      config: { action: "listTeam" },
+      schema: { params: idParams, response: { 200: membershipListSchema } },
+    },
+    async ({ params }) => ({ memberships: await listMemberships(context.db, params.id) })
+  );
+
+  api.post(
+    "/events/:id/memberships",
+    {
+      config: { action: "manageTeam" },
+      schema: { params: idParams, body: invitationSchema, response: { 201: membershipSchema } },
+    },
+    async ({ params, body }, reply) =>
+      reply.code(201).send(await inviteMember(context, params.id, body))
+  );
+
+  api.patch(
+    "/events/:id/memberships/:membershipId",
+    {
+      config: { action: "manageTeam" },
+      schema: { params: memberParams, body: roleChangeSchema, response: { 200: membershipSchema } },
+    },
+    ({ params, body }) => changeRole(context, params.id, params.membershipId, body.role)
+  );
+
+  api.delete(
+    "/events/:id/memberships/:membershipId",
+    { config: { action: "manageTeam" }, schema: { params: memberParams, response: noContent } },
+    async ({ params }, reply) => {
+      await removeMember(context, params.id, params.membershipId);
+      return reply.code(204).send();
+    }
+  );
+};
