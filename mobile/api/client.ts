@@ -10,6 +10,7 @@ export function api(): ApiClient {
 
 export function setCredentials(
   credentials: Pick<ClientOptions, "accessToken" | "onUnauthorized">
-): void {
+): ApiClient {
   client = createApiClient({ serverUrl: SERVER_URL, ...credentials });
+  return client;
 }

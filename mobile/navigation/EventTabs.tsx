@@ -1,30 +1,26 @@
-import { type Action, may, openDays } from "@event-organizer/core";
+import { may, openDays } from "@event-organizer/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigation } from "@react-navigation/native";
-import type { ComponentType, ReactElement } from "react";
-import { Header, Icon, type IconName } from "@/components/common";
+import type { ReactElement } from "react";
+import { Header } from "@/components/common";
+import { LiveStrip } from "@/components/live/LiveStrip";
 import { useEvent } from "@/hooks/use-event";
+import { GuestsScreen } from "@/screens/GuestsScreen";
+import { MessagesScreen } from "@/screens/MessagesScreen";
+import { SalesScreen } from "@/screens/SalesScreen";
+import { ScanScreen } from "@/screens/ScanScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
 import { getDoor } from "@/stores/door";
 import { formatDateTime } from "@/utils/dates";
 import { joinParts } from "@/utils/words";
 import type { TabRoutes } from "./routes";
+import { TabBar } from "./TabBar";
+import { WhileFocused } from "./WhileFocused";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-interface Tab {
-  name: keyof TabRoutes;
-  needs: Action;
-  icons: [idle: IconName, selected: IconName];
-  screen: ComponentType;
-}
-
-// In order: Sales (seeFigures, stats-chart), Guests, Scan, Messages (message, mail), Settings (editEvent, settings).
-const TABS: Tab[] = [];
-
 export function EventTabs(): ReactElement {
   const event = useEvent();
-  const navigation = useNavigation();
-  const tabs = TABS.filter(({ needs }) => may(event.role, needs));
+  const { role } = event;
   const isEventDay =
     event.status === "published" && openDays(event.days, getDoor().now()).length > 0;
   return (
@@ -32,26 +28,20 @@ export function EventTabs(): ReactElement {
       <Header
         title={event.title}
         subtitle={joinParts(formatDateTime(event, event.startsAt), event.venue)}
-        onBack={navigation.goBack}
       />
+      <LiveStrip event={event} />
       <Tabs.Navigator
-        initialRouteName={isEventDay ? "Scan" : tabs[0]?.name}
+        initialRouteName={isEventDay ? "Scan" : undefined}
         backBehavior="none"
-        screenOptions={{ headerShown: false, tabBarHideOnKeyboard: true }}
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
       >
-        {tabs.map(({ name, icons: [idle, selected], screen }) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={screen}
-            options={{
-              tabBarAccessibilityLabel: name,
-              tabBarIcon: ({ focused, color }) => (
-                <Icon name={focused ? selected : idle} size={24} color={color} />
-              ),
-            }}
-          />
-        ))}
+        {may(role, "seeFigures") ? <Tabs.Screen name="Sales" component={SalesScreen} /> : null}
+        <Tabs.Screen name="Guests" component={GuestsScreen} />
+        <Tabs.Screen name="Scan" component={ScanScreen} />
+        {may(role, "message") ? <Tabs.Screen name="Messages" component={MessagesScreen} /> : null}
+        {may(role, "editEvent") ? <Tabs.Screen name="Settings" component={SettingsScreen} /> : null}
       </Tabs.Navigator>
     </>
   );

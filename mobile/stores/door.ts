@@ -23,3 +23,14 @@ export function getDoor(): Door {
 export function useDoorState<T>(select: (state: DoorState) => T): T {
   return useStore(store, (current) => select(opened(current).state));
 }
+
+/** Scans and undos of every event that have not reached the server. */
+export function usePendingTotal(): number {
+  return useDoorState(({ queues }) => queues.reduce((total, queue) => total + queue.pending, 0));
+}
+
+export function usePending(eventId: string): number {
+  return useDoorState(
+    ({ queues }) => queues.find((queue) => queue.eventId === eventId)?.pending ?? 0
+  );
+}

@@ -1,0 +1,34 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { Button, Card, Field } from "@/components/common";
+import { getDoor, useDoorState } from "@/stores/door";
+import { showToast } from "@/stores/toast";
+
+export function DeviceNameForm(): ReactElement {
+  const saved = useDoorState((state) => state.deviceName) ?? "";
+  const [name, setName] = useState(saved);
+  const save = useMutation({
+    mutationFn: () => getDoor().nameDevice(name),
+    onSuccess: () => showToast("Name saved"),
+  });
+  return (
+    <Card>
+      <Field
+        label="This phone's name"
+        placeholder="North gate"
+        hint="The other doors see it beside this phone's scans."
+        error={save.error?.message}
+        value={name}
+        onChangeText={setName}
+        enterKeyHint="done"
+        onSubmitEditing={() => save.mutate()}
+      />
+      <Button
+        label="Save name"
+        disabled={name.trim() === saved}
+        busy={save.isPending}
+        onPress={save.mutate}
+      />
+    </Card>
+  );
+}

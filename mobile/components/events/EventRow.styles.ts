@@ -1,0 +1,27 @@
+import { StyleSheet } from "react-native";
+import { radius, space, themedStyles } from "@/theme";
+
+export const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.well },
+  thumbnail: {
+    width: 72,
+    height: 72,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    backgroundColor: colors.well,
+    overflow: "hidden",
+  },
+  image: { width: "100%", height: "100%" },
+}));

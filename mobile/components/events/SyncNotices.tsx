@@ -1,0 +1,55 @@
+import type { Queue } from "@event-organizer/door";
+import type { ReactElement } from "react";
+import { Column, Notice } from "@/components/common";
+import { getDoor, useDoorState } from "@/stores/door";
+import { countOf } from "@/utils/words";
+
+const PARKED: Record<NonNullable<Queue["parked"]>, string> = {
+  not_member:
+    "This account is not on that event's team. They are kept until a member signs in on this phone.",
+  not_found: "The server no longer has that event. They are kept on this phone.",
+};
+
+/** The state of the link, and every queue that is held up. */
+export function SyncNotices({ onRetry }: { onRetry: () => void }): ReactElement {
+  const queues = useDoorState((state) => state.queues);
+  const link = useDoorState((state) => state.link);
+  const problem = useDoorState((state) => state.linkProblem);
+  const events = useDoorState((state) => state.events);
+  const isOrphan = (queue: Queue): boolean => !events?.some(({ id }) => id === queue.eventId);
+  const isDown = link === "offline" || link === "failing";
+  const retry = (): void => {
+    getDoor().syncNow();
+    onRetry();
+  };
+
+  return (
+    <Column gap="sm">
+      {isDown ? (
+        <Notice
+          icon="cloud-offline-outline"
+          title={link === "offline" ? "Offline" : "Not syncing"}
+          message={
+            link === "offline" ? "These are the events saved on this phone." : (problem ?? "")
+          }
+          action={{ label: "Try again", onPress: retry }}
+        />
+      ) : null}
+      {queues
+        .filter((queue) => isDown || queue.parked || isOrphan(queue))
+        .map((queue) => (
+          <Notice
+            key={queue.eventId}
+            tone="warning"
+            icon="cloud-upload-outline"
+            title={`${queue.title}: ${countOf(queue.pending, "scan")} not sent`}
+            message={
+              queue.parked
+                ? PARKED[queue.parked]
+                : "They are safe here, and go as soon as they can."
+            }
+          />
+        ))}
+    </Column>
+  );
+}

@@ -1,0 +1,38 @@
+import { isClosed } from "@event-organizer/core";
+import type { LocalGuest } from "@event-organizer/door";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { Badge, ListRow, Text } from "@/components/common";
+import { useEvent } from "@/hooks/use-event";
+import { amountWords, arrivalMark, leadingTickets, typeWords } from "@/utils/guest-words";
+import { styles } from "./GuestRow.styles";
+
+export const GuestRow = memo(function GuestRow({ guest }: { guest: LocalGuest }): ReactElement {
+  const event = useEvent();
+  const navigation = useNavigation();
+  const tickets = leadingTickets(guest.tickets);
+  const mark = arrivalMark(tickets);
+  const isStruck = tickets.some(
+    (ticket) => isClosed(ticket.status) && ticket.amountPaidMinor !== null
+  );
+  return (
+    <ListRow
+      testID="guest-row"
+      truncate
+      leading={
+        <Text
+          variant="label"
+          tone="muted"
+          tabular
+          style={[styles.amount, isStruck && styles.struck]}
+        >
+          {amountWords(tickets)}
+        </Text>
+      }
+      title={guest.name}
+      detail={typeWords(event, tickets)}
+      trailing={mark ? <Badge {...mark} /> : undefined}
+      onPress={() => navigation.navigate("GuestDetail", { eventId: event.id, guestId: guest.id })}
+    />
+  );
+});

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { space } from "@/theme";
+
+export const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: "center", gap: space.sm, padding: space.lg },
+  actions: { justifyContent: "center", marginTop: space.xs },
+});

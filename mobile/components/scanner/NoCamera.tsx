@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Linking, Platform, View } from "react-native";
+import { Button, Row, Text } from "@/components/common";
+import { useEvent } from "@/hooks/use-event";
+import { styles } from "./NoCamera.styles";
+
+const WHY = "The camera reads the tickets' QR codes, and saves no pictures.";
+const HOW = Platform.select({
+  // A page cannot open the browser's settings.
+  web: "Allow it under the site settings, beside the address bar.",
+  default: "Allow it to start scanning.",
+});
+
+interface NoCameraProps {
+  /** `blocked`: only the system's settings can allow it now. */
+  reason: "denied" | "blocked" | "failed";
+  onRetry: () => void;
+}
+
+export function NoCamera({ reason, onRetry }: NoCameraProps): ReactElement {
+  const { id: eventId } = useEvent();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.panel}>
+      <Text variant="heading" role="heading" centered>
+        {reason === "failed" ? "The camera did not start" : "Camera access is off"}
+      </Text>
+      <Text tone="muted" centered>
+        {reason === "failed" ? "Close any other app that is using it." : `${WHY} ${HOW}`}
+      </Text>
+      <Row wrap style={styles.actions}>
+        {reason === "blocked" ? (
+          <Button label="Open settings" size="small" onPress={() => void Linking.openSettings()} />
+        ) : (
+          <Button label="Try again" size="small" onPress={onRetry} />
+        )}
+        <Button
+          label="Search guests"
+          icon="search-outline"
+          size="small"
+          weight="outlined"
+          onPress={() => navigation.navigate("EventHome", { eventId, screen: "Guests" })}
+        />
+      </Row>
+    </View>
+  );
+}

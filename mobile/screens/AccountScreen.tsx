@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { SERVER_URL } from "@/api/server-url";
+import { Button, Card, ListRow, Screen, Text } from "@/components/common";
+import { signOut } from "@/services/session";
+import { confirm } from "@/stores/confirm";
+import { usePendingTotal } from "@/stores/door";
+import { useSessionStore } from "@/stores/session";
+import { showError } from "@/stores/toast";
+import { countOf } from "@/utils/words";
+
+async function askThenSignOut(pending: number): Promise<void> {
+  const confirmed = await confirm(
+    pending > 0
+      ? {
+          title: `${countOf(pending, "scan")} not sent yet`,
+          message:
+            "The other doors will not know of them until a member of the event's team signs in on this phone. Get a connection first if you can.",
+          confirmLabel: "Sign out anyway",
+          cancelLabel: "Stay signed in",
+          destructive: true,
+        }
+      : {
+          title: "Sign out?",
+          message: "The guest lists leave this phone. Signing in again needs a connection.",
+          confirmLabel: "Sign out",
+        }
+  );
+  if (confirmed) await signOut();
+}
+
+export function AccountScreen(): ReactElement {
+  const user = useSessionStore((state) => state.user);
+  const pending = usePendingTotal();
+  return (
+    <Screen title="Account">
+      <Card rows>
+        <ListRow icon="person-outline" title={user?.displayName ?? ""} detail="Name" />
+        <ListRow icon="mail-outline" title={user?.email ?? "No verified address"} detail="Email" />
+        <ListRow icon="server-outline" title={SERVER_URL} detail="Server" />
+      </Card>
+      <Text variant="caption" tone="muted">
+        To join an event's team, give its owner the email address above.
+      </Text>
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        weight="outlined"
+        tone="danger"
+        onPress={() => askThenSignOut(pending).catch(showError)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { SECOND } from "@event-organizer/core";
+import { type ReactElement, useEffect } from "react";
+import {
+  CardList,
+  Column,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+} from "@/components/common";
+import { ConflictCard } from "@/components/door/ConflictCard";
+import { UndoAfterRemoval } from "@/components/door/UndoAfterRemoval";
+import { ListNotice } from "@/components/guests/ListNotice";
+import { useLocal } from "@/hooks/use-local";
+import { useScene } from "@/hooks/use-scene";
+import { getDoor } from "@/stores/door";
+import { showError } from "@/stores/toast";
+
+export function ConflictsScreen(): ReactElement {
+  const scene = useScene(5 * SECOND);
+  const { id, title } = scene.event;
+  const { data: items, error, refetch } = useLocal(["conflicts", id], (door) => door.conflicts(id));
+
+  // On leaving, so that the new ones stay marked while they are being read.
+  useEffect(() => () => void getDoor().markConflictsSeen(id).catch(showError), [id]);
+
+  function body(): ReactElement {
+    if (error)
+      return <ErrorState title="Could not read the conflicts" error={error} onRetry={refetch} />;
+    if (!items) return <LoadingState />;
+    return (
+      <CardList
+        data={items}
+        keyExtractor={({ ticket }) => ticket.id}
+        renderItem={({ item }) => <ConflictCard scene={scene} item={item} />}
+        ListHeaderComponent={
+          <Column>
+            <ListNotice />
+            <UndoAfterRemoval items={items} />
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="git-compare-outline"
+            title="No conflicts"
+            message="If two doors without signal admit the same ticket, it shows here once both have synced."
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen title="Conflicts" subtitle={title} scroll={false}>
+      {body()}
+    </Screen>
+  );
+}

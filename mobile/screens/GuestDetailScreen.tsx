@@ -1,0 +1,74 @@
+import { SECOND } from "@event-organizer/core";
+import type { LocalGuest } from "@event-organizer/door";
+import type { ReactElement } from "react";
+import {
+  CardList,
+  Column,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+  Text,
+} from "@/components/common";
+import { ListNotice } from "@/components/guests/ListNotice";
+import { TicketCard } from "@/components/guests/TicketCard";
+import { useLocal } from "@/hooks/use-local";
+import { useScene } from "@/hooks/use-scene";
+import type { ScreenProps } from "@/navigation/routes";
+import { arrivalMark, leadingTickets } from "@/utils/guest-words";
+
+function Identity({ guest }: { guest: LocalGuest }): ReactElement {
+  const tickets = leadingTickets(guest.tickets);
+  return (
+    <Column gap="xs">
+      <Text variant="heading" role="heading" selectable>
+        {guest.name}
+      </Text>
+      {[guest.email, guest.phone].filter(Boolean).map((contact) => (
+        <Text key={contact} tone="muted" selectable>
+          {contact}
+        </Text>
+      ))}
+      {tickets.length > 1 ? <Text variant="label">{arrivalMark(tickets)?.label}</Text> : null}
+      <ListNotice />
+    </Column>
+  );
+}
+
+export function GuestDetailScreen({ route }: ScreenProps<"GuestDetail">): ReactElement {
+  const { eventId, guestId } = route.params;
+  const scene = useScene(5 * SECOND);
+  const {
+    data: guest,
+    error,
+    refetch,
+  } = useLocal(["guest", eventId, guestId], (door) => door.guest(eventId, guestId));
+
+  function body(): ReactElement {
+    if (error)
+      return <ErrorState title="Could not read this guest" error={error} onRetry={refetch} />;
+    if (guest === undefined) return <LoadingState />;
+    if (guest === null) {
+      return (
+        <EmptyState
+          icon="person-outline"
+          title="Not on this phone's list"
+          message="The guest appears here once the list has caught up."
+        />
+      );
+    }
+    return (
+      <CardList
+        data={guest.tickets}
+        ListHeaderComponent={<Identity guest={guest} />}
+        renderItem={({ item }) => <TicketCard scene={scene} ticket={item} />}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Guest" subtitle={scene.event.title} scroll={false}>
+      {body()}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { type GuestFilter, LIMITS } from "@event-organizer/core";
+import type { LocalGuest } from "@event-organizer/door";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import {
+  Button,
+  Choice,
+  EmptyState,
+  Field,
+  IconButton,
+  LoadingState,
+  Page,
+  PagedList,
+  Row,
+} from "@/components/common";
+import { GuestRow } from "@/components/guests/GuestRow";
+import { ListNotice } from "@/components/guests/ListNotice";
+import { useEvent, useOpenEvent } from "@/hooks/use-event";
+import { useLocalPages } from "@/hooks/use-local";
+import { getDoor, useDoorState } from "@/stores/door";
+import { useStyles } from "./GuestsScreen.styles";
+
+const PAGE = 40;
+const FILTERS: { value: GuestFilter; label: string }[] = [
+  { value: "all", label: "All" },
+  { value: "checkedIn", label: "Checked in" },
+  { value: "notCheckedIn", label: "Not checked in" },
+  { value: "refunded", label: "Refunded" },
+];
+
+function NoGuests({ isNarrowed }: { isNarrowed: boolean }): ReactElement {
+  const isReady = useOpenEvent((open) => open.ready);
+  const isDown = useDoorState(({ link }) => link === "offline" || link === "failing");
+  if (!isReady && !isDown) return <LoadingState label="Getting the guest list" />;
+  if (!isReady) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="The guest list has not arrived"
+        message="Connect once to download it."
+      >
+        <Button label="Try again" weight="outlined" onPress={() => getDoor().syncNow()} />
+      </EmptyState>
+    );
+  }
+  return isNarrowed ? (
+    <EmptyState
+      icon="search-outline"
+      title="No guests found"
+      message="Try fewer letters, or another filter."
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title="No guests yet"
+      message="They appear here as tickets are sold or issued."
+    />
+  );
+}
+
+export function GuestsScreen(): ReactElement {
+  const styles = useStyles();
+  const { id: eventId } = useEvent();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState("");
+  const [filter, setFilter] = useState<GuestFilter>("all");
+  const pages = useLocalPages<LocalGuest, string>(
+    ["guests", eventId, query, filter],
+    async (door, after) => {
+      const { guests, next } = await door.searchGuests(eventId, {
+        query,
+        filter,
+        after,
+        limit: PAGE,
+      });
+      return { items: guests, next };
+    }
+  );
+
+  return (
+    <Page scroll={false}>
+      <View style={styles.controls}>
+        <Row>
+          <Field
+            label="Search guests"
+            labelHidden
+            icon="search-outline"
+            placeholder="Name, email or phone"
+            value={query}
+            onChangeText={setQuery}
+            maxLength={LIMITS.searchLength}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="search"
+            trailing={
+              query ? (
+                <IconButton
+                  icon="close"
+                  label="Clear search"
+                  tone="muted"
+                  onPress={() => setQuery("")}
+                />
+              ) : null
+            }
+            style={styles.search}
+          />
+          <IconButton
+            icon="add"
+            label="Issue ticket"
+            filled
+            onPress={() => navigation.navigate("IssueTicket", { eventId })}
+          />
+        </Row>
+        <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
+        <ListNotice />
+      </View>
+      <PagedList
+        pages={pages}
+        renderItem={({ item }) => <GuestRow guest={item} />}
+        errorTitle="Could not read the guest list"
+        empty={<NoGuests isNarrowed={query !== "" || filter !== "all"} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+// build.mjs web|native [OUT_DIR]
+import { execFileSync } from "node:child_process";
+import { createRequire } from "node:module";
+import { join, resolve } from "node:path";
+import { generateSW } from "workbox-build";
+
+const app = join(import.meta.dirname, "..");
+const [target, outDir] = process.argv.slice(2);
+
+function exportApp(folder, ...flags) {
+  const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
+  execFileSync(process.execPath, [expo, "export", "--output-dir", folder, ...flags], {
+    cwd: app,
+    stdio: "inherit",
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+}
+
+async function addServiceWorker(folder) {
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ["**/*"],
+    // The default leaves out node_modules, which is in the path of the font and the WebAssembly.
+    globIgnores: ["metadata.json"],
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    swDest: join(folder, "service-worker.js"),
+    navigateFallback: "/index.html",
+    navigateFallbackDenylist: [/^\/(?:api|demo)(?:[/?]|$)/],
+    // A hashed name cannot be stale, so the copy that the page has just fetched will do.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+}
+
+if (target === "web") {
+  const folder = outDir ? resolve(process.env.INIT_CWD ?? ".", outDir) : join(app, "dist");
+  exportApp(folder, "--platform", "web");
+  await addServiceWorker(folder);
+} else {
+  // Hermes's compiler does not run on every machine. The store build makes its own bytecode.
+  const folder = outDir
+    ? resolve(process.env.INIT_CWD ?? ".", outDir)
+    : join(app, ".expo", "native");
+  exportApp(folder, "--platform", "ios", "--platform", "android", "--no-bytecode");
+}
