@@ -1,0 +1,121 @@
+import { MINUTE } from "@event-organizer/core";
+import { ticketsOnServer, usedOnServer } from "./support/door";
+import {
+  addMember,
+  buyTickets,
+  createEvent,
+  expect,
+  scanOf,
+  test,
+  underWay,
+} from "./support/fixtures";
+
+test(
+  "acceptance 8: part of a phone number finds its guest, offline too",
+  { tag: "@smoke" },
+  async ({ server, owner, newPhone }) => {
+    const event = await createEvent(owner, underWay());
+    const others = Array.from({ length: 18 }, (_, n) => ({
+      name: `Guest ${n}`,
+      phone: `+49 30 5550${n}`,
+    }));
+    await buyTickets(server, event, [
+      ...others,
+      { name: "Ana de la Vega", phone: "+44 7700 900-123", amountPaidMinor: 1250 },
+      { name: "Иван Петров", phone: "+44 7700 900-456" },
+    ]);
+    const phone = await newPhone({ as: owner });
+    const rows = phone.page.getByTestId("guest-row");
+    const search = phone.page.getByLabel("Search guests");
+    await phone.page.goto(`/events/${event.id}/guests`);
+    await search.fill("900123");
+    await expect(rows).toHaveText([/^€12\.50Ana de la VegaEntry/]);
+
+    await phone.goOffline();
+    await search.fill("900 45");
+    await expect(rows).toHaveText([/^€20\.00Иван Петров/]);
+    await search.fill("%");
+    await expect(phone.page.getByText("No guests found")).toBeVisible();
+  }
+);
+
+test("a check-in by hand and its undo work offline, and both reach the server", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  await buyTickets(server, event, 2);
+  const phone = await newPhone({ as: owner });
+  const rows = phone.page.getByTestId("guest-row");
+  const status = phone.page.getByTestId("ticket-status");
+  await phone.page.goto(`/events/${event.id}/guests`);
+  await expect(rows).toHaveCount(2);
+  await phone.goOffline();
+
+  await rows.first().click();
+  await phone.button("Check in").click();
+  await expect(status).toHaveText("Checked in");
+  await phone.button("Back").click();
+  await phone.page.getByRole("radio", { name: "Checked in", exact: true }).click();
+  await expect(rows).toHaveText([/Guest 1/]);
+
+  await rows.click();
+  await phone.button("Undo check-in").click();
+  await expect(status).toHaveText("Not checked in");
+  await expect(phone.page.getByTestId("admission")).toContainText(
+    /by hand by Demo Owner.*undone at/
+  );
+
+  await phone.goOnline();
+  const admissions = async () =>
+    (await ticketsOnServer(owner, event)).flatMap((ticket) => ticket.admissions);
+  await expect.poll(admissions).toMatchObject([{ manual: true, undoneAt: expect.any(String) }]);
+  expect(await usedOnServer(owner, event)).toBe(0);
+});
+
+test("Undo is not offered after ten minutes, nor to door staff, who see no amounts", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const [early] = await buyTickets(server, event, [
+    { name: "Early" },
+    { name: "Late", amountPaidMinor: 0 },
+  ]);
+  await owner.post(`/events/${event.id}/scans`, {
+    deviceId: "gate",
+    scans: [scanOf(early, Date.now() - 11 * MINUTE)],
+  });
+
+  const phone = await newPhone({ as: owner });
+  await phone.page.goto(`/events/${event.id}/guests`);
+  await phone.page.getByText("Early").click();
+  await expect(phone.page.getByTestId("admission")).toBeVisible();
+  await expect(phone.button("Undo check-in")).toBeHidden();
+
+  const door = await newPhone({ as: await addMember(server, owner, event, "door") });
+  await door.page.goto(`/events/${event.id}/guests`);
+  await expect(door.page.getByTestId("guest-row")).toHaveText([/^PaidEarly/, /^FreeLate/]);
+  await door.page.getByText("Late").click();
+  await door.button("Check in").click();
+  await expect(door.page.getByTestId("admission")).toBeVisible();
+  await expect(door.button("Undo check-in")).toBeHidden();
+});
+
+test("a long list loads page after page as it scrolls", async ({ server, owner, newPhone }) => {
+  const event = await createEvent(owner, underWay());
+  await buyTickets(server, event, [
+    ...Array.from({ length: 150 }, (_, n) => ({ name: `Guest ${n}` })),
+    { name: "Zoe" },
+  ]);
+  const phone = await newPhone({ as: owner });
+  await phone.page.goto(`/events/${event.id}/guests`);
+  await phone.page.getByTestId("guest-row").first().hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 4000);
+    await expect(phone.page.getByText("Zoe")).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  expect(await phone.page.getByTestId("guest-row").count()).toBeLessThan(150);
+});

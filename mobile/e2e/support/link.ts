@@ -1,0 +1,35 @@
+import { once } from "node:events";
+import { createServer, request } from "node:http";
+import type { AddressInfo } from "node:net";
+
+/** `hanging`: requests go nowhere. `deaf`: the server acts on them, and its replies are lost. */
+export type LinkState = "up" | "cut" | "hanging" | "deaf";
+
+/** A proxy that carries all of one phone's traffic, its service worker's too, to the given hosts. */
+export async function startLink(hosts: string[]) {
+  let state: LinkState = "up";
+  const proxy = createServer((incoming, outgoing) => {
+    const { url = "", method, headers } = incoming;
+    if (state === "cut" || !hosts.includes(new URL(url).host)) return void outgoing.destroy();
+    if (state === "hanging") return;
+    const onward = request(url, { method, headers, agent: false }, (reply) => {
+      if (state !== "up") return void outgoing.destroy();
+      reply.pipe(outgoing.writeHead(reply.statusCode!, reply.headers));
+    });
+    onward.on("error", () => outgoing.destroy());
+    outgoing.on("close", () => onward.destroy());
+    incoming.pipe(onward);
+  });
+  await once(proxy.listen(0, "127.0.0.1"), "listening");
+  return {
+    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    set(next: LinkState) {
+      state = next;
+      if (next !== "up") proxy.closeAllConnections();
+    },
+    close() {
+      proxy.close();
+      proxy.closeAllConnections();
+    },
+  };
+}
