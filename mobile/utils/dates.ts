@@ -6,6 +6,7 @@ export type Venue = Pick<Event, "timezone" | "days">;
 type Instant = string | number;
 
 const DAY_FORMAT = "ddd D MMM";
+export const DATE_TIME_FORMAT = `${DAY_FORMAT} YYYY, HH:mm`;
 
 /** `2027-06-11` as "Fri 11 Jun". */
 export function formatDate(date: string): string {
@@ -18,7 +19,7 @@ export function formatTime(venue: Venue, instant: Instant): string {
 
 /** "Fri 11 Jun 2027, 22:00". */
 export function formatDateTime(venue: Venue, instant: Instant): string {
-  return venueClock(venue, instant).format(`${DAY_FORMAT} YYYY, HH:mm`);
+  return venueClock(venue, instant).format(DATE_TIME_FORMAT);
 }
 
 /** "22:04" today, and "Fri 11 Jun, 22:04" on any other day. */

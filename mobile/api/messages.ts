@@ -1,0 +1,34 @@
+import {
+  type Message,
+  type MessageInput,
+  type MessageList,
+  messageListSchema,
+  messageSchema,
+  recipientCountSchema,
+} from "@event-organizer/core";
+import { eventPath } from "@event-organizer/door";
+import { api } from "./client";
+
+const messagesPath = (eventId: string): string => `${eventPath(eventId)}/messages`;
+
+export function listMessages(eventId: string): Promise<MessageList> {
+  return api().read(messageListSchema, { url: messagesPath(eventId) });
+}
+
+export async function countRecipients(
+  eventId: string,
+  { audience, channels }: Pick<MessageInput, "audience" | "channels">
+): Promise<number> {
+  const url = `${messagesPath(eventId)}/recipients`;
+  const params = { audience, channels: channels.join(",") };
+  return (await api().read(recipientCountSchema, { url, params })).recipientCount;
+}
+
+export function sendMessage(eventId: string, data: MessageInput): Promise<Message> {
+  return api().read(messageSchema, { method: "POST", url: messagesPath(eventId), data });
+}
+
+export function retryMessage({ eventId, id }: Message): Promise<Message> {
+  const url = `${messagesPath(eventId)}/${encodeURIComponent(id)}/retry`;
+  return api().read(messageSchema, { method: "POST", url, data: {} });
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { Card, FormField } from "@/components/common";
+import type { IssueValues } from "./form";
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
+
+export function GuestFields(): ReactElement {
+  return (
+    <Card>
+      <FormField<IssueValues>
+        {...VERBATIM}
+        name="name"
+        label="Guest's name"
+        autoCapitalize="words"
+      />
+      <FormField<IssueValues>
+        {...VERBATIM}
+        name="email"
+        label="Email (optional)"
+        hint="The ticket is sent here."
+        inputMode="email"
+      />
+      <FormField<IssueValues> {...VERBATIM} name="phone" label="Phone (optional)" inputMode="tel" />
+      <FormField<IssueValues>
+        {...VERBATIM}
+        name="telegramHandle"
+        label="Telegram (optional)"
+        placeholder="@name"
+        hint="They get the ticket there after opening the link on the next screen."
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,150 @@
+import {
+  type Event,
+  ISSUE_ACTIONS,
+  type IssueMode,
+  may,
+  type Ticket,
+  type TicketType,
+  verdictFor,
+} from "@event-organizer/core";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useState } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { Choice, Labelled, OfflineNotice, Page } from "@/components/common";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { getDoor } from "@/stores/door";
+import { CashField } from "./CashField";
+import { ExchangeFields } from "./ExchangeFields";
+import { BLANK_ISSUE, issueFormSchema, obstacleTo } from "./form";
+import { GuestFields } from "./GuestFields";
+import { IssueFooter } from "./IssueFooter";
+import { TicketSearch } from "./TicketSearch";
+import { TypeChoice } from "./TypeChoice";
+import { Unanswered, UNANSWERED_WARNING } from "./Unanswered";
+import { type Completed, useIssue } from "./use-issue";
+
+const MODES = [
+  { value: "cash", label: "Cash sale" },
+  { value: "invitation", label: "Invitation" },
+  { value: "exchange", label: "Exchange" },
+] as const;
+
+export interface IssueStart {
+  mode: IssueMode;
+  ticketTypeId?: string;
+  replaced?: Ticket;
+}
+
+interface IssueFormProps {
+  event: Event;
+  start: IssueStart;
+  onIssued: (completed: Completed) => void;
+  onGiveUp: () => void;
+}
+
+export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps): ReactElement {
+  const modes = MODES.filter(({ value }) => may(event.role, ISSUE_ACTIONS[value]));
+  const admitsNow = ({ id }: TicketType): boolean =>
+    verdictFor({ status: "valid", ticketTypeId: id }, event, getDoor().now()) === "ok";
+  const types = event.ticketTypes;
+
+  const [mode, setMode] = useState(start.mode);
+  const [replaced, setReplaced] = useState(start.replaced ?? null);
+  const [sameGuest, setSameGuest] = useState(true);
+  // Fixed at the start: a type that sells out must not give way to another under the seller's thumb.
+  const [typeId, setTypeId] = useState(() => {
+    const onSale = types.filter((type) => !obstacleTo(mode, type, event.role, null));
+    return start.ticketTypeId ?? (onSale.find(admitsNow) ?? onSale[0])?.id;
+  });
+  const type = types.find(({ id }) => id === typeId) ?? types[0]!;
+
+  const isCash = mode === "cash";
+  const isExchange = mode === "exchange";
+  const priceMinor = type.currentWave?.priceMinor ?? 0;
+  const terms = { mode, keepsGuest: isExchange && sameGuest, priceMinor, currency: event.currency };
+  const form = useForm({
+    defaultValues: BLANK_ISSUE,
+    resolver: zodResolver(issueFormSchema(terms)),
+  });
+  const action = useIssue(event, onIssued);
+  const { unanswered } = action;
+  useLeaveGuard(
+    form.formState.isDirty || unanswered !== null,
+    unanswered
+      ? UNANSWERED_WARNING
+      : { title: "Discard this ticket?", message: "It has not been issued." }
+  );
+
+  function submit(checkIn: boolean): void {
+    void form.handleSubmit((details) => {
+      const issue = {
+        ...details,
+        eventId: event.id,
+        ticketTypeId: type.id,
+        mode,
+        replacesTicketId: isExchange ? replaced?.id : null,
+        expectedPriceMinor: isCash ? priceMinor : null,
+      };
+      action.run({ issue, checkIn });
+    })();
+  }
+
+  function replace(ticket: Ticket): void {
+    setReplaced(ticket);
+    setTypeId(ticket.ticketTypeId);
+  }
+
+  if (unanswered) {
+    return (
+      <Page>
+        <Unanswered
+          cause={action.error?.message}
+          isRetrying={action.isBusy}
+          onRetry={() => action.run(unanswered)}
+          onGiveUp={onGiveUp}
+        />
+      </Page>
+    );
+  }
+
+  const isSearching = isExchange && !replaced;
+  const footer = isSearching ? null : (
+    <IssueFooter
+      terms={terms}
+      obstacle={obstacleTo(mode, type, event.role, replaced)}
+      admitsNow={admitsNow(type)}
+      action={action}
+      onSubmit={submit}
+    />
+  );
+  return (
+    <FormProvider {...form}>
+      <Page footer={footer}>
+        <OfflineNotice message="Issuing a ticket needs the server. Take no cash until it is back." />
+        {modes.length > 1 ? (
+          <Choice label="Kind of ticket" options={modes} value={mode} onChange={setMode} />
+        ) : null}
+        {isExchange && replaced ? (
+          <ExchangeFields
+            event={event}
+            replaced={replaced}
+            keepsGuest={sameGuest}
+            onKeepsGuest={setSameGuest}
+            onClear={() => setReplaced(null)}
+          />
+        ) : null}
+        {isSearching ? (
+          <TicketSearch event={event} onChoose={replace} />
+        ) : (
+          <>
+            <Labelled label="Ticket type">
+              <TypeChoice types={types} value={type.id} showsPrice={isCash} onChange={setTypeId} />
+            </Labelled>
+            {isCash ? <CashField terms={terms} /> : null}
+            {terms.keepsGuest ? null : <GuestFields />}
+          </>
+        )}
+      </Page>
+    </FormProvider>
+  );
+}

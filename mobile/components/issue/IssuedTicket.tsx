@@ -1,0 +1,90 @@
+import { type Event, formatMoney } from "@event-organizer/core";
+import { type ReactElement, useState } from "react";
+import { Button, Card, Choice, Column, Notice, Page, QrCode, Row, Text } from "@/components/common";
+import { TelegramLink } from "@/components/tickets/TelegramLink";
+import { typeName } from "@/utils/door-words";
+import type { Completed } from "./use-issue";
+
+const CODES = [
+  { value: "ticket", label: "Ticket" },
+  { value: "telegram", label: "Telegram link" },
+] as const;
+
+const DONE = { cash: "Ticket sold", invitation: "Invitation issued", exchange: "Ticket exchanged" };
+
+interface IssuedTicketProps {
+  event: Event;
+  completed: Completed;
+  onAnother: () => void;
+  onDone: () => void;
+}
+
+export function IssuedTicket(props: IssuedTicketProps): ReactElement {
+  const { event, completed, onAnother, onDone } = props;
+  const { ticket, guest, issue, outcome, changeMinor, telegramLink } = completed;
+  const [code, setCode] = useState<"ticket" | "telegram">("ticket");
+  const isCheckedIn = outcome?.kind === "verdict" && outcome.result === "ok";
+
+  const footer = (
+    <Row>
+      <Column grow>
+        <Button label="Issue another" weight="outlined" onPress={onAnother} />
+      </Column>
+      <Column grow>
+        <Button label="Done" onPress={onDone} />
+      </Column>
+    </Row>
+  );
+  return (
+    <Page footer={footer}>
+      <Notice
+        tone="success"
+        title={isCheckedIn ? "Sold and checked in" : DONE[issue.mode]}
+        message={
+          isCheckedIn ? "The guest can go in." : "The guest can take a photo of the code below."
+        }
+      />
+      {outcome && !isCheckedIn ? (
+        <Notice
+          tone="warning"
+          message="The check-in did not go through. Check them in from Guests."
+        />
+      ) : null}
+      {changeMinor ? (
+        <Card>
+          <Row accessible testID="change-due">
+            <Column grow>
+              <Text variant="strong">Change to give</Text>
+            </Column>
+            <Text variant="title" tabular>
+              {formatMoney(changeMinor, ticket.currency)}
+            </Text>
+          </Row>
+        </Card>
+      ) : null}
+      <Card>
+        <Column gap="xs">
+          <Text variant="heading" centered>
+            {guest.name}
+          </Text>
+          <Text tone="muted" centered>
+            {typeName(event, ticket)}
+          </Text>
+        </Column>
+        {code === "telegram" && telegramLink ? (
+          <TelegramLink link={telegramLink} />
+        ) : (
+          <>
+            <QrCode text={ticket.code} label="Ticket QR code" />
+            <Text variant="caption" tone="muted" centered selectable tabular testID="ticket-code">
+              {ticket.code}
+            </Text>
+          </>
+        )}
+        {telegramLink ? (
+          <Choice label="Code to show" options={CODES} value={code} onChange={setCode} />
+        ) : null}
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import { type Event, type Issue, type Issued, may } from "@event-organizer/core";
+import { failedWith, type ScanOutcome } from "@event-organizer/door";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { readEvent } from "@/api/events";
+import { mayHaveSucceeded } from "@/api/outcome";
+import { issueTicket } from "@/api/tickets";
+import { type Action, useAction } from "@/hooks/use-action";
+import { confirm } from "@/stores/confirm";
+import { getDoor } from "@/stores/door";
+import { showError } from "@/stores/toast";
+
+export interface Order {
+  issue: Issue;
+  checkIn: boolean;
+}
+
+export interface Completed extends Issued {
+  issue: Issue;
+  /** Of the check-in, when one was asked for. */
+  outcome: ScanOutcome | null;
+}
+
+function confirmOverCapacity(): Promise<boolean> {
+  return confirm({
+    title: "This ticket type is sold out",
+    message: "One more invitation takes it over its capacity.",
+    confirmLabel: "Invite anyway",
+  });
+}
+
+/** Null when the owner declines to go over capacity. */
+async function send(event: Event, issue: Issue): Promise<Issued | null> {
+  try {
+    return await issueTicket(issue);
+  } catch (error) {
+    const mayExceed = issue.mode === "invitation" && may(event.role, "exceedCapacity");
+    if (mayExceed && failedWith(error, "sold_out")) {
+      return (await confirmOverCapacity()) ? issueTicket({ ...issue, overCapacity: true }) : null;
+    }
+    if (failedWith(error, "conflict", "sold_out", "no_price")) {
+      // The screen showed an old price or stock.
+      await readEvent(event.id).then(getDoor().rememberEvent).catch(console.warn);
+    }
+    throw error;
+  }
+}
+
+/** Issues one ticket, however often it is run. */
+export function useIssue(
+  event: Event,
+  onIssued: (completed: Completed) => void
+): Action<Order> & { unanswered: Order | null } {
+  const [id] = useState(randomUUID);
+  const [unanswered, setUnanswered] = useState<Order | null>(null);
+
+  async function place(order: Order): Promise<void> {
+    const { issue, checkIn } = order;
+    const issued = await send(event, { ...issue, id }).catch((error: unknown) => {
+      setUnanswered(mayHaveSucceeded(error) ? order : null);
+      throw error;
+    });
+    if (!issued) return setUnanswered(null);
+    const door = getDoor();
+    // The ticket exists now, whether or not this phone can store it.
+    await door.rememberTicket(issued.ticket).catch(showError);
+    const outcome = checkIn
+      ? await door.scan(event.id, issued.ticket.code, { manual: true })
+      : null;
+    onIssued({ ...issued, issue, outcome });
+  }
+
+  return { ...useAction(place, { errorInline: true }), unanswered };
+}

@@ -1,0 +1,31 @@
+import type { DoorStatus } from "@event-organizer/core";
+import type { ReactElement } from "react";
+import { Notice } from "@/components/common";
+import { useScene } from "@/hooks/use-scene";
+import { formatMoment } from "@/utils/dates";
+import { doorName } from "@/utils/door-words";
+import { countOf } from "@/utils/words";
+import { unsyncedDoors } from "./unsynced-doors";
+
+export function UnsyncedDoorsNotice(): ReactElement | null {
+  const scene = useScene();
+  const { event, now } = scene;
+  const doors = unsyncedDoors(event, scene.state.open?.doors ?? [], now);
+  if (doors.length === 0) return null;
+
+  function describe({ deviceId, pending, lastSeenAt }: DoorStatus): string {
+    const state =
+      pending > 0
+        ? `${countOf(pending, "scan")} pending`
+        : `last heard from ${formatMoment(event, lastSeenAt, now)}`;
+    return `${doorName(scene, deviceId)}: ${state}`;
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      title="Some check-ins may be missing"
+      message={[...doors.map(describe), "Let these doors sync before you send."].join("\n")}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { Card, Column, Text } from "@/components/common";
+import { styles } from "./Figure.styles";
+
+interface FigureProps {
+  label: string;
+  value: string;
+  detail: string;
+  /** Takes a row to itself. */
+  wide?: boolean;
+}
+
+export function Figure({ label, value, detail, wide }: FigureProps): ReactElement {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}, ${detail}`}
+      style={wide ? styles.wide : styles.half}
+    >
+      <Column gap="xs">
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+        <Text variant="title" tabular>
+          {value}
+        </Text>
+        <Text variant="caption" tone="muted" tabular>
+          {detail}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

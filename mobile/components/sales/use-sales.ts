@@ -1,0 +1,37 @@
+import { type Event, statsSchema } from "@event-organizer/core";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { z } from "zod";
+import { readStats } from "@/api/sales";
+import { useServerQuery } from "@/hooks/use-server-query";
+import { readCached, writeCached } from "@/services/user-cache";
+import { getDoor } from "@/stores/door";
+
+// Both ranges are read together, so that the toggle works offline.
+const figuresSchema = z.object({ 7: statsSchema, 30: statsSchema, readAt: z.string() });
+export type Figures = z.infer<typeof figuresSchema>;
+
+const cacheKey = (eventId: string): string => `sales:${eventId}`;
+
+async function readFigures(eventId: string): Promise<Figures> {
+  const [week, month] = await Promise.all([readStats(eventId, 7), readStats(eventId, 30)]);
+  const figures = { 7: week, 30: month, readAt: getDoor().now() };
+  writeCached(cacheKey(eventId), figures).catch(console.warn);
+  return figures;
+}
+
+/** The server's figures, or those last stored on the phone. */
+export function useSales({ id, sold }: Event): { figures: Figures | null; query: UseQueryResult } {
+  const client = useQueryClient();
+  const query = useServerQuery(["sales", id], () => readFigures(id));
+  const stored = useQuery({
+    queryKey: ["stored-sales", id],
+    queryFn: () => readCached(cacheKey(id), figuresSchema),
+  });
+
+  useEffect(() => {
+    void client.invalidateQueries({ queryKey: ["sales", id] }, { cancelRefetch: false });
+  }, [client, id, sold]);
+
+  return { figures: query.data ?? stored.data ?? null, query };
+}

@@ -1,0 +1,96 @@
+import { type Event, isClosed, may, type Ticket } from "@event-organizer/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { readGuestDetail } from "@/api/tickets";
+import { Button, Notice, Row, Text } from "@/components/common";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useServerQuery } from "@/hooks/use-server-query";
+import { ResendButton } from "./ResendButton";
+import { styles } from "./TicketActions.styles";
+import { TicketRecord } from "./TicketRecord";
+import { useRefund } from "./use-refund";
+
+/** The part of a ticket's card that needs the server. */
+export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket }): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { eventId, guestId } = ticket;
+  const guest = useServerQuery(
+    ["guest-record", eventId, guestId],
+    () => readGuestDetail(eventId, guestId),
+    {
+      isChanging: ({ tickets }) =>
+        tickets.some(({ deliveries }) => deliveries.some(({ status }) => status === "queued")),
+    }
+  );
+  const reload = (): void => void guest.refetch();
+  const refund = useRefund(ticket, reload);
+
+  const record = guest.data?.tickets.find(({ id }) => id === ticket.id);
+  const isOpen = !isClosed(ticket.status);
+  const isRefundPending = isOpen && record?.refundPending === true;
+  const canResend = isOpen && may(event.role, "resend");
+  const canExchange = ticket.status === "valid" && may(event.role, "exchange");
+  const canRefund = isOpen && ticket.refundable && may(event.role, "refund");
+  const look = { weight: "outlined", size: "small", style: styles.button } as const;
+
+  return (
+    <>
+      {isRefundPending && !refund.isBusy ? (
+        <Notice
+          tone="warning"
+          title="Refund pending"
+          message="The payment service has not confirmed it. A retry cannot pay twice."
+        />
+      ) : null}
+      {canResend || canExchange || canRefund ? (
+        <>
+          <Row wrap>
+            {canResend ? (
+              <ResendButton
+                ticket={ticket}
+                telegramLink={guest.data?.telegramLink}
+                onQueued={reload}
+                style={styles.button}
+              />
+            ) : null}
+            {canExchange ? (
+              <Button
+                {...look}
+                label="Exchange"
+                disabled={!isOnline || isRefundPending}
+                onPress={() =>
+                  navigation.navigate("IssueTicket", {
+                    eventId,
+                    guestId,
+                    replacesTicketId: ticket.id,
+                  })
+                }
+              />
+            ) : null}
+            {canRefund ? (
+              <Button
+                {...look}
+                label={isRefundPending ? "Retry refund" : "Refund"}
+                tone="danger"
+                disabled={!isOnline}
+                busy={refund.isBusy}
+                onPress={refund.run}
+              />
+            ) : null}
+          </Row>
+          {isOnline ? null : (
+            <Text variant="caption" tone="muted">
+              These need a connection.
+            </Text>
+          )}
+        </>
+      ) : null}
+      <TicketRecord
+        ticket={ticket}
+        deliveries={record?.deliveries ?? []}
+        scans={guest.data?.scans ?? []}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Delivery, GuestDetail, Ticket } from "@event-organizer/core";
+import type { ReactElement } from "react";
+import { Column, Icon, type IconName, Row, Text } from "@/components/common";
+import { CHANNEL_NAMES } from "@/components/messages/labels";
+import { useScene } from "@/hooks/use-scene";
+import type { Tone } from "@/theme";
+import { doorName, exactMoment, memberName, resultWord } from "@/utils/door-words";
+import { joinParts } from "@/utils/words";
+
+const MOST_REFUSALS = 10;
+
+const DELIVERIES: Record<Delivery["status"], { word: string; icon: IconName; tone: Tone }> = {
+  queued: { word: "on its way", icon: "time-outline", tone: "muted" },
+  sent: { word: "sent", icon: "checkmark-done-outline", tone: "muted" },
+  failed: { word: "failed", icon: "alert-circle-outline", tone: "danger" },
+};
+
+function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
+  return (
+    <Row>
+      <Icon name={icon} size={16} tone={tone} />
+      <Column grow>
+        <Text variant="caption" tone={tone}>
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+interface TicketRecordProps {
+  ticket: Ticket;
+  deliveries: Delivery[];
+  scans: GuestDetail["scans"];
+}
+
+/** What only the server knows of a ticket: its deliveries, and the scans that were turned away. */
+export function TicketRecord({
+  ticket,
+  deliveries,
+  scans,
+}: TicketRecordProps): ReactElement | null {
+  const scene = useScene();
+  const refusals = scans.flatMap(({ id, shown, scannedAt, deviceId, userId, ticketCode }) => {
+    if (shown === "ok" || ticketCode !== ticket.code) return [];
+    const text = joinParts(
+      `Turned away: ${resultWord(shown, ticket).toLowerCase()}`,
+      exactMoment(scene, scannedAt),
+      doorName(scene, deviceId),
+      memberName(scene, userId)
+    );
+    return <Line key={id} icon="close-circle-outline" tone="muted" text={text} />;
+  });
+  if (refusals.length + deliveries.length === 0) return null;
+
+  return (
+    <Column gap="sm">
+      {refusals.slice(-MOST_REFUSALS)}
+      {deliveries.map(({ channel, status, error }) => {
+        const { word, ...look } = DELIVERIES[status];
+        const text = joinParts(`${CHANNEL_NAMES[channel]} ${word}`, status !== "sent" && error);
+        return <Line key={channel} {...look} text={text} />;
+      })}
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Event } from "@event-organizer/core";
+import { useNavigation } from "@react-navigation/native";
+import { type ComponentProps, type ReactElement, useState } from "react";
+import { EmptyState, Screen } from "@/components/common";
+import { EventForm } from "@/components/event-form/EventForm";
+import { blankValues, copyOf, valuesOf } from "@/components/event-form/values";
+import type { ScreenProps, StackRoutes } from "@/navigation/routes";
+import { getDoor } from "@/stores/door";
+import { phoneZone } from "@/utils/zones";
+
+function latestCurrency(events: readonly Event[]): string {
+  const [latest] = [...events].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return latest?.currency ?? "EUR";
+}
+
+function startOf(params: StackRoutes["EventForm"]): ComponentProps<typeof EventForm> | null {
+  const door = getDoor();
+  const events = door.getState().events ?? [];
+  if (params?.editId) {
+    const original = events.find(({ id }) => id === params.editId);
+    return original ? { original, defaultValues: valuesOf(original) } : null;
+  }
+  const source = events.find(({ id }) => id === params?.copyFromId);
+  return {
+    original: null,
+    defaultValues: source
+      ? copyOf(source)
+      : blankValues(door.now(), phoneZone(), latestCurrency(events)),
+  };
+}
+
+export function EventFormScreen({ route }: ScreenProps<"EventForm">): ReactElement {
+  const navigation = useNavigation();
+  const [start] = useState(() => startOf(route.params));
+  return start ? (
+    <EventForm {...start} />
+  ) : (
+    <Screen title="Edit event" onBack={navigation.goBack}>
+      <EmptyState
+        icon="calendar-outline"
+        title="That event is not on this phone"
+        message="Go back, and open it from your events."
+      />
+    </Screen>
+  );
+}
