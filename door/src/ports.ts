@@ -23,10 +23,13 @@ export interface Clock {
   now(): number;
   /** Returns a function that cancels the call. */
   after(ms: number, call: () => void): () => void;
+  /** From 0 to 1. Spreads retries, so that a venue's phones do not all call at once. */
+  jitter(): number;
 }
 
 export const systemClock: Clock = {
   now: () => Date.now(),
+  jitter: () => Math.random(),
   after(ms, call) {
     const timer = setTimeout(call, ms);
     return () => clearTimeout(timer);

@@ -55,7 +55,7 @@ export class Loop {
         failures = 0;
       } catch {
         const ceiling = Math.min(FIRST_RETRY_MS * 2 ** failures++, this.job.longestRetryMs());
-        restMs = ceiling * (0.5 + Math.random() / 2);
+        restMs = ceiling * (0.5 + this.clock.jitter() / 2);
       }
       if (!this.isWoken && restMs !== 0) await this.rest(restMs);
     }

@@ -1,0 +1,126 @@
+import { MINUTE } from "@event-organizer/core";
+import { describe, expect, test } from "vitest";
+import { buyTickets } from "../../server/tests/support/builders";
+import { bodyOf } from "../../server/tests/support/caller";
+import { backUp } from "./support/backup";
+import { at, startNight } from "./support/night";
+
+test.each(["earlier", "later"])("two doors agree when the %s one syncs first", async (first) => {
+  const { server, event, tickets, phone } = await startNight();
+  const doors = { earlier: await phone(), later: await phone() };
+  server.clock.set(at("23:00"));
+  await doors.earlier.verdict(event, tickets[0]);
+  server.clock.set(at("23:05"));
+  await doors.later.verdict(event, tickets[0]);
+  for (const door of [doors[first], doors.earlier, doors.later, doors.earlier])
+    await door.sync(event);
+
+  for (const door of Object.values(doors)) {
+    expect(await door.conflicts(event)).toEqual(["Guest 1: admittedTwice"]);
+    expect((await door.state()).open).toMatchObject({ arrived: 1, conflicts: 1, newConflicts: 1 });
+  }
+  expect(await doors.later.door.history(event.id)).toMatchObject([
+    { shown: "ok", result: "used", ticket: { checkedInAt: at("23:00") } },
+  ]);
+  expect(await doors.earlier.door.history(event.id)).toMatchObject([{ result: "ok" }]);
+});
+
+test("a conflict that was seen is new again when a third door joins it", async () => {
+  const { server, event, tickets, phone } = await startNight();
+  const [a, b, c] = [await phone(), await phone(), await phone()];
+  for (const door of [a, b, c]) {
+    server.clock.advance(MINUTE);
+    await door.verdict(event, tickets[0]);
+  }
+  await b.sync(event);
+  await a.sync(event);
+  await a.door.markConflictsSeen(event.id);
+  await a.restart(event);
+  expect((await a.state()).open).toMatchObject({ conflicts: 1, newConflicts: 0 });
+  await c.sync(event);
+  await a.sync(event);
+  expect((await a.state()).open).toMatchObject({ conflicts: 1, newConflicts: 1 });
+});
+
+describe("undo", () => {
+  test("works offline, is measured by when it was made, and lets the ticket in again", async () => {
+    const { server, event, tickets, phone, feed } = await startNight();
+    const a = await phone();
+    const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code, { manual: true });
+    server.clock.advance(10 * MINUTE);
+    await a.door.undo(ticket, { id: scanId });
+    await a.door.undo(ticket, { id: scanId });
+    expect([await a.count(), await a.pending()]).toEqual(["0/5", 2]);
+    server.clock.set(at("01:00"));
+    expect(await a.verdict(event, ticket)).toBe("ok");
+    await a.sync(event);
+    expect((await feed()).tickets.at(-1)).toMatchObject({
+      checkedInAt: at("01:00"),
+      admissions: [{ manual: true, undoneAt: at("22:10") }, { undoneAt: null }],
+    });
+    expect(await a.conflicts(event)).toEqual([]);
+  });
+
+  test("is refused after ten minutes, and to door staff", async () => {
+    const { server, event, tickets, phone, member } = await startNight();
+    const [a, staff] = [await phone(), await phone(await member("door"))];
+    const own = await staff.door.scan(event.id, tickets[1].code);
+    await expect(staff.door.undo(own.ticket, { id: own.scanId })).rejects.toThrow(
+      "owner or an editor"
+    );
+    const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code);
+    server.clock.advance(10 * MINUTE + 1);
+    await expect(a.door.undo(ticket, { id: scanId })).rejects.toThrow("within 10 minutes");
+  });
+
+  test("by an editor who was demoted meanwhile is taken back and listed", async () => {
+    const { owner, event, path, tickets, phone, member } = await startNight();
+    const editor = await member("editor");
+    const a = await phone(editor);
+    const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code);
+    await a.door.undo(ticket, { id: scanId });
+    await bodyOf(owner.patch(`${path}/memberships/${editor.membershipId}`, { role: "door" }));
+    await a.door.upload();
+    expect(await a.count()).toBe("1/5");
+    expect(await a.door.rejectedUndos(event.id)).toMatchObject([
+      { scanId, rejection: "forbidden" },
+    ]);
+  });
+});
+
+describe("a server restored from a backup", () => {
+  test("gets back admissions and refusals from a phone that never saw the lost changes", async () => {
+    const { server, event, tickets, phone, serverScans } = await startNight({ storage: "file" });
+    const a = await phone();
+    const restore = backUp(server);
+    await a.verdict(event, tickets[0]);
+    await a.verdict(event, tickets[0]);
+    await a.door.upload();
+    await restore();
+    for (const _ of tickets) await buyTickets(server, event, 1);
+    expect(await serverScans()).toEqual([]);
+    await a.sync(event);
+    expect((await serverScans()).map(({ shown }) => shown).sort()).toEqual(["ok", "used"]);
+    expect([await a.count(), await a.pending()]).toEqual(["1/10", 0]);
+  });
+
+  test("takes an undo once another door has sent the lost scan again", async () => {
+    const { server, event, tickets, phone, feed } = await startNight({ storage: "file" });
+    const [a, b] = [await phone(), await phone()];
+    const restore = backUp(server);
+    const [lostSale] = await buyTickets(server, event, 1);
+    const { scanId, ticket } = await b.door.scan(event.id, tickets[0].code);
+    await b.sync(event);
+    await a.sync(event);
+    await a.door.undo(ticket, { id: scanId });
+    await restore();
+
+    await a.sync(event);
+    expect([await a.pending(), await a.verdict(event, lostSale)]).toEqual([0, "unknown"]);
+    await b.sync(event);
+    await a.door.download(event.id);
+    expect(await a.count()).toBe("0/5");
+    await a.sync(event);
+    expect((await feed()).tickets.at(-1).admissions).toMatchObject([{ undoneAt: at("22:00") }]);
+  });
+});

@@ -1,0 +1,79 @@
+import { expect, test } from "vitest";
+import { bodyOf } from "../../server/tests/support/caller";
+import { startNight } from "./support/night";
+import { LINKS } from "./support/phone";
+
+const names = ({ guests }) => guests.map(({ name }) => name);
+
+test("a search finds the same guest offline as the server does", async () => {
+  const buyers = [
+    { name: "Özge Müller", email: "om@example.org" },
+    { name: "Иван Петров" },
+    { name: "Ana de la Vega", phone: "+44 7700 900-123" },
+  ];
+  const { owner, event, path, phone } = await startNight({ buyers });
+  const a = await phone();
+  a.link = LINKS.down;
+  const [ozge, ivan, ana] = buyers.map(({ name }) => [name]);
+  const expected = {
+    ozge,
+    MÜLLER: ozge,
+    "OM@example": ozge,
+    иван: ivan,
+    "vega ana": ana,
+    "900123": ana,
+    "07700 900123": ana,
+    zz: [],
+    "%": [],
+    _: [],
+    " ": [...ana, ...ozge, ...ivan],
+  };
+  for (const [query, found] of Object.entries(expected)) {
+    const online = await bodyOf(owner.get(`${path}/guests?q=${encodeURIComponent(query)}`));
+    const offline = await a.door.searchGuests(event.id, { query, filter: "all" });
+    expect([query, names(offline), names(online)]).toEqual([query, found, found]);
+  }
+});
+
+test("pages skip and repeat no one, namesakes included", async () => {
+  const buyers = Array.from({ length: 25 }, (_, index) => ({ name: `Name ${index % 3}` }));
+  const { event, phone } = await startNight({ buyers });
+  const a = await phone();
+  const guests = [];
+  let after = null;
+  do {
+    const page = await a.door.searchGuests(event.id, { query: "", filter: "all", after, limit: 4 });
+    guests.push(...page.guests);
+    after = page.next;
+  } while (after);
+  expect(names({ guests })).toEqual(names({ guests: buyers }).sort());
+  expect(new Set(guests.map(({ id }) => id)).size).toBe(25);
+});
+
+test("a guest with several tickets is under each filter that one of them meets", async () => {
+  const { server, event, phone } = await startNight({ buyers: [{ name: "Single" }] });
+  const ticket = { ticketTypeId: event.ticketTypes[0].id, amountPaidMinor: 2000, currency: "EUR" };
+  const order = {
+    id: "o",
+    paymentRef: "p",
+    guest: { name: "Party" },
+    tickets: Array(3).fill(ticket),
+  };
+  const { orders } = await bodyOf(
+    server.platform.post("/platform/orders", { eventId: event.id, deliver: false, orders: [order] })
+  );
+  const [first, second] = orders[0].tickets;
+  await bodyOf(server.platform.post("/platform/refunds", { ticketId: second.id }));
+  const a = await phone();
+  const { ticket: admitted } = await a.door.scan(event.id, first.code);
+
+  const under = async (filter) => names(await a.door.searchGuests(event.id, { query: "", filter }));
+  expect(await Promise.all(["all", "checkedIn", "notCheckedIn", "refunded"].map(under))).toEqual([
+    ["Party", "Single"],
+    ["Party"],
+    ["Party", "Single"],
+    ["Party"],
+  ]);
+  const { tickets } = await a.door.guest(event.id, admitted.guestId);
+  expect(tickets.map(({ status }) => status)).toEqual(["used", "refunded", "valid"]);
+});
