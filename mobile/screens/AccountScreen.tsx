@@ -14,7 +14,7 @@ async function askThenSignOut(pending: number): Promise<void> {
       ? {
           title: `${countOf(pending, "scan")} not sent yet`,
           message:
-            "The other doors will not know of them until a member of the event's team signs in on this phone. Get a connection first if you can.",
+            "Unsent scans stay on this phone, and go when a member of the event's team next signs in here. Until then the other doors do not know of them.",
           confirmLabel: "Sign out anyway",
           cancelLabel: "Stay signed in",
           destructive: true,

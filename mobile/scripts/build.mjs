@@ -20,7 +20,6 @@ async function addServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ["**/*"],
-    // The default leaves out node_modules, which is in the path of the font and the WebAssembly.
     globIgnores: ["metadata.json"],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     swDest: join(folder, "service-worker.js"),

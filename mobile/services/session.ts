@@ -45,7 +45,8 @@ export async function restoreSession(): Promise<void> {
     AsyncStorage.getItem(DEMO_KEY),
   ]);
   useSessionStore.setState({ demo: demo === "true" });
-  if (stored) await enter(sessionSchema.parse(JSON.parse(stored)));
+  const session = stored && sessionSchema.safeParse(JSON.parse(stored)).data;
+  if (session) await enter(session);
 }
 
 export function rememberDemo(demo: boolean): Promise<void> {

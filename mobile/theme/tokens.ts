@@ -12,6 +12,15 @@ const light = {
   success: "#146c36",
   warning: "#7a4a00",
   danger: "#b91c1c",
+  /** Soft grounds for text of each tone. */
+  soft: {
+    text: "#e9ecf0",
+    muted: "#e9ecf0",
+    accent: "#dff1f8",
+    success: "#dff5e6",
+    warning: "#fdf0c8",
+    danger: "#fde6e6",
+  },
 };
 
 export type Colors = typeof light;
@@ -28,6 +37,14 @@ const dark: Colors = {
   success: "#5fd68b",
   warning: "#f5c04a",
   danger: "#ff8f8f",
+  soft: {
+    text: "#2a2d31",
+    muted: "#2a2d31",
+    accent: "#16323d",
+    success: "#17321f",
+    warning: "#382c10",
+    danger: "#3f2020",
+  },
 };
 
 export const palettes = { light, dark };
@@ -45,11 +62,6 @@ export const signalColors = {
 export type Signal = keyof typeof signalColors;
 
 export const cameraColors = { ground: "#0b0d10", ink: "#ffffff", scrim: "#000000a6" };
-
-/** A faint ground for text of that colour. */
-export function tint(color: string): string {
-  return `${color}14`;
-}
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 8, card: 14, sheet: 16, pill: 999 } as const;

@@ -55,7 +55,7 @@ function detailOf(scene: Scene, result: ScanResult, ticket: Ticket): string {
   if (result === "ok") return typeName(scene.event, ticket);
   if (result === "used") return firstEntry(scene, ticket);
   if (result === "wrongDay") return goodDays(scene, ticket);
-  return ticket.status === "void" ? "Replaced by a newer ticket" : "The money was paid back";
+  return ticket.status === "void" ? "Replaced by a newer ticket" : "This ticket no longer admits";
 }
 
 export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {

@@ -50,7 +50,6 @@ export function exactMoment({ event, now }: Scene, instant: string): string {
   return formatMoment(event, instant, now, "HH:mm:ss");
 }
 
-/** "by Ada, by hand". */
 export function admittedBy(scene: Scene, admission: Admission): string {
   const name = memberName(scene, admission.userId);
   return `${admission.manual ? "Checked in by hand" : "Scanned"}${name ? ` by ${name}` : ""}`;

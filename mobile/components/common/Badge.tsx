@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { tint, type Tone, useColors } from "@/theme";
+import { type Tone, useColors } from "@/theme";
 import { styles } from "./Badge.styles";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -18,7 +18,7 @@ export function Badge({ label, tone = "muted", icon, solid, testID }: BadgeProps
   const colors = useColors();
   const color = solid ? colors.card : colors[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: solid ? colors[tone] : tint(colors[tone]) }]}>
+    <View style={[styles.badge, { backgroundColor: solid ? colors[tone] : colors.soft[tone] }]}>
       {icon ? <Icon name={icon} size={14} color={color} /> : null}
       <Text variant="caption" tabular testID={testID} style={[styles.label, { color }]}>
         {label}

@@ -8,7 +8,6 @@ export const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
-    borderWidth: StyleSheet.hairlineWidth,
   },
   words: { flex: 1, paddingVertical: space.sm },
   action: { maxWidth: "40%", marginRight: -space.sm },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { tint, useColors } from "@/theme";
+import { useColors } from "@/theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { styles } from "./Notice.styles";
@@ -28,11 +28,11 @@ export function Notice({
   icon,
   action,
 }: NoticeProps): ReactElement {
-  const color = useColors()[tone];
+  const backgroundColor = useColors().soft[tone];
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
-      style={[styles.notice, { backgroundColor: tint(color), borderColor: color }]}
+      style={[styles.notice, { backgroundColor }]}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
       <View style={styles.words}>

@@ -15,7 +15,7 @@ export function DeviceNameForm(): ReactElement {
     <Card>
       <Field
         label="This phone's name"
-        placeholder="North gate"
+        placeholder="Such as North gate"
         hint="The other doors see it beside this phone's scans."
         error={save.error?.message}
         value={name}

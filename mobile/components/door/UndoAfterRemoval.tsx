@@ -1,12 +1,12 @@
 import { may } from "@event-organizer/core";
 import type { TicketConflicts } from "@event-organizer/door";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Button, Card, Text } from "@/components/common";
+import { useAction } from "@/hooks/use-action";
 import { useEvent } from "@/hooks/use-event";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
-import { showError, showToast } from "@/stores/toast";
+import { showToast } from "@/stores/toast";
 import { countOf } from "@/utils/words";
 
 export function UndoAfterRemoval({ items }: { items: TicketConflicts[] }): ReactElement | null {
@@ -17,19 +17,16 @@ export function UndoAfterRemoval({ items }: { items: TicketConflicts[] }): React
       .map(({ admission }) => ({ ticket, admission }))
   );
   const checkIns = countOf(late.length, "check-in");
-  const undoAll = useMutation({
-    async mutationFn() {
-      const confirmed = await confirm({
-        title: `Undo ${checkIns}?`,
-        message: "Those tickets can then be used again, unless another door also admitted them.",
-        confirmLabel: `Undo ${checkIns}`,
-        destructive: true,
-      });
-      if (!confirmed) return;
-      for (const { ticket, admission } of late) await getDoor().undo(ticket, admission);
-      showToast(`${checkIns} undone`);
-    },
-    onError: showError,
+  const undoAll = useAction(async () => {
+    const confirmed = await confirm({
+      title: `Undo ${checkIns}?`,
+      message: "Those tickets can then be used again, unless another door also admitted them.",
+      confirmLabel: `Undo ${checkIns}`,
+      destructive: true,
+    });
+    if (!confirmed) return;
+    for (const { ticket, admission } of late) await getDoor().undo(ticket, admission);
+    showToast(`${checkIns} undone`);
   });
 
   if (late.length === 0 || !may(role, "undo")) return null;
@@ -40,8 +37,8 @@ export function UndoAfterRemoval({ items }: { items: TicketConflicts[] }): React
         label="Undo them all"
         weight="outlined"
         tone="danger"
-        busy={undoAll.isPending}
-        onPress={undoAll.mutate}
+        busy={undoAll.isBusy}
+        onPress={undoAll.run}
       />
     </Card>
   );

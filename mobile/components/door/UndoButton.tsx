@@ -1,10 +1,10 @@
-import { may, type Ticket, undoableAdmissions } from "@event-organizer/core";
-import { useMutation } from "@tanstack/react-query";
+import { isStanding, may, type Ticket, undoableAdmissions } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Button } from "@/components/common";
+import { useAction } from "@/hooks/use-action";
 import { getDoor } from "@/stores/door";
-import { showError, showToast } from "@/stores/toast";
-import type { Scene } from "@/utils/door-words";
+import { showToast } from "@/stores/toast";
+import { exactMoment, type Scene } from "@/utils/door-words";
 
 /** Shown while the role and the time allow an undo. */
 export function UndoButton({
@@ -15,19 +15,23 @@ export function UndoButton({
   ticket: Ticket;
 }): ReactElement | null {
   const [admission] = undoableAdmissions(ticket.admissions, scene.now);
-  const undo = useMutation({
-    mutationFn: (id: string) => getDoor().undo(ticket, { id }),
-    onSuccess: () => showToast("Check-in undone"),
-    onError: showError,
+  const undo = useAction(async (id: string) => {
+    await getDoor().undo(ticket, { id });
+    showToast("Check-in undone");
   });
   if (!admission || !may(scene.event.role, "undo")) return null;
+  const isOneOfSeveral = ticket.admissions.filter(isStanding).length > 1;
   return (
     <Button
-      label="Undo check-in"
+      label={
+        isOneOfSeveral
+          ? `Undo the ${exactMoment(scene, admission.scannedAt)} check-in`
+          : "Undo check-in"
+      }
       icon="arrow-undo-outline"
       weight="outlined"
-      busy={undo.isPending}
-      onPress={() => undo.mutate(admission.id)}
+      busy={undo.isBusy}
+      onPress={() => undo.run(admission.id)}
     />
   );
 }

@@ -6,8 +6,8 @@ import { countOf } from "@/utils/words";
 
 const PARKED: Record<NonNullable<Queue["parked"]>, string> = {
   not_member:
-    "This account is not on that event's team. They are kept until a member signs in on this phone.",
-  not_found: "The server no longer has that event. They are kept on this phone.",
+    "This account is not on that event's team. Kept until a member signs in on this phone.",
+  not_found: "The server no longer has that event. Kept on this phone.",
 };
 
 /** The state of the link, and every queue that is held up. */
@@ -46,7 +46,7 @@ export function SyncNotices({ onRetry }: { onRetry: () => void }): ReactElement 
             message={
               queue.parked
                 ? PARKED[queue.parked]
-                : "They are safe here, and go as soon as they can."
+                : "Kept on this phone, and sent once the server answers."
             }
           />
         ))}

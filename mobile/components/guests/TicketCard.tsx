@@ -1,30 +1,28 @@
 import type { Ticket } from "@event-organizer/core";
-import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Badge, Button, Card, Column, Notice, Row, Text } from "@/components/common";
 import { AdmissionLine } from "@/components/door/AdmissionLine";
 import { UndoButton } from "@/components/door/UndoButton";
 import { TicketActions } from "@/components/tickets/TicketActions";
+import { useAction } from "@/hooks/use-action";
 import { signalBanner } from "@/services/feedback";
 import { getDoor } from "@/stores/door";
-import { bannerFor } from "@/utils/banner";
+import { type Banner, bannerFor } from "@/utils/banner";
 import { type Scene, typeName } from "@/utils/door-words";
 import { amountWords, SOURCE_NAMES, STATUS_MARKS } from "@/utils/guest-words";
 import { joinParts } from "@/utils/words";
 
 export function TicketCard({ scene, ticket }: { scene: Scene; ticket: Ticket }): ReactElement {
   const { event } = scene;
-  const checkIn = useMutation({
-    async mutationFn() {
-      const door = getDoor();
-      const outcome = await door.scan(event.id, ticket.code, { manual: true });
-      const banner = bannerFor(outcome, { ...scene, now: door.now() });
-      signalBanner(banner);
-      await door.settled();
-      return banner;
-    },
+  const [refusal, setRefusal] = useState<Banner | null>(null);
+  const checkIn = useAction(async () => {
+    const door = getDoor();
+    const outcome = await door.scan(event.id, ticket.code, { manual: true });
+    const banner = bannerFor(outcome, { ...scene, now: door.now() });
+    signalBanner(banner);
+    setRefusal(banner.signal === "green" ? null : banner);
+    await door.settled();
   });
-  const refusal = checkIn.data?.signal === "green" ? null : checkIn.data;
 
   return (
     <Card testID="ticket">
@@ -40,12 +38,7 @@ export function TicketCard({ scene, ticket }: { scene: Scene; ticket: Ticket }):
         <Badge {...STATUS_MARKS[ticket.status]} testID="ticket-status" />
       </Row>
       {ticket.status === "valid" ? (
-        <Button
-          label="Check in"
-          icon="checkmark"
-          busy={checkIn.isPending}
-          onPress={checkIn.mutate}
-        />
+        <Button label="Check in" icon="checkmark" busy={checkIn.isBusy} onPress={checkIn.run} />
       ) : null}
       {refusal ? <Notice tone="danger" title={refusal.word} message={refusal.detail} /> : null}
       {ticket.admissions.map((admission) => (

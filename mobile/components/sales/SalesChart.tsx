@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { Card, Column, Row, Text } from "@/components/common";
-import { tint, useColors } from "@/theme";
+import { useColors } from "@/theme";
 import { formatDate } from "@/utils/dates";
 import { formatCount } from "@/utils/words";
 import { HEIGHT, INSET, styles } from "./SalesChart.styles";
@@ -50,7 +50,7 @@ export function SalesChart({ days }: { days: DailyStat[] }): ReactElement {
             ))}
             <Polygon
               points={`${x(0)},${y(0)} ${line} ${x(days.length - 1)},${y(0)}`}
-              fill={tint(colors.accent)}
+              fill={colors.soft.accent}
             />
             <Polyline
               points={line}

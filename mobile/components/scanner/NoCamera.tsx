@@ -5,10 +5,10 @@ import { Button, Row, Text } from "@/components/common";
 import { useEvent } from "@/hooks/use-event";
 import { styles } from "./NoCamera.styles";
 
-const WHY = "The camera reads the tickets' QR codes, and saves no pictures.";
+const WHY = "It is needed to read QR codes.";
 const HOW = Platform.select({
   // A page cannot open the browser's settings.
-  web: "Allow it under the site settings, beside the address bar.",
+  web: "Allow it in the site settings, beside the address bar.",
   default: "Allow it to start scanning.",
 });
 
@@ -23,10 +23,10 @@ export function NoCamera({ reason, onRetry }: NoCameraProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.panel}>
-      <Text variant="heading" role="heading" centered>
+      <Text variant="strong" role="heading" centered>
         {reason === "failed" ? "The camera did not start" : "Camera access is off"}
       </Text>
-      <Text tone="muted" centered>
+      <Text variant="caption" tone="muted" centered>
         {reason === "failed" ? "Close any other app that is using it." : `${WHY} ${HOW}`}
       </Text>
       <Row wrap style={styles.actions}>

@@ -2,9 +2,7 @@ import { StyleSheet } from "react-native";
 import { cameraColors, PRESSED_OPACITY, space } from "@/theme";
 
 export const styles = StyleSheet.create({
-  // Tall enough for any verdict, so that the camera does not move under a guest's hand.
   banner: {
-    minHeight: 148,
     justifyContent: "center",
     gap: space.xs,
     paddingHorizontal: space.lg,

@@ -1,7 +1,7 @@
 import { SECOND } from "@event-organizer/core";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
-import { Animated, Platform, Pressable, View } from "react-native";
+import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { Icon, type IconName, Text } from "@/components/common";
 import { useEvent, useOpenEvent } from "@/hooks/use-event";
@@ -21,6 +21,9 @@ const ICONS: Record<Signal, IconName> = {
 /** A green left standing would pass the next guest, whose code was never read. */
 const LIT_MS = 8 * SECOND;
 const FLASH_MS = 220;
+/** Tall enough for any verdict, so that the camera does not move under a guest's hand. */
+const LEAST_HEIGHT = 152;
+const SHARE_OF_SCREEN = 0.24;
 
 interface WordsProps extends Omit<Banner, "signal"> {
   icon: IconName;
@@ -92,6 +95,7 @@ function Flash({ scan }: { scan: LastScan }): ReactElement {
 export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
   const event = useEvent();
   const navigation = useNavigation();
+  const minHeight = Math.max(LEAST_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
   const scan = useStore(last);
   const [faded, setFaded] = useState<LastScan | null>(null);
 
@@ -113,7 +117,7 @@ export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
         onPress={() =>
           guestId && navigation.navigate("GuestDetail", { eventId: event.id, guestId })
         }
-        style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.banner, { minHeight }, pressed && styles.pressed]}
       >
         {scan && !isLit ? (
           <Text variant="caption" style={{ color: ink }}>

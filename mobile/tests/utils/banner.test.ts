@@ -1,0 +1,56 @@
+import { bannerFor, spoken } from "@/utils/banner";
+import { berlin, sceneAt, ticketWith } from "../support/scene";
+
+const friday = sceneAt("09T22:04:08");
+const banner = (result, ticket, scene = friday) =>
+  bannerFor({ kind: "verdict", result, ticket }, scene);
+const usedAt = (deviceId) =>
+  ticketWith({
+    status: "used",
+    admissions: [
+      { id: "a", scannedAt: berlin("09T22:04:00"), deviceId, userId: "kim", undoneAt: null },
+    ],
+  });
+
+test("green names the guest and the type", () => {
+  const green = banner("ok", ticketWith());
+  expect(green.signal).toBe("green");
+  expect(spoken(green)).toBe("Valid. Özge Müller. Pass");
+});
+
+test.each([
+  ["here", "09T22:04:08", "22:04 · This phone, 8 s ago · Kim"],
+  ["here", "09T23:30:00", "22:04 · This phone · Kim"],
+  ["north", "09T22:04:08", "22:04 · North gate · Kim"],
+  ["north", "10T15:00:00", "Fri 9 Jul, 22:04 · North gate · Kim"],
+  ["0c1d9f3a", "09T22:04:08", "22:04 · Phone 9F3A · Kim"],
+])("yellow for a ticket used at %s, on %s, says %s", (deviceId, now, detail) => {
+  expect(banner("used", usedAt(deviceId), sceneAt(now))).toMatchObject({
+    signal: "yellow",
+    detail,
+  });
+});
+
+test.each([
+  ["wrongDay", { ticketTypeId: "sunday" }, "Wrong day", "Valid Sun 11 Jul"],
+  ["wrongDay", {}, "Wrong day", "Valid Fri 9 Jul, Sat 10 Jul, Sun 11 Jul"],
+  ["refunded", { status: "refunded" }, "Refunded", "This ticket no longer admits"],
+  ["refunded", { status: "void" }, "Replaced", "Replaced by a newer ticket"],
+])("red for %s %j gives the reason", (result, changes, word, detail) => {
+  expect(banner(result, ticketWith(changes))).toMatchObject({ signal: "red", word, detail });
+});
+
+test("an unknown code gives the list's age only while offline", () => {
+  expect(banner("unknown", null).detail).toBe("This code is not a ticket for this event");
+  const offline = sceneAt("09T21:40:00", { link: "offline" });
+  expect(banner("unknown", null, offline).detail).toContain("list from 21:04 (36 min ago)");
+});
+
+test.each([
+  [{ kind: "noList" }, "No ticket list on this phone"],
+  [{ kind: "listLoading", loaded: 200, total: 900 }, "List still loading. 200 of 900"],
+  [{ kind: "notSaved", reason: "disk is full" }, "Scan not saved"],
+])("%j is no verdict", (outcome, words) => {
+  expect(bannerFor(outcome, friday).signal).toBe("none");
+  expect(spoken(bannerFor(outcome, friday))).toContain(words);
+});
