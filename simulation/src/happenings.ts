@@ -1,27 +1,53 @@
 import { HOUR, MINUTE, SECOND } from "@event-organizer/core";
 import { backUp } from "../../door/tests/support/backup";
 import type { Phone } from "./phone";
-import { sellTickets, type Venue } from "./venue";
+import { type Banner, sellTickets, type Venue } from "./venue";
 
 type Happening = (venue: Venue, phone: Phone) => unknown;
 
 // What happens on a phone is not awaited: its app may die half-way, and the night goes on.
 
-const scan: Happening = ({ chance, tickets, event, banners, undos, problems }, phone) => {
-  const code = chance.happens(0.05) ? chance.hex(8) : chance.pick(tickets).code;
+function standingGreens({ banners, undos }: Venue, phone: Phone): Banner[] {
+  return banners.filter(
+    (banner) => banner.phone === phone && banner.shown === "ok" && !undos.tried.has(banner.scanId)
+  );
+}
+
+function present(venue: Venue, phone: Phone, code: string): void {
+  const { chance, event, banners, problems } = venue;
   void phone.door?.scan(event.id, code, { manual: chance.happens(0.1) }).then((outcome) => {
     if (outcome.kind !== "verdict") return;
     const { scanId, result: shown, scannedAt } = outcome;
-    const hadStandingGreen = banners.some(
-      (old) =>
-        old.phone === phone &&
-        old.code === code &&
-        old.shown === "ok" &&
-        !undos.tried.has(old.scanId)
-    );
-    if (shown === "ok" && hadStandingGreen) problems.push(`Two standing greens for ${code}`);
+    if (shown === "ok" && standingGreens(venue, phone).some((green) => green.code === code)) {
+      problems.push(`Two standing greens for ${code}`);
+    }
     banners.push({ phone, scanId, code, shown, scannedAt });
   });
+}
+
+const scan: Happening = (venue, phone) => {
+  const { chance, tickets } = venue;
+  present(venue, phone, chance.happens(0.05) ? chance.hex(8) : chance.pick(tickets).code);
+};
+
+/** A guest who got in hands the ticket back over the fence. */
+const passBack: Happening = (venue, phone) => {
+  const green = venue.chance.pick(standingGreens(venue, phone).slice(-4));
+  if (green) present(venue, phone, green.code);
+};
+
+const lookForUnused: Happening = (venue, phone) => {
+  const admitted = new Set(standingGreens(venue, phone).map(({ code }) => code));
+  const search = { query: "", filter: "notCheckedIn", limit: 1000 } as const;
+  phone.door?.searchGuests(venue.event.id, search).then(
+    ({ guests }) => {
+      const erased = guests
+        .flatMap(({ tickets }) => tickets)
+        .find(({ code }) => admitted.has(code));
+      if (erased) venue.problems.push(`A phone forgot its own check-in of ${erased.code}`);
+    },
+    () => {}
+  );
 };
 
 const undo: Happening = ({ chance, banners, event, undos }, phone) => {
@@ -66,7 +92,9 @@ function anyMembership({ chance, event, staff }: Venue): string {
 export const HAPPENINGS: [weight: number, Happening][] = [
   [100, scan],
   [20, undo],
-  [30, () => {}],
+  [15, passBack],
+  [30, lookForUnused],
+  [6, ({ chance }, phone) => (phone.canUpload = chance.happens(0.5))],
   [8, (_, phone) => (phone.hasSignal = false)],
   [20, (_, phone) => (phone.hasSignal = true)],
   [3, (_, phone) => phone.door?.syncNow()],

@@ -11,6 +11,8 @@ interface Reply {
 
 export interface Radio {
   hasSignal: boolean;
+  /** False on a link that lets only reading through, so that the feed overtakes the queue. */
+  canUpload: boolean;
   /** `Network.writes` when this phone's feed was last served. A long poll waits for it to move. */
   writesSeen: number;
 }
@@ -55,7 +57,7 @@ export class Network {
           reply
             ? resolve({ ...reply, statusText: "", headers: {}, config: request })
             : reject(new Error("No answer"));
-        if (!radio.hasSignal) return finish(null);
+        if (!radio.hasSignal || (request.data && !radio.canUpload)) return finish(null);
         request.signal?.addEventListener?.("abort", () => finish(null));
         this.time.after(LIMITS.callTimeoutMs, () => finish(null));
         this.exchanges.add({ radio, request, sentAt: this.time.now, reply: null, finish });

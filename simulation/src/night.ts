@@ -39,7 +39,7 @@ async function heal({ phones, network, time }: Venue): Promise<void> {
   };
   network.isFaulty = false;
   for (const phone of phones) {
-    phone.hasSignal = true;
+    phone.hasSignal = phone.canUpload = true;
     phone.fuse = null;
     if (!phone.door) await phone.launch();
     phone.refreshEvents();

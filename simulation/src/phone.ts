@@ -22,6 +22,7 @@ interface Surroundings {
 /** The real engine and its sync loop on a SQLite file, in an app that can die at any statement. */
 export class Phone implements Radio {
   hasSignal = true;
+  canUpload = true;
   writesSeen = -1;
   skewMs = 0;
   /** After that many statements the app is killed, or the one statement fails. */
