@@ -3,7 +3,7 @@ import { type Channel, SECOND } from "@event-organizer/core";
 import type { DeliveryRow } from "../db/sales-tables";
 import { MAIL_CONNECTIONS, type Mailer } from "../outside/mail";
 import type { TelegramBot } from "../outside/telegram";
-import type { Letter } from "./letters";
+import { type Letter, oneLine } from "./letters";
 import { qrImage } from "./qr";
 
 /** Carries one channel's deliveries, a few at once, with a rest between rounds. */
@@ -29,7 +29,8 @@ export function mailCourier(mailer: Mailer): Courier {
     restMs: 15,
     async carry({ name, address }, letter) {
       const { subject, text, html } = letter;
-      await mailer.send({ to: { name, address }, subject, text, html, qr: await qrOf(letter) });
+      const to = { name: oneLine(name), address };
+      await mailer.send({ to, subject, text, html, qr: await qrOf(letter) });
     },
   };
 }

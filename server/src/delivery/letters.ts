@@ -26,7 +26,7 @@ export interface TicketFacts {
 // More would overrun the 1,024 characters of a Telegram caption.
 const DATES_LISTED = 14;
 
-function oneLine(text: string): string {
+export function oneLine(text: string): string {
   return text.replace(/\s+/g, " ");
 }
 
@@ -53,7 +53,7 @@ export function ticketLetter(ticket: TicketFacts, telegramLink: string | null): 
   const start = wallClock(ticket.startsAt, timezone).format("dddd D MMMM YYYY, HH:mm");
   const facts = [
     `${ticket.guestName} · ${ticket.typeName}`,
-    `${start} (${timezone})`,
+    `The event starts on ${start} (${timezone})`,
     ticket.venue,
     validity(ticket.validDates),
   ]

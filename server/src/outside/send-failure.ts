@@ -7,6 +7,7 @@ export class SendFailure extends Error {
     /** The service asked for this pause before the next call. */
     readonly retryAfterMs: number | null = null
   ) {
-    super(message);
+    // It quotes the other side, and is stored: PostgreSQL refuses a NUL.
+    super(message.replace(/\p{Cc}+/gu, " ").slice(0, 300));
   }
 }

@@ -1,0 +1,94 @@
+import { DAY } from "@event-organizer/core";
+import { expect, test } from "vitest";
+import { euros, openBoxOffice, withCapacity } from "../support/box-office";
+import { buyTickets } from "../support/builders";
+import { bodyOf, outcomeOf } from "../support/caller";
+
+const CODE = "0123456789abcdef0123456789abcdef";
+const rejectionsOf = (results) => results.map(({ rejected }) => rejected);
+
+test("an order makes one guest, and a repeat returns the same tickets", async () => {
+  const { place, order, tickets, exchange, stats } = await openBoxOffice({ bare: true });
+  const [one] = order().tickets;
+  const three = order({ tickets: [one, { ...one, code: CODE.toUpperCase() }, one] });
+  const [first, twin] = await place([three, three]);
+  expect(first.tickets[1].code).toBe(CODE);
+  expect(twin).toEqual(first);
+  expect(new Set((await tickets()).map(({ guestId }) => guestId)).size).toBe(1);
+  await bodyOf(exchange(first.tickets[0]));
+  expect((await Promise.all([place([three]), place([three])])).flat()).toEqual([first, first]);
+  expect(await stats()).toMatchObject({ ticketsSold: 3, orders: 1 });
+});
+
+test("an order is taken whole or not at all, and a bad one blocks no other", async () => {
+  const { place, order, read } = await openBoxOffice({ event: withCapacity(2) });
+  const [one] = order().tickets;
+  const results = await place([
+    order({}, { code: CODE }),
+    order({ tickets: [one, one] }),
+    order({}, { code: CODE }),
+    order({}, { currency: "USD" }),
+    order({}, { ticketTypeId: "other" }),
+    order({ id: "nameless", guest: { name: " " } }),
+    null,
+    order(),
+  ]);
+  expect(rejectionsOf(results)).toEqual([null, "sold_out", ...Array(5).fill("invalid"), null]);
+  expect(results[5]).toMatchObject({
+    id: "nameless",
+    tickets: [],
+    message: expect.stringContaining("name"),
+  });
+  expect(rejectionsOf(await place([order({}, { code: CODE })]))).toEqual(["invalid"]);
+  expect((await read()).sold).toBe(2);
+});
+
+test("an ended event takes orders, and a cancelled one only repeats", async () => {
+  const { server, owner, path, place, order } = await openBoxOffice();
+  server.clock.advance(3 * DAY);
+  const late = order();
+  expect(rejectionsOf(await place([late]))).toEqual([null]);
+  await bodyOf(owner.patch(path, { status: "cancelled" }));
+  expect(rejectionsOf(await place([late, order()]))).toEqual([null, "conflict"]);
+});
+
+test("orders count toward the wave that was current when they were made", async () => {
+  const waves = [
+    euros(1000, { endsAt: "2027-06-01T00:00:00Z", quantityLimit: 5 }),
+    euros(1500, { quantityLimit: 2 }),
+    euros(2000),
+  ];
+  const { server, event, place, order } = await openBoxOffice({
+    event: { ticketTypes: [{ name: "Entry", capacity: 50, waves }] },
+  });
+  const price = async () =>
+    (await bodyOf(server.platform.get(`/platform/events/${event.id}`))).ticketTypes[0].currentWave
+      .priceMinor;
+  await place([order({ orderedAt: "2027-05-30T12:00:00Z" }), order()]);
+  expect(await price()).toBe(1500);
+  await place([order(), order()]);
+  expect(await price()).toBe(2000);
+});
+
+test("a load sends no mail, and a call takes at most 1,000 orders", async () => {
+  const { server, event, place, order, mailbox } = await openBoxOffice();
+  expect(await buyTickets(server, event, 1000)).toHaveLength(1000);
+  await place([order()]);
+  await expect.poll(() => mailbox.mails).toHaveLength(1);
+  expect(mailbox.attempts).toEqual(["web@example.com"]);
+  const tooMany = { eventId: event.id, orders: Array.from({ length: 1001 }, () => order()) };
+  expect(await outcomeOf(server.platform.post("/platform/orders", tooMany))).toBe("too_large");
+});
+
+test("a chargeback closes the ticket that now stands for the sale, with no payment", async () => {
+  const { server, event, exchange, sell, tickets, payments, stats } = await openBoxOffice();
+  const report = (ticketId) => outcomeOf(server.platform.post("/platform/refunds", { ticketId }));
+  const [sold] = await buyTickets(server, event, 1);
+  await bodyOf(exchange(sold, { guest: { name: "A friend" } }));
+  expect([await report(sold.id), await report(sold.id)]).toEqual([204, 204]);
+  expect((await tickets()).map(({ status }) => status)).toEqual(["void", "refunded"]);
+  expect(await stats()).toMatchObject({ ticketsSold: 0, revenueMinor: 0, orders: 1 });
+  expect(payments.calls).toEqual([]);
+  expect(await report("missing")).toBe("not_found");
+  expect(await report((await bodyOf(sell())).ticket.id)).toBe("not_refundable");
+});
