@@ -1,4 +1,4 @@
-import type { DoorStatus } from "@event-organizer/core";
+import { type DoorStatus, MINUTE } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/common";
 import { useScene } from "@/hooks/use-scene";
@@ -8,7 +8,7 @@ import { countOf } from "@/utils/words";
 import { unsyncedDoors } from "./unsynced-doors";
 
 export function UnsyncedDoorsNotice(): ReactElement | null {
-  const scene = useScene();
+  const scene = useScene(MINUTE);
   const { event, now } = scene;
   const doors = unsyncedDoors(event, scene.state.open?.doors ?? [], now);
   if (doors.length === 0) return null;

@@ -1,4 +1,4 @@
-import type { Delivery, GuestDetail, Ticket } from "@event-organizer/core";
+import { type Delivery, type GuestDetail, MINUTE, type Ticket } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Column, Icon, type IconName, Row, Text } from "@/components/common";
 import { CHANNEL_NAMES } from "@/components/messages/labels";
@@ -40,7 +40,7 @@ export function TicketRecord({
   deliveries,
   scans,
 }: TicketRecordProps): ReactElement | null {
-  const scene = useScene();
+  const scene = useScene(MINUTE);
   const refusals = scans.flatMap(({ id, shown, scannedAt, deviceId, userId, ticketCode }) => {
     if (shown === "ok" || ticketCode !== ticket.code) return [];
     const text = joinParts(

@@ -1,0 +1,103 @@
+import { expectBanner } from "./support/door";
+import { addMember, buyTickets, createEvent, expect, scanOf, underWay } from "./support/fixtures";
+import { answer, openGuest } from "./support/organizer";
+import { test } from "./support/services";
+
+test("acceptance 9: a refunded ticket is paid back, and scans red", async ({
+  server,
+  services: { payments },
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const [ticket] = await buyTickets(server, event, 1);
+  const phone = await newPhone({ as: owner });
+  await openGuest(phone, event, "Guest 1");
+  await phone.button("Refund").click();
+  await answer(phone, "Refund €20.00");
+  await expect(phone.page.getByTestId("ticket-status")).toHaveText("Refunded");
+  expect(payments.calls).toMatchObject([{ ticketId: ticket.id, amountMinor: 2000 }]);
+
+  await phone.button("Back").click();
+  await phone.tab("Scan").click();
+  await phone.holdUp(ticket.code);
+  await expectBanner(phone, "red", "Refunded");
+  await openGuest(phone, event, "Guest 1");
+  await expect(phone.page.getByText("Turned away: refunded")).toBeVisible();
+});
+
+test("a used ticket asks twice, and an unconfirmed refund is settled by a retry", async ({
+  server,
+  services: { payments },
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const [ticket] = await buyTickets(server, event, 1);
+  const scans = [scanOf(ticket, Date.now())];
+  await owner.post(`/events/${event.id}/scans`, { deviceId: "north", scans });
+  const phone = await newPhone({ as: owner });
+  const status = phone.page.getByTestId("ticket-status");
+  async function refund(button: string) {
+    await phone.button(button).click();
+    await answer(phone, "Refund €20.00");
+    await answer(phone, "Refund anyway");
+  }
+
+  await openGuest(phone, event, "Guest 1");
+  payments.answerNext("payThenDrop");
+  await refund("Refund");
+  await expect(phone.page.getByText("Refund pending")).toBeVisible();
+  await expect(status).toHaveText("Checked in");
+
+  await phone.goOffline();
+  await expect(phone.button("Retry refund")).toBeDisabled();
+  await phone.goOnline();
+  await refund("Retry refund");
+  await expect(status).toHaveText("Refunded");
+  expect(payments.payments.size).toBe(1);
+});
+
+test("acceptance 11: door staff have Guests and Scan, and no Refund", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  await buyTickets(server, event, 1);
+  const phone = await newPhone({ as: await addMember(server, owner, event, "door") });
+  const { page } = phone;
+  await page.goto("/");
+  await page.getByTestId("event-row").click();
+  await expect(page.getByRole("tab")).toHaveText([/Guests/, /Scan/]);
+  await phone.tab("Guests").click();
+  await page.getByTestId("guest-row").click();
+  await expect(phone.button("Check in")).toBeVisible();
+  await expect(phone.button(/Refund|Resend|Exchange/)).toHaveCount(0);
+  await expect(page.getByText("€")).toHaveCount(0);
+});
+
+test("a ticket is resent by email, and by Telegram once it is linked", async ({
+  server,
+  services: { mailbox, telegram },
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const [ticket] = await buyTickets(server, event, 1);
+  const phone = await newPhone({ as: owner });
+  const { page } = phone;
+  await openGuest(phone, event, "Guest 1");
+  await phone.button("Resend").click();
+  await expect(phone.button(/Telegram not linked/)).toBeDisabled();
+  const link = await page.getByText("https://t.me/").innerText();
+  await answer(phone, /^By email/);
+  await expect(page.getByText("Email sent")).toBeVisible();
+  expect(mailbox.to("guest1@example.com")[0].text).toContain(ticket.code);
+
+  telegram.pressStart(link, 7);
+  await expect.poll(() => telegram.to(7)).toHaveLength(1);
+  await phone.button("Resend").click();
+  await answer(phone, /^By Telegram/);
+  await expect.poll(() => telegram.to(7)).toHaveLength(2);
+});

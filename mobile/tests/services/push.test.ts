@@ -1,0 +1,71 @@
+import { SECOND } from "@event-organizer/core";
+import { ApiFailure } from "@event-organizer/door";
+import * as Notifications from "expo-notifications";
+import { announceSales } from "@/services/push/announce";
+import { createLocalGateway, LOCAL_DEVICE_ID } from "@/services/push/local-gateway";
+import { notifier } from "@/services/push/notifier";
+import { createServerGateway } from "@/services/push/server-gateway";
+
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+
+const system = jest.mocked(Notifications);
+const sale = (id: string) => ({
+  id,
+  eventId: "festival",
+  eventTitle: "Summer festival",
+  amountMinor: 2450,
+  currency: "EUR",
+});
+
+test("the local gateway's sale becomes a notification with the event and the amount", async () => {
+  const gateway = createLocalGateway();
+  expect(await gateway.register()).toBe(LOCAL_DEVICE_ID);
+  const stop = announceSales(gateway, notifier);
+  gateway.emit(sale("heard"));
+  stop();
+  gateway.emit(sale("unheard"));
+  expect(system.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ content: { title: "Summer festival", body: expect.stringMatching(/24[.,]50/) } }],
+  ]);
+});
+
+test("the server's gateway has a device id only with permission", async () => {
+  const gateway = createServerGateway({ deviceId: () => "phone", notifier, readSales: jest.fn() });
+  system.requestPermissionsAsync.mockResolvedValueOnce({ granted: false } as never);
+  expect(await gateway.register()).toBeNull();
+  system.requestPermissionsAsync.mockResolvedValueOnce({ granted: true } as never);
+  expect(await gateway.register()).toBe("phone");
+});
+
+test("Android's answer before it has ever asked is not a refusal", async () => {
+  const answer = { granted: false, status: "denied", canAskAgain: true };
+  system.getPermissionsAsync.mockResolvedValueOnce(answer as never);
+  expect(await notifier.permission()).toBe("undetermined");
+});
+
+test("the server's gateway keeps its place over an outage, and stops when told", async () => {
+  jest.useFakeTimers();
+  const readSales = jest
+    .fn()
+    .mockResolvedValueOnce({ notifications: [], cursor: "1" })
+    .mockResolvedValueOnce({ notifications: [sale("a")], cursor: "2" })
+    .mockRejectedValueOnce(new ApiFailure("unreachable", "Offline"))
+    .mockResolvedValueOnce({ notifications: [sale("b"), sale("c")], cursor: "4" })
+    .mockReturnValue(new Promise(() => {}));
+  const heard: string[] = [];
+  const gateway = createServerGateway({ deviceId: () => "phone", notifier, readSales });
+  const stop = gateway.onReceive(({ id }) => heard.push(id));
+  await jest.advanceTimersByTimeAsync(10 * SECOND);
+  stop();
+
+  expect(heard).toEqual(["a", "b", "c"]);
+  expect(readSales.mock.calls.map(([since]) => since)).toEqual([undefined, "1", "2", "2", "4"]);
+  expect(readSales.mock.lastCall[1].aborted).toBe(true);
+});
