@@ -108,8 +108,6 @@ export interface TicketRecord {
   closedAfterUse: Flag;
   /** JSON of `Admission[]`, oldest first. */
   admissions: string;
-  /** The event's version when the ticket last changed. */
-  version: number;
   orderId: string | null;
   waveId: string | null;
   /** The ticket that was sold, online or for cash: this one, or the first of its exchanges. */
@@ -117,6 +115,16 @@ export interface TicketRecord {
   soldAt: string | null;
   cashReceivedMinor: number | null;
   refundPending: Flag;
+}
+
+/** A ticket's place in the feed, and the JSON of its `TicketRow`. Derived from tickets and guests. */
+export interface FeedRow {
+  ticketId: string;
+  eventId: string;
+  /** The event's version when the ticket last changed. */
+  version: number;
+  withAmounts: string;
+  withoutAmounts: string;
 }
 
 export interface ScanRow {
@@ -155,6 +163,7 @@ export interface Tables extends SalesTables {
   memberships: MembershipRow;
   guests: GuestRow;
   tickets: TicketRecord;
+  feed: FeedRow;
   scans: ScanRow;
   doors: DoorRow;
 }

@@ -2,6 +2,7 @@ import { type DoorStatus, SECOND, toInstant } from "@event-organizer/core";
 import { sql } from "kysely";
 import type { Context } from "../context";
 import { insertMany } from "../db/bulk";
+import { prepared } from "../db/prepared";
 import type { Db, DoorRow } from "../db/tables";
 
 const KEPT_DOORS = 200;
@@ -40,10 +41,17 @@ function selectKept(db: Db, eventId: string) {
     .limit(KEPT_DOORS);
 }
 
+const selectDoors = prepared((db, { eventId }: { eventId: string }) =>
+  selectKept(db, eventId).select([
+    "deviceId",
+    "name",
+    "lastSeenAt",
+    sql<number>`coalesce(pending, 0)`.as("pending"),
+  ])
+);
+
 export function listDoors(db: Db, eventId: string): Promise<DoorStatus[]> {
-  return selectKept(db, eventId)
-    .select(["deviceId", "name", "lastSeenAt", sql<number>`coalesce(pending, 0)`.as("pending")])
-    .execute();
+  return selectDoors(db, { eventId });
 }
 
 async function saveContact(db: Db, contact: DoorRow, isFull: boolean): Promise<void> {

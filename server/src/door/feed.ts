@@ -1,22 +1,22 @@
 import {
   type Feed,
   type FeedQuery,
-  packTicket,
   type Role,
-  type RowFeed,
+  type TicketRow,
   toInstant,
+  unpackTicket,
 } from "@event-organizer/core";
-import { sql } from "kysely";
 import type { Context } from "../context";
 import { readSnapshot } from "../db/open";
+import { prepared } from "../db/prepared";
 import type { Db, EventRow } from "../db/tables";
 import { notFound } from "../errors";
 import { readStock, sumOf, toEvent } from "../events/view";
 import { feedTopic } from "../events/write";
-import { selectTickets, toTicket } from "../store/ticket-view";
 import { notMember } from "../team/access";
 import { listMembers } from "../team/memberships";
 import { listDoors, withCaller } from "./doors";
+import { readRows } from "./feed-page";
 import { type Cursor, readCursor, recall, writeCursor } from "./history";
 
 interface Reader {
@@ -26,13 +26,8 @@ interface Reader {
 
 const BEGINNING: Cursor["after"] = { version: 0, id: "" };
 
-/** The event and the reader's role as they are now, and the cursor if this history has it. */
-async function locate(
-  db: Db,
-  { eventId, userId }: Reader,
-  given: Cursor | null
-): Promise<{ event: EventRow; role: Role; cursor: Cursor | null }> {
-  const event = await db
+const selectEventAndRole = prepared((db, { eventId, userId }: Reader) =>
+  db
     .selectFrom("events")
     .leftJoin("memberships", (join) =>
       join
@@ -43,7 +38,15 @@ async function locate(
     .selectAll("events")
     .select("memberships.role")
     .where("events.id", "=", eventId)
-    .executeTakeFirst();
+);
+
+/** The event and the reader's role as they are now, and the cursor if this history has it. */
+async function locate(
+  db: Db,
+  reader: Reader,
+  given: Cursor | null
+): Promise<{ event: EventRow; role: Role; cursor: Cursor | null }> {
+  const [event] = await selectEventAndRole(db, reader);
   if (!event) throw notFound("event");
   if (!event.role) throw notMember();
   const isKnown = given && (await recall(db, event, [given.head]))(given.head);
@@ -60,23 +63,14 @@ async function readPage(
   query: FeedQuery,
   given: Cursor | null,
   now: number
-): Promise<Feed | RowFeed> {
+): Promise<{ rows: string; page: Omit<Feed, "tickets"> }> {
   const { event, role, cursor } = await locate(db, reader, given);
-  const after = cursor?.after ?? BEGINNING;
-  const rows = await selectTickets(db)
-    .where("tickets.eventId", "=", event.id)
-    .where(sql<boolean>`(tickets.version, tickets.id) > (${after.version}, ${after.id})`)
-    .orderBy("tickets.version")
-    .orderBy("tickets.id")
-    .limit(query.limit + 1)
-    .execute();
-  const more = rows.splice(query.limit).length > 0;
-  const next = (more && rows.at(-1)) || { version: event.version + 1, id: "" };
-  const tickets = rows.map((row) => toTicket(row, role));
+  const range = { ...(cursor?.after ?? BEGINNING), eventId: event.id, count: query.limit };
+  const { rows, last } = await readRows(db, role, range);
   const stock = await readStock(db, event.id);
   const page = {
-    cursor: writeCursor({ head: event, after: next }),
-    more,
+    cursor: writeCursor({ head: event, after: last ?? { version: event.version + 1, id: "" } }),
+    more: last !== null,
     reset: Boolean(query.since) && cursor === null,
     total: sumOf(stock, "total"),
     event: toEvent(event, stock, role, now),
@@ -84,16 +78,19 @@ async function readPage(
     members: await listMembers(db, event.id),
     doors: await listDoors(db, event.id),
   };
-  return query.format === "rows"
-    ? { ...page, tickets: tickets.map(packTicket) }
-    : { ...page, tickets };
+  return { rows, page };
 }
 
+function asObjects(rows: string, eventId: string): string {
+  return JSON.stringify((JSON.parse(rows) as TicketRow[]).map((row) => unpackTicket(row, eventId)));
+}
+
+/** Returns the reply's JSON, so that stored rows go out without being parsed. */
 export async function readFeed(
   context: Context,
   reader: Reader,
   query: FeedQuery
-): Promise<Feed | RowFeed> {
+): Promise<string> {
   const { db, clock, wakeups } = context;
   const { eventId } = reader;
   const seenAt = clock.now();
@@ -105,10 +102,11 @@ export async function readFeed(
       ({ event, cursor }) => !cursor || event.shownVersion > cursor.head.version
     );
   }
-  const page = await readSnapshot(db, (snapshot) =>
+  const { rows, page } = await readSnapshot(db, (snapshot) =>
     readPage(snapshot, reader, query, given, clock.now())
   );
   const { deviceId } = query;
   if (deviceId) page.doors = withCaller(context, page.doors, { eventId, deviceId, seenAt });
-  return page;
+  const tickets = query.format === "rows" ? rows : asObjects(rows, eventId);
+  return `{"tickets":${tickets},${JSON.stringify(page).slice(1)}`;
 }

@@ -8,14 +8,16 @@ import {
   type UndoRejection,
 } from "@event-organizer/core";
 import { insertMany, isAmong, updateMany } from "../db/bulk";
-import type { ScanRow, TicketRecord } from "../db/tables";
+import type { ScanRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
-import { admissionsOf, toAdmission } from "../store/ticket-view";
+import { admissionsOf, type GuestTicket, selectTickets, toAdmission } from "../store/ticket-view";
 import { saveAdmissions } from "../store/tickets";
 
-type LedgerTicket = Pick<TicketRecord, "id" | "ticketTypeId" | "status" | "closedAt"> & {
+interface LedgerTicket {
+  ticket: GuestTicket;
+  closedAt: string | null;
   admissions: Admission[];
-};
+}
 
 /** A refusal keeps the door's verdict. */
 export function settleScan(
@@ -104,17 +106,14 @@ export class Ledger {
 
   async #readTickets(): Promise<void> {
     const admitted = [...this.scans.values()].filter(({ shown }) => shown === "ok");
-    const rows = await this.write.db
-      .selectFrom("tickets")
-      .select(["id", "code", "ticketTypeId", "status", "closedAt", "admissions"])
-      .where("eventId", "=", this.write.event.id)
-      .where(
-        isAmong(
-          "code",
-          admitted.map(({ ticketCode }) => ticketCode)
-        )
-      )
+    const codes = admitted.map(({ ticketCode }) => ticketCode);
+    const tickets = await selectTickets(this.write.db)
+      .where("tickets.eventId", "=", this.write.event.id)
+      .where(isAmong("code", codes))
       .execute();
-    for (const row of rows) this.#tickets.set(row.code, { ...row, admissions: admissionsOf(row) });
+    for (const ticket of tickets) {
+      const { code, closedAt } = ticket;
+      this.#tickets.set(code, { ticket, closedAt, admissions: admissionsOf(ticket) });
+    }
   }
 }

@@ -5,6 +5,7 @@ import {
   rowFeedSchema,
   uploadSchema,
 } from "@event-organizer/core";
+import type { FastifyReply } from "fastify";
 import { idParams, type Routes } from "../http/api";
 import { readFeed } from "./feed";
 import { createIntake } from "./intake";
@@ -22,7 +23,10 @@ export const doorRoutes: Routes = (api, context) => {
         response: { 200: feedSchema.or(rowFeedSchema) },
       },
     },
-    ({ params, userId, query }) => readFeed(context, { eventId: params.id, userId }, query)
+    async ({ params, userId, query }, reply) => {
+      const json = await readFeed(context, { eventId: params.id, userId }, query);
+      return (reply as FastifyReply).type("application/json").send(json);
+    }
   );
 
   api.post(

@@ -7,7 +7,7 @@ import { requireAccess } from "../team/access";
 import { type Poster, posterOf, savePoster } from "./posters";
 import { saveTicketTypes } from "./ticket-types";
 import { readEvent, readEventRow } from "./view";
-import { newHistoryToken } from "./write";
+import { newHistoryToken, recordHistory } from "./write";
 
 type Details = Pick<
   EventRow,
@@ -71,10 +71,7 @@ export function createEvent(
     if (inserted) {
       const inherited =
         copiedFromId === null ? null : await sourcePoster(db, copiedFromId, ownerId);
-      await db
-        .insertInto("history")
-        .values({ eventId: id, ...head })
-        .execute();
+      await recordHistory(db, row);
       await addOwner(db, id, ownerId);
       await saveTicketTypes(db, id, input.ticketTypes, []);
       const chosen = poster ?? inherited;

@@ -1,5 +1,6 @@
 import { toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
+import { prepared } from "../db/prepared";
 import type { Db, EventRow } from "../db/tables";
 import { notFound } from "../errors";
 import { newSecret } from "../ids";
@@ -24,6 +25,24 @@ export function newHistoryToken(): string {
   return newSecret(9);
 }
 
+type Step = Pick<EventRow, "id" | "version" | "token">;
+
+const raiseVersion = prepared((db, { id, token }: Omit<Step, "version">) =>
+  db
+    .updateTable("events")
+    .set((eb) => ({ version: eb("version", "+", 1), token }))
+    .where("id", "=", id)
+    .returningAll()
+);
+
+export const recordHistory = prepared((db, { id, version, token }: Step) =>
+  db.insertInto("history").values({ eventId: id, version, token })
+);
+
+const markShown = prepared((db, { id, version }: Step) =>
+  db.updateTable("events").set("shownVersion", version).where("id", "=", id)
+);
+
 /**
  * Every change to an event, its team or its tickets runs in here. Raising the version locks the
  * event, so writes commit in the order of their versions and the feed skips none. The random token
@@ -36,24 +55,14 @@ export async function writeEvent<T>(
 ): Promise<T> {
   const wakes = new Set<string>();
   const result = await context.db.transaction().execute(async (db) => {
-    const event = await db
-      .updateTable("events")
-      .set((eb) => ({ version: eb("version", "+", 1), token: newHistoryToken() }))
-      .where("id", "=", eventId)
-      .returningAll()
-      .executeTakeFirst();
+    const [event] = await raiseVersion(db, { id: eventId, token: newHistoryToken() });
     if (!event) throw notFound("event");
-    const { version, token } = event;
-    await db.insertInto("history").values({ eventId, version, token }).execute();
+    await recordHistory(db, event);
 
     const write = { db, event, now: toInstant(context.clock.now()), quiet: false, wakes };
     const outcome = await work(write);
     if (!write.quiet) {
-      await db
-        .updateTable("events")
-        .set("shownVersion", version)
-        .where("id", "=", eventId)
-        .execute();
+      await markShown(db, event);
       wakes.add(feedTopic(eventId));
     }
     return outcome;

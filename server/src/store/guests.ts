@@ -3,6 +3,7 @@ import { insertMany } from "../db/bulk";
 import type { GuestRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId } from "../ids";
+import { republish } from "./feed-rows";
 
 const SORTED_CHARACTERS = /^.{0,200}/su;
 
@@ -34,20 +35,16 @@ export async function insertGuests(
 
 /** Links the chat, spends the one-time link, and lets the doors know. */
 export async function linkTelegram(
-  { db, event }: EventWrite,
+  write: EventWrite,
   guestId: string,
   telegramChatId: string
 ): Promise<void> {
-  await db
+  await write.db
     .updateTable("guests")
     .set({ telegramChatId, telegramLinkToken: null })
     .where("id", "=", guestId)
     .execute();
-  await db
-    .updateTable("tickets")
-    .set("version", event.version)
-    .where("guestId", "=", guestId)
-    .execute();
+  await republish(write, "guestId", guestId);
 }
 
 export function toGuest(row: GuestRow): Guest {

@@ -16,18 +16,20 @@ export interface GuestTicket extends TicketRecord {
   telegramChatId: string | null;
 }
 
+export const GUEST_COLUMNS = [
+  "guests.name as guestName",
+  "guests.email as guestEmail",
+  "guests.phone as guestPhone",
+  "guests.telegramChatId",
+] as const;
+
 /** Tickets with their guests, as `toTicket` takes them. Add a `where`. */
 export function selectTickets(db: Db) {
   return db
     .selectFrom("tickets")
     .innerJoin("guests", "guests.id", "tickets.guestId")
     .selectAll("tickets")
-    .select([
-      "guests.name as guestName",
-      "guests.email as guestEmail",
-      "guests.phone as guestPhone",
-      "guests.telegramChatId",
-    ]);
+    .select(GUEST_COLUMNS);
 }
 
 export function admissionsOf(ticket: Pick<TicketRecord, "admissions">): Admission[] {

@@ -1,12 +1,13 @@
 import { type Admission, mergeAdmissions, settleTicket } from "@event-organizer/core";
 import { insertMany, isAmong, updateMany } from "../db/bulk";
-import type { TicketRecord } from "../db/tables";
+import type { Db, TicketRecord } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId, newTicketCode } from "../ids";
 import { countChanges, countWaveSales } from "./counters";
-import { toAdmission } from "./ticket-view";
+import { publishTickets, republish } from "./feed-rows";
+import { GUEST_COLUMNS, type GuestTicket, toAdmission } from "./ticket-view";
 
-// Whatever changes a ticket as the doors see it goes through here, to keep its version and the
+// Whatever changes a ticket as the doors see it goes through here, to keep the feed and the
 // event's counters right.
 
 type Given = "ticketTypeId" | "guestId" | "source" | "amountPaidMinor";
@@ -49,6 +50,25 @@ async function earlierAdmissions(
   return byCode;
 }
 
+async function withGuests(db: Db, records: TicketRecord[]): Promise<GuestTicket[]> {
+  const guests = await db
+    .selectFrom("guests")
+    .select(["id as guestId", ...GUEST_COLUMNS])
+    .where(
+      isAmong(
+        "id",
+        records.map(({ guestId }) => guestId)
+      )
+    )
+    .execute();
+  const byId = new Map(guests.map((guest) => [guest.guestId, guest]));
+  return records.map((record) => {
+    const guest = byId.get(record.guestId);
+    if (!guest) throw new Error("A ticket's guest must be stored before the ticket");
+    return { ...record, ...guest };
+  });
+}
+
 /** The caller checks capacity, and that a given id or code is free. */
 export async function insertTickets(
   write: EventWrite,
@@ -81,7 +101,6 @@ export async function insertTickets(
       closedAt: null,
       closedAfterUse: 0,
       admissions: JSON.stringify(admissions),
-      version: event.version,
       orderId: ticket.orderId ?? null,
       waveId: ticket.waveId ?? null,
       soldTicketId: isSale ? id : (ticket.soldTicketId ?? null),
@@ -91,6 +110,7 @@ export async function insertTickets(
     };
   });
   await insertMany(db, "tickets", records);
+  await publishTickets(write, await withGuests(db, records));
   await countChanges(
     write,
     records.map(({ ticketTypeId, status }) => ({ ticketTypeId, from: null, to: status }))
@@ -102,12 +122,10 @@ export async function insertTickets(
   return records;
 }
 
-type Counted = Pick<TicketRecord, "id" | "ticketTypeId" | "status">;
-
 /** The ticket must have been read in this write, and be open. */
 export async function closeTicket(
   write: EventWrite,
-  { id, ticketTypeId, status: from }: Counted,
+  { id, ticketTypeId, status: from }: Pick<TicketRecord, "id" | "ticketTypeId" | "status">,
   to: "refunded" | "void"
 ): Promise<void> {
   await write.db
@@ -117,29 +135,29 @@ export async function closeTicket(
       closedAt: write.now,
       closedAfterUse: from === "used" ? 1 : 0,
       refundPending: 0,
-      version: write.event.version,
     })
     .where("id", "=", id)
     .execute();
+  await republish(write, "id", id);
   await countChanges(write, [{ ticketTypeId, from, to }]);
 }
 
-/** Takes tickets with the status that was read in this write, and all their admissions now. */
+/** Takes tickets as they were read in this write, each with all the admissions that it has now. */
 export async function saveAdmissions(
   write: EventWrite,
-  tickets: readonly (Counted & { admissions: Admission[] })[]
+  changes: readonly { ticket: GuestTicket; admissions: Admission[] }[]
 ): Promise<void> {
-  const changes = tickets.map((ticket) => ({
+  const settled = changes.map(({ ticket, admissions }) => ({
     ...ticket,
     from: ticket.status,
-    to: settleTicket(ticket).status,
-  }));
-  const rows = changes.map(({ id, to, admissions }) => ({
-    id,
-    status: to,
+    status: settleTicket({ status: ticket.status, admissions }).status,
     admissions: JSON.stringify(admissions),
-    version: write.event.version,
   }));
+  const rows = settled.map(({ id, status, admissions }) => ({ id, status, admissions }));
   await updateMany(write.db, "tickets", ["id"], rows);
-  await countChanges(write, changes);
+  await publishTickets(write, settled);
+  await countChanges(
+    write,
+    settled.map(({ ticketTypeId, from, status }) => ({ ticketTypeId, from, to: status }))
+  );
 }

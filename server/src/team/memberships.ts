@@ -1,5 +1,6 @@
 import type { Invitation, Member, Membership } from "@event-organizer/core";
 import type { Context } from "../context";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { ApiError, notFound } from "../errors";
 import { type EventWrite, writeEvent } from "../events/write";
@@ -20,15 +21,18 @@ export function listMemberships(db: Db, eventId: string): Promise<Membership[]> 
   return selectTeam(db, eventId).orderBy("role", "desc").orderBy("memberships.id").execute();
 }
 
-/** Former members too, since a check-in names who made it. */
-export function listMembers(db: Db, eventId: string): Promise<Member[]> {
-  return db
+const selectMembers = prepared((db, { eventId }: { eventId: string }) =>
+  db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
     .select(["users.id as userId", "users.displayName"])
     .where("eventId", "=", eventId)
     .orderBy("userId")
-    .execute();
+);
+
+/** Former members too, since a check-in names who made it. */
+export function listMembers(db: Db, eventId: string): Promise<Member[]> {
+  return selectMembers(db, { eventId });
 }
 
 async function readMembership({ db, event }: EventWrite, id: string): Promise<Membership> {

@@ -168,7 +168,6 @@ const createTickets: Migrate = async ({ schema }, { text }) => {
     .addColumn("closedAt", text)
     .addColumn("closedAfterUse", "integer", required)
     .addColumn("admissions", text, required)
-    .addColumn("version", "integer", required)
     .addColumn("orderId", text)
     .addColumn("waveId", text)
     .addColumn("soldTicketId", text)
@@ -177,12 +176,21 @@ const createTickets: Migrate = async ({ schema }, { text }) => {
     .addColumn("refundPending", "integer", required)
     .addUniqueConstraint("ticketsByCode", ["eventId", "code"])
     .execute();
-  await schema
-    .createIndex("ticketsByVersion")
-    .on("tickets")
-    .columns(["eventId", "version", "id"])
-    .execute();
   await schema.createIndex("ticketsByGuest").on("tickets").columns(["guestId"]).execute();
+
+  await schema
+    .createTable("feed")
+    .addColumn("ticketId", text, key)
+    .addColumn("eventId", text, ofEvent)
+    .addColumn("version", "integer", required)
+    .addColumn("withAmounts", text, required)
+    .addColumn("withoutAmounts", text, required)
+    .execute();
+  await schema
+    .createIndex("feedInOrder")
+    .on("feed")
+    .columns(["eventId", "version", "ticketId"])
+    .execute();
 
   await schema
     .createTable("scans")

@@ -1,0 +1,48 @@
+import { may, type Role } from "@event-organizer/core";
+import { sql } from "kysely";
+import { prepared } from "../db/prepared";
+import type { Db } from "../db/tables";
+import type { Cursor } from "./history";
+
+type Range = Cursor["after"] & { eventId: string; count: number };
+
+function selectAfter(db: Db, { eventId, version, id }: Range) {
+  return db
+    .selectFrom("feed")
+    .where("eventId", "=", eventId)
+    .where(sql<boolean>`(version, "ticketId") > (${version}, ${id})`)
+    .orderBy("version")
+    .orderBy("ticketId");
+}
+
+function joinRows(column: "withAmounts" | "withoutAmounts") {
+  return prepared((db, range: Range) =>
+    db
+      .selectFrom(
+        selectAfter(db, range).select(`${column} as packed`).limit(range.count).as("page")
+      )
+      .select([
+        sql<string | null>`string_agg(packed, ',')`.as("rows"),
+        sql<number>`count(*)`.as("count"),
+      ])
+  );
+}
+
+const joinWithAmounts = joinRows("withAmounts");
+const joinWithoutAmounts = joinRows("withoutAmounts");
+
+const skipAndTakeTwo = prepared((db, range: Range) =>
+  selectAfter(db, range).select(["version", "ticketId as id"]).offset(range.count).limit(2)
+);
+
+/** `rows` is JSON of `TicketRow[]`. `last` is the page's end, or null when nothing follows it. */
+export async function readRows(
+  db: Db,
+  role: Role,
+  range: Range
+): Promise<{ rows: string; last: Cursor["after"] | null }> {
+  const [page] = await (may(role, "seeFigures") ? joinWithAmounts : joinWithoutAmounts)(db, range);
+  const isFull = page?.count === range.count;
+  const [last, next] = isFull ? await skipAndTakeTwo(db, { ...range, count: range.count - 1 }) : [];
+  return { rows: `[${page?.rows ?? ""}]`, last: last && next ? last : null };
+}
