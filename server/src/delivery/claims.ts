@@ -80,8 +80,11 @@ async function retryDelay(
   return Math.min(2 ** attempts * SECOND, LONGEST_TICKET_RETRY_MS);
 }
 
-/** Takes the outcomes of one claim. Run it in a transaction. */
-export async function recordOutcomes(context: Context, outcomes: Outcome[]): Promise<void> {
+/** Takes the outcomes of one claim. Run it in a transaction; a repeat does nothing. */
+export async function recordOutcomes(
+  context: Context,
+  outcomes: readonly Outcome[]
+): Promise<void> {
   if (outcomes.length === 0) return;
   const { db, clock } = context;
   const sent = outcomes.flatMap(({ delivery, failure }) => (failure ? [] : delivery));

@@ -26,7 +26,7 @@ export function mailCourier(mailer: Mailer): Courier {
     channel: "email",
     atOnce: MAIL_CONNECTIONS,
     // Leaves most of the process's time to the doors.
-    restMs: 15,
+    restMs: 20,
     async carry({ name, address }, letter) {
       const { subject, text, html } = letter;
       const to = { name: oneLine(name), address };

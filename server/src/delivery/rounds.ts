@@ -26,13 +26,38 @@ async function attempt(
   }
 }
 
+/** Records outcomes and takes the next step in one commit. Null when the database fails. */
+function recordThen<T>(
+  context: Context,
+  outcomes: readonly Outcome[],
+  next: (context: Context) => Promise<T>
+): Promise<T | null> {
+  return context.db
+    .transaction()
+    .execute(async (db) => {
+      await recordOutcomes({ ...context, db }, outcomes);
+      return next({ ...context, db });
+    })
+    .catch((err: unknown) => {
+      context.log.error({ err }, "The outbox could not be updated");
+      return null;
+    });
+}
+
 async function carryAll(
   context: Context,
   courier: Courier,
   batch: DeliveryRow[]
 ): Promise<Outcome[]> {
-  const renewal = setInterval(() => renewClaim(context, batch).catch(() => {}), CLAIM_MS / 4);
-  const outcomes = await Promise.all(batch.map((delivery) => attempt(context, courier, delivery)));
+  const outcomes: Outcome[] = [];
+  // While one delivery is slow, its claim must last and the others must not stay unrecorded.
+  const renewal = setInterval(
+    () => recordThen(context, [...outcomes], (inside) => renewClaim(inside, batch)),
+    CLAIM_MS / 4
+  );
+  await Promise.all(
+    batch.map(async (delivery) => outcomes.push(await attempt(context, courier, delivery)))
+  );
   clearInterval(renewal);
   return outcomes;
 }
@@ -49,25 +74,15 @@ export async function runRounds(
   stop.addEventListener("abort", rouse);
   // Kept until they are stored, so a database fault does not cause a second sending.
   let outcomes: Outcome[] = [];
+  let rested = Promise.resolve();
 
-  /** One commit ends a round and begins the next. */
-  const turnRound = (most: number): Promise<DeliveryRow[]> =>
-    context.db
-      .transaction()
-      .execute(async (db) => {
-        await recordOutcomes({ ...context, db }, outcomes);
-        return claimDue({ ...context, db }, courier.channel, most);
-      })
-      .then(
-        (batch) => {
-          outcomes = [];
-          return batch;
-        },
-        (err: unknown) => {
-          context.log.error({ err }, "The outbox could not be read");
-          return [];
-        }
-      );
+  async function turnRound(most: number): Promise<DeliveryRow[]> {
+    const batch = await recordThen(context, outcomes, (inside) =>
+      claimDue(inside, courier.channel, most)
+    );
+    if (batch) outcomes = [];
+    return batch ?? [];
+  }
 
   while (!stop.aborted) {
     idling = new AbortController();
@@ -76,10 +91,15 @@ export async function runRounds(
       await pause(IDLE_MS, idling.signal);
       continue;
     }
+    // The rest comes after the last round is recorded, so a crash during it repeats nothing.
+    await rested;
     outcomes = await carryAll(context, courier, batch);
+    rested = pause(courier.restMs, stop);
     const askedFor = Math.max(...outcomes.map(({ failure }) => failure?.retryAfterMs ?? 0));
-    if (askedFor > 0) await turnRound(0);
-    await pause(Math.max(courier.restMs, askedFor), stop);
+    if (askedFor > 0) {
+      await turnRound(0);
+      await pause(askedFor, stop);
+    }
   }
   stopListening();
   await turnRound(0);

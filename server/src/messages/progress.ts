@@ -1,4 +1,3 @@
-import { isAmong } from "../db/bulk";
 import type { DeliveryRow } from "../db/sales-tables";
 import type { Db } from "../db/tables";
 
@@ -17,7 +16,7 @@ export async function countFinished(
       .selectFrom("deliveries")
       .select(["person", "status"])
       .where("messageId", "=", id)
-      .where(isAmong("person", people))
+      .where("person", "in", people)
       .execute();
     const has = (person: string, status: DeliveryRow["status"]): boolean =>
       deliveries.some((delivery) => delivery.person === person && delivery.status === status);

@@ -4,6 +4,7 @@ import { openBoxOffice } from "../support/box-office";
 import { buyTickets, createEvent } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
 import { readQr } from "../support/read-qr";
+import { restart } from "../support/restart";
 
 const ADDRESS = "ada@example.com";
 const guest = { name: "Ada Guest", email: ADDRESS };
@@ -53,7 +54,7 @@ test("a ticket's mail outlasts a failing mail server and a restart, and arrives 
   office.mailbox.refuse(ADDRESS, 421);
   const { ticket } = await bodyOf(office.sell({ guest }));
   await expectDelivery(office, ticket, { status: "queued", error: expect.stringContaining("421") });
-  await office.server.restart(() => office.mailbox.accept(ADDRESS));
+  await restart(office.server, () => office.mailbox.accept(ADDRESS));
   office.server.clock.advance(MINUTE);
   await expectDelivery(office, ticket, { status: "sent", error: null });
   expect(office.mailbox.mails).toHaveLength(1);

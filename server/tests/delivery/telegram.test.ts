@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { openBoxOffice } from "../support/box-office";
 import { bodyOf, outcomeOf } from "../support/caller";
 import { readQr } from "../support/read-qr";
+import { restart } from "../support/restart";
 import { BOT_USERNAME, TELEGRAM_ERRORS } from "../support/telegram-api";
 
 /** Chat ids take up to 52 bits. */
@@ -23,7 +24,7 @@ test("pressing Start links the guest and brings the ticket, and the link works o
     tickets: [{ telegramLinked: true }],
   });
 
-  await office.server.restart();
+  await restart(office.server);
   office.telegram.pressStart(telegramLink, 2);
   await office.inviteOnTelegram(3);
   expect(office.telegram.sent.map(({ chatId }) => chatId)).toEqual([CHAT, 3]);

@@ -68,8 +68,18 @@ export async function openBoxOffice({ event: changes, bare, ...options }: Option
   const tickets = async () => (await bodyOf(owner.get(`${path}/tickets`))).tickets;
 
   return {
-    ...{ server, mailbox, telegram, payments, owner, event, path },
-    ...{ invite, order, messages, detail, tickets },
+    server,
+    mailbox,
+    telegram,
+    payments,
+    owner,
+    event,
+    path,
+    invite,
+    order,
+    messages,
+    detail,
+    tickets,
     sell: (fields = {}, caller?: Caller) =>
       issue({ mode: "cash", guest, cashReceivedMinor: 5000, ...fields }, caller),
     exchange: (old: { id: string }, fields = {}, caller?: Caller) =>
@@ -97,7 +107,10 @@ export async function openBoxOffice({ event: changes, bare, ...options }: Option
     },
     send: (fields = {}) =>
       owner.post(`${path}/messages`, {
-        ...{ subject: "News", body: "Doors open late", channels: ["email"], audience: "all" },
+        subject: "News",
+        body: "Doors open late",
+        channels: ["email"],
+        audience: "all",
         ...fields,
       }),
     /** The newest message, once it is done. */

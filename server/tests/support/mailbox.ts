@@ -11,6 +11,7 @@ export async function startMailbox() {
   const attempts: string[] = [];
   const refusals = new Map<string, { code: number; times: number }>();
   let gate = Promise.resolve();
+  let held: string | undefined;
 
   const server = new SMTPServer({
     authOptional: true,
@@ -20,7 +21,8 @@ export async function startMailbox() {
     onRcptTo({ address }, _session, done) {
       attempts.push(address);
       const refusal = refusals.get(address);
-      if (!refusal || refusal.times-- <= 0) return void gate.then(() => done());
+      const turn = held === undefined || held === address ? gate : Promise.resolve();
+      if (!refusal || refusal.times-- <= 0) return void turn.then(() => done());
       done(Object.assign(new Error("Mailbox unavailable"), { responseCode: refusal.code }));
     },
     onData(stream, { envelope }, done) {
@@ -47,8 +49,9 @@ export async function startMailbox() {
     refuse: (address: string, code: number, times = Infinity) =>
       void refusals.set(address, { code, times }),
     accept: (address: string) => void refusals.delete(address),
-    /** Keeps senders waiting until the returned function is called. */
-    hold() {
+    /** Keeps mail to one address, or all, waiting until the returned function is called. */
+    hold(address?: string) {
+      held = address;
       let release = () => {};
       gate = new Promise((resolve) => (release = resolve));
       return release;
