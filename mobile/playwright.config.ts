@@ -1,11 +1,6 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
+import { join } from "node:path";
 import { defineConfig } from "@playwright/test";
-
-const onPath = (process.env.PATH ?? "")
-  .split(delimiter)
-  .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)));
-const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
+import { launchOptions } from "./e2e/support/browser";
 
 process.env.WEB_DIR ??= join(__dirname, "dist");
 
@@ -18,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   use: {
-    launchOptions: executablePath ? { executablePath } : { channel: "chrome" },
+    launchOptions,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/Berlin",
