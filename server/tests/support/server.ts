@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { serve } from "../../src/app";
 import { type Environment, readSettings } from "../../src/settings";
 import { callerOf } from "./caller";
@@ -76,6 +77,9 @@ export async function startServer(options: TestServerOptions = {}) {
     /** Comes back at the same address. `whileStopped` may swap the database's file. */
     async restart(whileStopped?: () => unknown) {
       await running.close();
+      // Clients in this process need a turn of the event loop to see their connections closed.
+      await setImmediate();
+      await setImmediate();
       await whileStopped?.();
       running = await start({ PORT: new URL(url).port });
     },
