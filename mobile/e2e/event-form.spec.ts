@@ -75,7 +75,11 @@ test.describe("in June 2027", () => {
     await first.getByRole("button", { name: "Add price wave" }).click();
     await field(group(first, "Price wave 2"), "Price (EUR)").fill("19.99");
     await phone.button("Add ticket type").click();
+    await field(group(page, "Ticket type 2"), "Price (EUR)").fill("1");
+    await phone.button("Add ticket type").click();
+    await phone.button("Remove ticket type 2").click();
     const second = group(page, "Ticket type 2");
+    await expect(field(second, "Price (EUR)")).toHaveValue("");
     await field(second, "Name").fill("Table");
     await field(second, "Capacity").fill("20");
     await field(second, "Price (EUR)").fill("2,500.00");
@@ -127,7 +131,7 @@ test.describe("in June 2027", () => {
     await phone.button("Next").click();
     await expect(alerts).toHaveText(["Name this ticket type", "Enter 1 or more", /two ways/]);
 
-    await phone.button("Cancel").click();
+    await page.goBack();
     await answer(phone, "Stay");
     await phone.button("Back").click();
     await expect(field(page, "Title")).toHaveValue("Kept");

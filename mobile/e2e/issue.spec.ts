@@ -42,7 +42,7 @@ test("door staff sell for cash and check in, once despite a double tap and a los
   await expect(phone.button("Sell and check in")).toBeDisabled();
 });
 
-test("a sale at a price that has moved on is refused, and the new price shows", async ({
+test("a sale at a price that has moved on is refused, until the seller has seen the new one", async ({
   server,
   owner,
   newPhone,
@@ -62,9 +62,11 @@ test("a sale at a price that has moved on is refused, and the new price shows", 
     times: 1,
   });
   await phone.button("Sell only").click();
-  await expect(page.getByRole("alert")).toContainText("price");
-  await expect(page.getByRole("radio", { name: /Entry/ })).toContainText("€25.00");
+  await expect(page.getByText("The price is now €25.00")).toBeVisible();
+  await expect(phone.button("Sell only")).toBeDisabled();
+  await expect(page.getByRole("progressbar", { includeHidden: true })).toHaveCount(0);
 
+  await phone.button("Got it").click();
   await phone.button("Sell only").click();
   await expect(page.getByText("Ticket sold", { exact: true })).toBeVisible();
   const cash = (await ticketsOnServer(owner, event)).filter(({ source }) => source === "cash");

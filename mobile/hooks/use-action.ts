@@ -8,6 +8,7 @@ export interface Action<Input> {
   /** What it was last run with. */
   input: Input | undefined;
   error: Error | null;
+  clearError(): void;
 }
 
 /** Work behind a button. A second tap while it runs is ignored, even before the next render. */
@@ -16,7 +17,7 @@ export function useAction<Input = void>(
   { errorInline = false } = {}
 ): Action<Input> {
   const isRunning = useRef(false);
-  const { mutate, isPending, variables, error } = useMutation<unknown, Error, Input>({
+  const { mutate, isPending, variables, error, reset } = useMutation<unknown, Error, Input>({
     mutationFn: work,
     onError: errorInline ? undefined : showError,
     onSettled: () => {
@@ -28,5 +29,5 @@ export function useAction<Input = void>(
     isRunning.current = true;
     mutate(input);
   };
-  return { run, isBusy: isPending, input: variables, error };
+  return { run, isBusy: isPending, input: variables, error, clearError: () => error && reset() };
 }

@@ -65,7 +65,7 @@ export function SalesScreen(): ReactElement {
           detail={
             stats.conversion === null
               ? "No page visits"
-              : `${countOf(stats.orders, "order")}, ${countOf(stats.pageVisits, "visit")}`
+              : `${countOf(stats.orders, "order")}\n${countOf(stats.pageVisits, "visit")}`
           }
         />
       </Row>

@@ -1,8 +1,9 @@
 import { calendar } from "@event-organizer/core";
-import { type ReactElement, type Ref, useState } from "react";
-import { Keyboard, type View } from "react-native";
+import { type ReactElement, type Ref, useContext, useRef, useState } from "react";
+import { Keyboard, View } from "react-native";
 import { Button, Column, Labelled, PickerBox, Row } from "@/components/common";
 import { DATE_TIME_FORMAT } from "@/utils/dates";
+import { RevealContext } from "./Revealing";
 import { WallTimePicker } from "./WallTimePicker";
 
 interface DateTimeFieldProps {
@@ -28,6 +29,8 @@ export function DateTimeField({
   ref,
 }: DateTimeFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
+  const reveal = useContext(RevealContext);
+  const whole = useRef<View>(null);
   const toggle = (): void => {
     Keyboard.dismiss();
     setOpen(!open);
@@ -37,7 +40,7 @@ export function DateTimeField({
     setOpen(false);
   };
   return (
-    <Column gap="xs">
+    <View ref={whole}>
       <Labelled label={label} error={error}>
         <PickerBox
           ref={ref}
@@ -51,7 +54,7 @@ export function DateTimeField({
         />
       </Labelled>
       {open ? (
-        <>
+        <Column gap="xs" onLayout={() => reveal(whole.current)}>
           <WallTimePicker
             label={label}
             value={value || opensAt}
@@ -65,8 +68,8 @@ export function DateTimeField({
             ) : null}
             <Button label="Done" weight="plain" size="small" onPress={toggle} />
           </Row>
-        </>
+        </Column>
       ) : null}
-    </Column>
+    </View>
   );
 }

@@ -28,7 +28,7 @@ export function DaysField({ typeIndex }: { typeIndex: number }): ReactElement | 
   return (
     <Labelled
       label="Valid on"
-      hint="A ticket admits once, on any one of its days."
+      hint="On any one of these days, not on each."
       error={fieldState.error?.message}
     >
       <Row wrap>

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { Button, Column, Notice, ProgressBar, Row, Screen, Text } from "@/components/common";
+import { Revealing } from "@/components/date-time/Revealing";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { CopyPicker } from "./CopyPicker";
 import { DetailsStep } from "./DetailsStep";
@@ -91,14 +92,20 @@ export function EventForm({ original, defaultValues }: EventFormProps): ReactEle
         scrollRef={scrollRef}
         footer={footer}
       >
-        <ProgressBar label="Steps" value={position} total={STEPS.length} />
-        {step === "Details" && !original ? <CopyPicker replacesInput={isDirty} /> : null}
-        {step === "Details" ? <DetailsStep /> : null}
-        {step === "Tickets" ? <TicketsStep original={original} /> : null}
-        {step === "Poster" ? <PosterStep original={original} /> : null}
-        {step === "Review" ? (
-          <ReviewStep original={original} input={schema.parse(form.getValues())} onChange={goTo} />
-        ) : null}
+        <Revealing scrollRef={scrollRef}>
+          <ProgressBar label="Steps" value={position} total={STEPS.length} />
+          {step === "Details" && !original ? <CopyPicker replacesInput={isDirty} /> : null}
+          {step === "Details" ? <DetailsStep /> : null}
+          {step === "Tickets" ? <TicketsStep original={original} /> : null}
+          {step === "Poster" ? <PosterStep original={original} /> : null}
+          {step === "Review" ? (
+            <ReviewStep
+              original={original}
+              input={schema.parse(form.getValues())}
+              onChange={goTo}
+            />
+          ) : null}
+        </Revealing>
       </Screen>
     </FormProvider>
   );

@@ -27,7 +27,9 @@ export function TicketTypeCard({ index, sold, onRemove }: TicketTypeCardProps): 
         name={`${path}.capacity`}
         label="Capacity"
         inputMode="numeric"
-        hint={sold > 0 ? `${formatCount(sold)} sold so far.` : undefined}
+        hint={
+          sold > 0 ? `${formatCount(sold)} sold so far.` : "Each ticket admits one person, once."
+        }
       />
       <DaysField typeIndex={index} />
       {waves.fields.map(({ key }, waveIndex) => (

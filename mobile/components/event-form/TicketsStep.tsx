@@ -13,6 +13,20 @@ export function TicketsStep({ original }: { original: Event | null }): ReactElem
   return (
     <>
       <MoveDaysOffer />
+      <Card>
+        <FormField<EventValues>
+          name="currency"
+          label="Currency"
+          hint={
+            hasSales
+              ? "It cannot change once tickets are sold."
+              : "For all prices, such as EUR, USD or GBP."
+          }
+          readOnly={hasSales}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
       {types.fields.map(({ key, id }, index) => {
         const sold = original?.ticketTypes.find((type) => type.id === id)?.sold ?? 0;
         const isRemovable = types.fields.length > 1 && sold === 0;
@@ -34,20 +48,6 @@ export function TicketsStep({ original }: { original: Event | null }): ReactElem
           types.append(blankTicketType(), { focusName: `ticketTypes.${types.fields.length}.name` })
         }
       />
-      <Card>
-        <FormField<EventValues>
-          name="currency"
-          label="Currency"
-          hint={
-            hasSales
-              ? "It cannot change once tickets are sold."
-              : "For every price of this event, such as EUR, USD or GBP."
-          }
-          readOnly={hasSales}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Card>
     </>
   );
 }

@@ -16,12 +16,11 @@ export function newEventSaver(): EventSaver {
       await createEvent({ ...input, id }, null);
       return updateEvent(id, input, poster);
     }
-    try {
-      return await createEvent({ ...input, id }, poster);
-    } catch (error) {
+    mayExist = true;
+    return createEvent({ ...input, id }, poster).catch((error: unknown) => {
       mayExist = mayHaveSucceeded(error);
       throw error;
-    }
+    });
   };
 }
 

@@ -45,18 +45,23 @@ export function useSaveEvent(original: Event | null, onSaved: () => void): Actio
   const navigation = useNavigation();
   const [save] = useState(() => saverFor(original));
 
-  async function submit({ input, poster }: Submission): Promise<void> {
-    const event = await save(input, poster);
-    await getDoor().rememberEvent(event);
-    await getDoor().settled();
-    onSaved();
-
+  async function leave(event: Event): Promise<void> {
     if (original && (await wantsToTellGuests(original, event))) {
       const messages = { eventId: event.id, screen: "Messages", params: { about: "dates" } };
       navigation.dispatch(StackActions.popTo("EventHome", messages));
     } else {
       navigation.dispatch(original ? StackActions.pop() : StackActions.popToTop());
     }
+  }
+
+  async function submit({ input, poster }: Submission): Promise<void> {
+    const event = await save(input, poster);
+    await getDoor().rememberEvent(event);
+    await getDoor().settled();
+    onSaved();
+
+    // The user may have left while the call was under way.
+    if (navigation.isFocused()) await leave(event);
     if (input.status === keptStatus(original)) {
       showToast(original ? "Changes saved" : "Draft saved");
     } else {

@@ -1,15 +1,11 @@
 import type { Event } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Card, Column, Icon, type IconName, Row, Text } from "@/components/common";
-import { formatDateTime, formatMoment, type Venue } from "@/utils/dates";
+import type { Venue } from "@/utils/dates";
 import { zoneLabel } from "@/utils/zones";
+import { formatSchedule } from "./schedule";
 
 type Details = Venue & Pick<Event, "title" | "venue" | "startsAt" | "endsAt">;
-
-export function formatSchedule(event: Venue & Pick<Event, "startsAt" | "endsAt">): string {
-  const { startsAt, endsAt } = event;
-  return `${formatDateTime(event, startsAt)} to ${formatMoment(event, endsAt, startsAt)}`;
-}
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -26,7 +22,7 @@ export function DetailsSummary({ event }: { event: Details }): ReactElement {
   return (
     <Card>
       <Text variant="heading">{event.title}</Text>
-      <Fact icon="calendar-outline" text={formatSchedule(event)} />
+      <Fact icon="calendar-outline" text={formatSchedule(event, "\n")} />
       <Fact icon="globe-outline" text={zoneLabel(event.timezone)} />
       {event.venue ? <Fact icon="location-outline" text={event.venue} /> : null}
     </Card>

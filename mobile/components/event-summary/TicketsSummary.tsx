@@ -17,7 +17,7 @@ function describeType({ capacity, sold, validDates }: Type): string {
 
 function describeWave(venue: Venue, wave: Type["waves"][number], index: number): string {
   const limits = joinParts(
-    !!wave.quantityLimit && countOf(wave.quantityLimit, "ticket"),
+    !!wave.quantityLimit && `${index === 0 ? "First" : "Next"} ${formatCount(wave.quantityLimit)}`,
     wave.endsAt && `Until ${formatDateTime(venue, wave.endsAt)}`
   );
   return limits || (index === 0 ? "Price" : "After that");

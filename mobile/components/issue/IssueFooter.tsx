@@ -1,14 +1,16 @@
 import { formatMoney } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { Button, Column, Notice, Row } from "@/components/common";
+import { Button, type ButtonProps, Column, Notice, OfflineNotice, Row } from "@/components/common";
 import type { Action } from "@/hooks/use-action";
 import { useIsOnline } from "@/hooks/use-is-online";
 import type { IssueTerms } from "./form";
 import type { Order } from "./use-issue";
+import type { PriceChange } from "./use-price-change";
 
 interface IssueFooterProps {
   terms: IssueTerms;
   obstacle: string | null;
+  priceChange: PriceChange | null;
   /** The ticket would scan green now. */
   admitsNow: boolean;
   action: Action<Order>;
@@ -16,25 +18,48 @@ interface IssueFooterProps {
 }
 
 export function IssueFooter(props: IssueFooterProps): ReactElement {
-  const { terms, obstacle, admitsNow, action, onSubmit } = props;
-  const disabled = !useIsOnline() || obstacle !== null;
-  const problem = obstacle ?? action.error?.message;
-  const offersCheckIn = terms.mode === "cash" && admitsNow;
+  const { terms, obstacle, priceChange, admitsNow, action, onSubmit } = props;
+  const isOnline = useIsOnline();
+  const isCash = terms.mode === "cash";
+
+  function notice(): ReactElement | null {
+    if (!isOnline) {
+      const advice = isCash ? " Take no cash until it is back." : "";
+      return <OfflineNotice message={`Issuing a ticket needs the server.${advice}`} />;
+    }
+    if (obstacle) return <Notice tone="warning" message={obstacle} />;
+    if (priceChange) {
+      const accept = (): void => {
+        priceChange.accept();
+        action.clearError();
+      };
+      return (
+        <Notice
+          tone="warning"
+          title="The price wave has changed"
+          message={priceChange.message}
+          action={{ label: "Got it", onPress: accept }}
+        />
+      );
+    }
+    return action.error ? <Notice tone="danger" message={action.error.message} /> : null;
+  }
+
+  const button = (checkIn: boolean): Omit<ButtonProps, "label"> => ({
+    disabled: !isOnline || obstacle !== null || priceChange !== null,
+    busy: action.isBusy && action.input?.checkIn === checkIn,
+    onPress: () => onSubmit(checkIn),
+  });
   const label = {
     invitation: "Issue invitation",
     exchange: "Exchange ticket",
     cash: obstacle ? "Sell" : `Sell for ${formatMoney(terms.priceMinor, terms.currency)}`,
   }[terms.mode];
-  const button = (checkIn: boolean) => ({
-    disabled,
-    busy: action.isBusy && action.input?.checkIn === checkIn,
-    onPress: () => onSubmit(checkIn),
-  });
 
   return (
     <>
-      {problem ? <Notice tone={obstacle ? "warning" : "danger"} message={problem} /> : null}
-      {offersCheckIn ? (
+      {notice()}
+      {isCash && admitsNow ? (
         <Row>
           <Button label="Sell only" weight="outlined" {...button(false)} />
           <Column grow>

@@ -10,7 +10,7 @@ import {
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { Choice, Labelled, OfflineNotice, Page } from "@/components/common";
+import { Choice, Labelled, Page } from "@/components/common";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { getDoor } from "@/stores/door";
 import { CashField } from "./CashField";
@@ -22,6 +22,7 @@ import { TicketSearch } from "./TicketSearch";
 import { TypeChoice } from "./TypeChoice";
 import { Unanswered, UNANSWERED_WARNING } from "./Unanswered";
 import { type Completed, useIssue } from "./use-issue";
+import { usePriceChange } from "./use-price-change";
 
 const MODES = [
   { value: "cash", label: "Cash sale" },
@@ -66,6 +67,7 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
     defaultValues: BLANK_ISSUE,
     resolver: zodResolver(issueFormSchema(terms)),
   });
+  const priceChange = usePriceChange(types, type);
   const action = useIssue(event, onIssued);
   const { unanswered } = action;
   useLeaveGuard(
@@ -112,6 +114,7 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
     <IssueFooter
       terms={terms}
       obstacle={obstacleTo(mode, type, event.role, replaced)}
+      priceChange={isCash ? priceChange : null}
       admitsNow={admitsNow(type)}
       action={action}
       onSubmit={submit}
@@ -120,7 +123,6 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
   return (
     <FormProvider {...form}>
       <Page footer={footer}>
-        <OfflineNotice message="Issuing a ticket needs the server. Take no cash until it is back." />
         {modes.length > 1 ? (
           <Choice label="Kind of ticket" options={modes} value={mode} onChange={setMode} />
         ) : null}

@@ -63,14 +63,6 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
         </Card>
       ) : null}
       <Card>
-        <Column gap="xs">
-          <Text variant="heading" centered>
-            {guest.name}
-          </Text>
-          <Text tone="muted" centered>
-            {typeName(event, ticket)}
-          </Text>
-        </Column>
         {code === "telegram" && telegramLink ? (
           <TelegramLink link={telegramLink} />
         ) : (
@@ -81,6 +73,14 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
             </Text>
           </>
         )}
+        <Column gap="xs">
+          <Text variant="heading" centered>
+            {guest.name}
+          </Text>
+          <Text tone="muted" centered>
+            {typeName(event, ticket)}
+          </Text>
+        </Column>
         {telegramLink ? (
           <Choice label="Code to show" options={CODES} value={code} onChange={setCode} />
         ) : null}

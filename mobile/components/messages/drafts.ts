@@ -1,5 +1,5 @@
 import type { Event, MessageInput } from "@event-organizer/core";
-import { formatSchedule } from "@/components/event-summary/DetailsSummary";
+import { formatSchedule } from "@/components/event-summary/schedule";
 
 export function draftAbout(
   topic: "dates" | "cancelled",

@@ -44,7 +44,7 @@ export function useComposer(
   });
   const channels = available.filter((channel) => chosen.includes(channel));
   const recipients = useServerQuery(
-    ["recipients", event.id, audience, channels, event.sold, event.arrived],
+    ["recipients", event.id, audience, channels],
     () => countRecipients(event.id, { audience, channels }),
     { enabled: channels.length > 0 }
   );
@@ -59,8 +59,10 @@ export function useComposer(
   async function submit(typed: MessageInput): Promise<void> {
     const input = { ...typed, channels, id: id.current };
     const by = channels.map((channel) => CHANNEL_NAMES[channel]).join(" and ");
+    // Counted afresh, since guests may be arriving.
+    const count = await countRecipients(event.id, input);
     const isSure = await confirm({
-      title: `Send to ${countOf(recipients.data ?? 0, "guest")}?`,
+      title: `Send to ${countOf(count, "guest")}?`,
       message: `${AUDIENCE_NAMES[audience]}, by ${by}. A message cannot be taken back.`,
       confirmLabel: "Send now",
     });

@@ -13,11 +13,7 @@ export function NotificationBanner({ isOnSale }: { isOnSale: boolean }): ReactEl
   }
   if (permission !== "denied") return null;
   return Platform.OS === "web" ? (
-    <Notice
-      {...off}
-      tone="warning"
-      message="Allow them in your browser's settings for this site."
-    />
+    <Notice {...off} tone="warning" message="Allow them in your browser's settings." />
   ) : (
     <Notice
       {...off}

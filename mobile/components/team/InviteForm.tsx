@@ -7,6 +7,7 @@ import { inviteMember } from "@/api/team";
 import { Button, Card, FormField, Labelled, Text } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { showToast } from "@/stores/toast";
 import { RoleChoice } from "./RoleChoice";
 
@@ -27,6 +28,10 @@ export function InviteForm({ eventId, onInvited }: InviteFormProps): ReactElemen
     resolver: zodResolver(invitationSchema),
   });
   const { field: role } = useController({ control: form.control, name: "role" });
+  useLeaveGuard(form.formState.dirtyFields.email === true, {
+    title: "Discard this invitation?",
+    message: "It has not been sent.",
+  });
 
   const invite = useAction(async (invitation: Invitation) => {
     try {

@@ -2,7 +2,7 @@ import type { Channel, Ticket } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { resendTicket } from "@/api/tickets";
-import { Button, Card, ListRow, Sheet } from "@/components/common";
+import { Button, Card, ListRow, Sheet, Text } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { showToast } from "@/stores/toast";
@@ -58,7 +58,14 @@ export function ResendButton({
             onPress={() => resend.run("telegram")}
           />
         </Card>
-        {telegramLink && !ticket.telegramLinked ? <TelegramLink link={telegramLink} /> : null}
+        {telegramLink && !ticket.telegramLinked ? (
+          <>
+            <Text variant="label" role="heading" centered>
+              Link their Telegram
+            </Text>
+            <TelegramLink link={telegramLink} />
+          </>
+        ) : null}
       </Sheet>
     </>
   );
