@@ -58,11 +58,30 @@ export async function updateMany<T extends keyof Tables>(
   await sql`${head} from ${table} where ${sql.raw(matches.join(" and "))}`.execute(db);
 }
 
+function matchesAny(rows: readonly Row[]): RawBuilder<SqlBool> {
+  const [first] = rows;
+  if (!first) return sql`false`;
+  const columns = sql.join(Object.keys(first).map((column) => sql.ref(column)));
+  // PostgreSQL plans for a hundred rows from any function, which misleads it when there is one.
+  if (rows.length === 1) return sql`(${columns}) = (${sql.join(Object.values(first))})`;
+  const { table, cells } = unpack(rows);
+  return sql`(${columns}) in (select ${sql.raw([...cells.values()].join())} from ${table})`;
+}
+
 /** `column in (values)` for any number of values, none included. */
 export function isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
-  // PostgreSQL plans for a hundred rows from any function, which misleads it when there is one.
-  if (values.length === 1) return sql`${sql.ref(column)} = ${values[0]}`;
-  if (values.length === 0) return sql`false`;
-  const { table, cells } = unpack(values.map((value) => ({ value })));
-  return sql`${sql.ref(column)} in (select ${sql.raw([...cells.values()].join())} from ${table})`;
+  return matchesAny(values.map((value) => ({ [column]: value })));
+}
+
+/**
+ * `isAmong` within one event, for an index that begins with the event. Given the event as a filter
+ * of its own, PostgreSQL reads all its rows whenever its statistics take the event for a small one.
+ */
+export function isAmongInEvent(
+  eventId: string,
+  column: string,
+  values: readonly (string | number)[]
+): RawBuilder<SqlBool> {
+  const eventColumn = column.replace(/\w+$/, "eventId");
+  return matchesAny(values.map((value) => ({ [eventColumn]: eventId, [column]: value })));
 }

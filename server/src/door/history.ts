@@ -1,6 +1,6 @@
 import { idField } from "@event-organizer/core";
 import { z } from "zod";
-import { isAmong } from "../db/bulk";
+import { isAmongInEvent } from "../db/bulk";
 import type { Db, EventRow } from "../db/tables";
 import { decodeOpaque, encodeOpaque } from "../http/opaque";
 
@@ -56,8 +56,7 @@ export async function recall(
     const rows = await db
       .selectFrom("history")
       .select(["version", "token"])
-      .where("eventId", "=", event.id)
-      .where(isAmong("version", earlier))
+      .where(isAmongInEvent(event.id, "version", earlier))
       .execute();
     for (const { version, token } of rows) tokens.set(version, token);
   }

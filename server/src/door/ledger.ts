@@ -7,7 +7,7 @@ import {
   type Undo,
   type UndoRejection,
 } from "@event-organizer/core";
-import { insertMany, isAmong, updateMany } from "../db/bulk";
+import { insertMany, isAmongInEvent, updateMany } from "../db/bulk";
 import type { ScanRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { admissionsOf, type GuestTicket, selectTickets, toAdmission } from "../store/ticket-view";
@@ -45,8 +45,7 @@ export class Ledger {
     const known = await write.db
       .selectFrom("scans")
       .selectAll()
-      .where("eventId", "=", write.event.id)
-      .where(isAmong("id", scanIds))
+      .where(isAmongInEvent(write.event.id, "id", scanIds))
       .execute();
     return new Ledger(write, new Map(known.map((scan) => [scan.id, scan])));
   }
@@ -108,8 +107,7 @@ export class Ledger {
     const admitted = [...this.scans.values()].filter(({ shown }) => shown === "ok");
     const codes = admitted.map(({ ticketCode }) => ticketCode);
     const tickets = await selectTickets(this.write.db)
-      .where("tickets.eventId", "=", this.write.event.id)
-      .where(isAmong("code", codes))
+      .where(isAmongInEvent(this.write.event.id, "tickets.code", codes))
       .execute();
     for (const ticket of tickets) {
       const { code, closedAt } = ticket;

@@ -9,7 +9,7 @@ import {
   toInstant,
 } from "@event-organizer/core";
 import type { Context } from "../context";
-import { isAmong } from "../db/bulk";
+import { isAmongInEvent } from "../db/bulk";
 import type { Db, EventRow, MembershipRow } from "../db/tables";
 import { readEventRow } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
@@ -43,8 +43,7 @@ async function accept(
   const members = await db
     .selectFrom("memberships")
     .select(["userId", "role", "status"])
-    .where("eventId", "=", event.id)
-    .where(isAmong("userId", [...new Set(sent.map(({ userId }) => userId))]))
+    .where(isAmongInEvent(event.id, "userId", [...new Set(sent.map(({ userId }) => userId))]))
     .execute();
   // Throwing takes the write back, so that a stranger's upload leaves no trace.
   if (members.length === 0) throw notMember();

@@ -1,6 +1,6 @@
 import type { GuestDetail, Role, Ticket } from "@event-organizer/core";
 import type { Context } from "../context";
-import { isAmong } from "../db/bulk";
+import { isAmongInEvent } from "../db/bulk";
 import { readSnapshot } from "../db/open";
 import type { Db } from "../db/tables";
 import { settleScan } from "../door/ledger";
@@ -14,8 +14,7 @@ async function scansOf(db: Db, eventId: string, tickets: Ticket[]): Promise<Gues
   const scans = await db
     .selectFrom("scans")
     .selectAll()
-    .where("eventId", "=", eventId)
-    .where(isAmong("ticketCode", [...byCode.keys()]))
+    .where(isAmongInEvent(eventId, "ticketCode", [...byCode.keys()]))
     .orderBy("scannedAt")
     .orderBy("id")
     .execute();

@@ -1,5 +1,5 @@
 import { type Admission, mergeAdmissions, settleTicket } from "@event-organizer/core";
-import { insertMany, isAmong, updateMany } from "../db/bulk";
+import { insertMany, isAmong, isAmongInEvent, updateMany } from "../db/bulk";
 import type { Db, TicketRecord } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId, newTicketCode } from "../ids";
@@ -38,8 +38,7 @@ async function earlierAdmissions(
   const scans = await db
     .selectFrom("scans")
     .selectAll()
-    .where("eventId", "=", event.id)
-    .where(isAmong("ticketCode", codes))
+    .where(isAmongInEvent(event.id, "ticketCode", codes))
     .where("shown", "=", "ok")
     .execute();
   for (const scan of scans) {
