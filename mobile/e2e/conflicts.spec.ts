@@ -38,7 +38,9 @@ for (const order of ["earlier", "later"]) {
         /North gate/,
         /South gate.*admitted again/,
       ]);
-      told.push((await conflict.innerText()).match(/\d\d:\d\d:\d\d/g));
+      told.push(
+        String(await conflict.getByTestId("admission").allInnerTexts()).match(/\d\d:\d\d:\d\d/g)
+      );
       await phone.button("Back").click();
       await expect(phone.button("Conflicts, 1")).toBeVisible();
     }

@@ -1,16 +1,27 @@
 import type { Sql, SqlValue } from "@event-organizer/door";
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { Platform } from "react-native";
 
 /** Statements stay prepared: on the web each call is a round trip to a worker. */
 export async function openDatabase(): Promise<Sql> {
   const database = await openDatabaseAsync("door.db");
+  // A browser has no shared memory for a write-ahead log. With this lock SQLite needs none.
+  if (Platform.OS === "web") await database.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+
   const prepared = new Map<string, SQLiteStatement>();
   return {
     exec: (statements) => database.execAsync(statements),
     async query<Row>(text: string, params: SqlValue[] = []) {
       const statement = prepared.get(text) ?? (await database.prepareAsync(text));
       prepared.set(text, statement);
-      return (await statement.executeAsync<Row>(params)).getAllAsync();
+      try {
+        return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      } catch (error) {
+        // SQLite repeats a statement's error when it is next reset or finalized.
+        prepared.delete(text);
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
     },
   };
 }

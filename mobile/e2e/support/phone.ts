@@ -41,7 +41,7 @@ export async function startPhone(browser: Browser, server: TestServer, options: 
 
   /** Requests to other hosts and uncaught errors. A test that leaves any fails. */
   const faults: string[] = [];
-  context.on("weberror", (error) => faults.push(error.error().stack ?? error.error().message));
+  context.on("weberror", (error) => faults.push(error.error().stack || String(error.error())));
   context.on("request", (request) => {
     const { protocol, host, href } = new URL(request.url());
     if (protocol.startsWith("http") && !hosts.includes(host)) faults.push(`Asked for ${href}`);

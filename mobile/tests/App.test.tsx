@@ -1,0 +1,113 @@
+import "./support/devices";
+import { eventDays, HOUR, packTicket, toInstant } from "@event-organizer/core";
+import { ApiFailure, createDoorApi } from "@event-organizer/door";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { setAudioModeAsync } from "expo-audio";
+import { useCameraPermissions } from "expo-camera";
+import { getItemAsync } from "expo-secure-store";
+import { AccessibilityInfo, Linking, Vibration } from "react-native";
+import { queryClient } from "@/api/query-client";
+import { App } from "@/App";
+import { getDoor } from "@/stores/door";
+import { ticketWith } from "./support/scene";
+
+// The browser tests never load the modules that only a phone has. This runs the iOS side of them.
+
+jest.mock("@event-organizer/door", () => ({
+  ...jest.requireActual("@event-organizer/door"),
+  createDoorApi: jest.fn(),
+}));
+jest.mock("@/hooks/use-sale-notifications", () => ({ useSaleNotifications() {} }));
+jest.mock("@/hooks/use-live-display", () => ({ useLiveDisplay() {} }));
+
+const PATIENT = { timeout: 30_000 };
+const code = "0123456789abcdef0123456789abcdef";
+const schedule = {
+  startsAt: toInstant(Date.now() - HOUR),
+  endsAt: toInstant(Date.now() + 9 * HOUR),
+  timezone: "Europe/Berlin",
+};
+const event = {
+  ...schedule,
+  id: "club",
+  title: "Club night",
+  status: "published",
+  role: "door",
+  sold: 1,
+  arrived: 0,
+  capacity: 5,
+  days: eventDays(schedule),
+  ticketTypes: [{ id: "pass", name: "Pass", validDates: [] }],
+};
+const ticket = ticketWith({
+  id: "t",
+  code,
+  guestId: "g",
+  guestEmail: null,
+  guestPhone: null,
+  source: "online",
+  closedAt: null,
+});
+
+/** A server that sends the list once, and is then out of reach. */
+function serveOnce() {
+  const outOfReach = () => Promise.reject(new ApiFailure("unreachable", "No signal"));
+  const page = {
+    event,
+    tickets: [packTicket(ticket)],
+    total: 1,
+    cursor: "1",
+    members: [],
+    doors: [],
+  };
+  createDoorApi.mockReturnValue({
+    listEvents: async () => [event],
+    readFeed: async (_, { since }) =>
+      since ? outOfReach() : { ...page, serverTime: toInstant(Date.now()) },
+    sendScans: outOfReach,
+  });
+}
+
+afterEach(async () => {
+  await getDoor().stop();
+  queryClient.clear();
+});
+
+test("a phone opens from its keychain, scans, buzzes and speaks", async () => {
+  const user = {
+    id: "kim",
+    authSubject: "kim",
+    displayName: "Kim",
+    email: null,
+    pushDeviceIds: [],
+  };
+  getItemAsync.mockResolvedValue(JSON.stringify({ accessToken: "token", user }));
+  useCameraPermissions.mockReturnValue([{ status: "granted", granted: true }, jest.fn()]);
+  const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
+  serveOnce();
+
+  render(<App />);
+  fireEvent.press(await screen.findByText("Club night", {}, PATIENT));
+  await screen.findByText("Ready to scan", {}, PATIENT);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true })
+  );
+
+  const camera = screen.UNSAFE_getByType("CameraView");
+  for (let frame = 0; frame < 30; frame++) fireEvent(camera, "barcodeScanned", { data: code });
+  await screen.findByText("1 pending", {}, PATIENT);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ["Valid. Özge Müller. Pass"],
+  ]);
+
+  fireEvent(screen.getByLabelText("Ticket code"), "submitEditing", { nativeEvent: { text: code } });
+  await screen.findByText("Already used", {}, PATIENT);
+  expect(vibrate.mock.calls).toEqual([[[0]], [[0, 500]]]);
+
+  useCameraPermissions.mockReturnValue([{ status: "denied", canAskAgain: false }, jest.fn()]);
+  fireEvent.press(screen.getByRole("tab", { name: "Guests" }));
+  await screen.findByTestId("guest-row", {}, PATIENT);
+  fireEvent.press(screen.getByRole("tab", { name: "Scan" }));
+  fireEvent.press(await screen.findByText("Open settings", {}, PATIENT));
+  expect(Linking.openSettings).toHaveBeenCalled();
+}, 180_000);
