@@ -91,6 +91,7 @@ test("the owner confirms an invitation past capacity, and it is mailed", async (
   await phone.button("Issue invitation").click();
   await answer(phone, "Invite anyway");
   await expect(page.getByText("Invitation issued")).toBeVisible();
+  await expect(page.getByText("Email sent")).toBeVisible();
   await expect.poll(() => mailbox.to("ivan@example.com")).toHaveLength(1);
 
   await choose(phone, "Telegram link");

@@ -1,5 +1,4 @@
 import type { Event } from "@event-organizer/core";
-import { useNavigation } from "@react-navigation/native";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { EmptyState, Screen } from "@/components/common";
 import { EventForm } from "@/components/event-form/EventForm";
@@ -30,12 +29,11 @@ function startOf(params: StackRoutes["EventForm"]): ComponentProps<typeof EventF
 }
 
 export function EventFormScreen({ route }: ScreenProps<"EventForm">): ReactElement {
-  const navigation = useNavigation();
   const [start] = useState(() => startOf(route.params));
   return start ? (
     <EventForm {...start} />
   ) : (
-    <Screen title="Edit event" onBack={navigation.goBack}>
+    <Screen title="Edit event">
       <EmptyState
         icon="calendar-outline"
         title="That event is not on this phone"

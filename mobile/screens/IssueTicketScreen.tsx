@@ -84,7 +84,7 @@ export function IssueTicketScreen({ route }: ScreenProps<"IssueTicket">): ReactE
   const title = may(event.role, "invite") ? "Issue ticket" : "Sell a ticket";
   return (
     <>
-      <Header title={title} subtitle={event.title} onBack={navigation.goBack} />
+      <Header title={title} subtitle={event.title} />
       {body()}
     </>
   );

@@ -1,5 +1,4 @@
 import { may } from "@event-organizer/core";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { listTeam } from "@/api/team";
 import { Column, OfflineNotice, QueryState, Screen, Text } from "@/components/common";
@@ -10,13 +9,12 @@ import { useServerQuery } from "@/hooks/use-server-query";
 
 export function TeamScreen(): ReactElement {
   const event = useEvent();
-  const navigation = useNavigation();
   const team = useServerQuery(["team", event.id], () => listTeam(event.id));
   const canManage = may(event.role, "manageTeam");
   const reload = (): Promise<unknown> => team.refetch();
 
   return (
-    <Screen title="Team" subtitle={event.title} onBack={navigation.goBack}>
+    <Screen title="Team" subtitle={event.title}>
       {team.data ? (
         <>
           <OfflineNotice message="Changing the team needs a connection." />

@@ -6,7 +6,9 @@ export interface Zone {
   place: string;
 }
 
-const SHOWN = 6;
+const SHOWN = 30;
+
+const wordsOf = (text: string): string => ` ${fold(text).replace(/[/_-]/g, " ")}`;
 
 export function zoneLabel(name: string): string {
   return name.replaceAll("_", " ");
@@ -19,11 +21,11 @@ export function phoneZone(): string {
 
 /** By zone, city or country. Hermes cannot list its zones, so the list is the library's. */
 export function searchZones(query: string): Zone[] {
-  const { words } = searchTerms(zoneLabel(query));
+  const { words } = searchTerms(wordsOf(query));
   if (words.length === 0) return [];
   const hasEveryWord = (texts: string[]): boolean => {
-    const text = fold(zoneLabel(texts.join(" ")));
-    return words.every((word) => text.includes(word));
+    const text = wordsOf(texts.join(" "));
+    return words.every((word) => text.includes(` ${word}`));
   };
 
   const byName = rawTimeZones.filter(({ name }) => hasEveryWord([name]));

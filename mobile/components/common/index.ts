@@ -3,6 +3,7 @@ export * from "./Button";
 export * from "./Card";
 export * from "./CardList";
 export * from "./Choice";
+export * from "./DoubleTapGuard";
 export * from "./Field";
 export * from "./FormField";
 export * from "./Header";

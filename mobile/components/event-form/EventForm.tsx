@@ -3,7 +3,16 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
-import { Button, Column, Notice, ProgressBar, Row, Screen, Text } from "@/components/common";
+import {
+  Button,
+  Column,
+  DoubleTapGuard,
+  Notice,
+  ProgressBar,
+  Row,
+  Screen,
+  Text,
+} from "@/components/common";
 import { Revealing } from "@/components/date-time/Revealing";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { CopyPicker } from "./CopyPicker";
@@ -57,7 +66,7 @@ export function EventForm({ original, defaultValues }: EventFormProps): ReactEle
 
   const footer =
     step === "Review" ? (
-      <>
+      <DoubleTapGuard>
         {save.error ? (
           <Notice tone="danger" title="Not saved" message={save.error.message} />
         ) : null}
@@ -69,7 +78,7 @@ export function EventForm({ original, defaultValues }: EventFormProps): ReactEle
         ) : (
           <Row>{saveButton("Save changes", keptStatus(original), true)}</Row>
         )}
-      </>
+      </DoubleTapGuard>
     ) : (
       <>
         {isBlocked ? (

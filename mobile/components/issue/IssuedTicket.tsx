@@ -1,7 +1,20 @@
 import { type Event, formatMoney } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
-import { Button, Card, Choice, Column, Notice, Page, QrCode, Row, Text } from "@/components/common";
+import {
+  Button,
+  Card,
+  Choice,
+  Column,
+  DoubleTapGuard,
+  Notice,
+  Page,
+  QrCode,
+  Row,
+  Text,
+} from "@/components/common";
 import { TelegramLink } from "@/components/tickets/TelegramLink";
+import { TicketRecord } from "@/components/tickets/TicketRecord";
+import { useGuestRecord } from "@/components/tickets/use-guest-record";
 import { typeName } from "@/utils/door-words";
 import type { Completed } from "./use-issue";
 
@@ -23,6 +36,7 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
   const { event, completed, onAnother, onDone } = props;
   const { ticket, guest, issue, outcome, changeMinor, telegramLink } = completed;
   const [code, setCode] = useState<"ticket" | "telegram">("ticket");
+  const record = useGuestRecord(ticket).data;
   const isCheckedIn = outcome?.kind === "verdict" && outcome.result === "ok";
 
   const footer = (
@@ -36,7 +50,7 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
     </Row>
   );
   return (
-    <Page footer={footer}>
+    <Page footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}>
       <Notice
         tone="success"
         title={isCheckedIn ? "Sold and checked in" : DONE[issue.mode]}
@@ -81,6 +95,7 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
             {typeName(event, ticket)}
           </Text>
         </Column>
+        <TicketRecord ticket={ticket} guest={record} />
         {telegramLink ? (
           <Choice label="Code to show" options={CODES} value={code} onChange={setCode} />
         ) : null}

@@ -1,13 +1,12 @@
 import { type Event, isClosed, may, type Ticket } from "@event-organizer/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { readGuestDetail } from "@/api/tickets";
 import { Button, Notice, Row, Text } from "@/components/common";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { useServerQuery } from "@/hooks/use-server-query";
 import { ResendButton } from "./ResendButton";
 import { styles } from "./TicketActions.styles";
 import { TicketRecord } from "./TicketRecord";
+import { useGuestRecord } from "./use-guest-record";
 import { useRefund } from "./use-refund";
 
 /** The part of a ticket's card that needs the server. */
@@ -15,14 +14,7 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { eventId, guestId } = ticket;
-  const guest = useServerQuery(
-    ["guest-record", eventId, guestId],
-    () => readGuestDetail(eventId, guestId),
-    {
-      isChanging: ({ tickets }) =>
-        tickets.some(({ deliveries }) => deliveries.some(({ status }) => status === "queued")),
-    }
-  );
+  const guest = useGuestRecord(ticket);
   const reload = (): void => void guest.refetch();
   const refund = useRefund(ticket, reload);
 
@@ -86,11 +78,7 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
           )}
         </>
       ) : null}
-      <TicketRecord
-        ticket={ticket}
-        deliveries={record?.deliveries ?? []}
-        scans={guest.data?.scans ?? []}
-      />
+      <TicketRecord ticket={ticket} guest={guest.data} />
     </>
   );
 }

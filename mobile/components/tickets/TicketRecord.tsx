@@ -30,27 +30,25 @@ function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
 
 interface TicketRecordProps {
   ticket: Ticket;
-  deliveries: Delivery[];
-  scans: GuestDetail["scans"];
+  guest: GuestDetail | undefined;
 }
 
 /** What only the server knows of a ticket: its deliveries, and the scans that were turned away. */
-export function TicketRecord({
-  ticket,
-  deliveries,
-  scans,
-}: TicketRecordProps): ReactElement | null {
+export function TicketRecord({ ticket, guest }: TicketRecordProps): ReactElement | null {
   const scene = useScene(MINUTE);
-  const refusals = scans.flatMap(({ id, shown, scannedAt, deviceId, userId, ticketCode }) => {
-    if (shown === "ok" || ticketCode !== ticket.code) return [];
-    const text = joinParts(
-      `Turned away: ${resultWord(shown, ticket).toLowerCase()}`,
-      exactMoment(scene, scannedAt),
-      doorName(scene, deviceId),
-      memberName(scene, userId)
-    );
-    return <Line key={id} icon="close-circle-outline" tone="muted" text={text} />;
-  });
+  const deliveries = guest?.tickets.find(({ id }) => id === ticket.id)?.deliveries ?? [];
+  const refusals = (guest?.scans ?? []).flatMap(
+    ({ id, shown, scannedAt, deviceId, userId, ticketCode }) => {
+      if (shown === "ok" || ticketCode !== ticket.code) return [];
+      const text = joinParts(
+        `Turned away: ${resultWord(shown, ticket).toLowerCase()}`,
+        exactMoment(scene, scannedAt),
+        doorName(scene, deviceId),
+        memberName(scene, userId)
+      );
+      return <Line key={id} icon="close-circle-outline" tone="muted" text={text} />;
+    }
+  );
   if (refusals.length + deliveries.length === 0) return null;
 
   return (

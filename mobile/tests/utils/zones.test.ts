@@ -7,9 +7,14 @@ test.each([
   ["são paulo", "America/Sao_Paulo"],
   ["japan", "Asia/Tokyo"],
   ["kiev", "Europe/Kyiv"],
+  ["rome", "Europe/Rome"],
   ["utc", "UTC"],
 ])("%s finds %s first", (query, zone) => {
   expect(searchZones(query)[0].name).toBe(zone);
+});
+
+test("a large country lists all its zones", () => {
+  expect(searchZones("australia").map(({ name }) => name)).toContain("Australia/Sydney");
 });
 
 test("nothing typed, or nonsense, finds no zone", () => {

@@ -10,7 +10,10 @@ jest.mock("@/api/events", () => ({ createEvent: jest.fn(), updateEvent: jest.fn(
 
 const input = eventFormSchema(null).parse(valuesOf(festival()));
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.mocked(createEvent).mockResolvedValue(festival());
+});
 
 test("after a refusal the event is simply created again, under the same id", async () => {
   const save = newEventSaver();

@@ -1,0 +1,18 @@
+import type { GuestDetail, Ticket } from "@event-organizer/core";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { readGuestDetail } from "@/api/tickets";
+import { useServerQuery } from "@/hooks/use-server-query";
+
+const isDelivering = ({ tickets }: GuestDetail): boolean =>
+  tickets.some(({ deliveries }) => deliveries.some(({ status }) => status === "queued"));
+
+/** The server's record of a ticket's guest. All of that guest's tickets share one call. */
+export function useGuestRecord({ eventId, guestId }: Ticket): UseQueryResult<GuestDetail> {
+  return useServerQuery(
+    ["guest-record", eventId, guestId],
+    () => readGuestDetail(eventId, guestId),
+    {
+      isChanging: isDelivering,
+    }
+  );
+}
