@@ -58,7 +58,7 @@ test("a second tab explains itself, and takes over when the first closes", async
 
   const second = await phone.context.newPage();
   await second.goto("/");
-  await expect(second.getByText("Open in another tab")).toBeVisible();
+  await expect(second.getByText("Already open in another tab")).toBeVisible();
   await phone.page.close();
   await expect(second.getByText("No events yet")).toBeVisible();
 });

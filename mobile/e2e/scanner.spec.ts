@@ -174,3 +174,20 @@ test("without the camera, typed codes and search remain", async ({ owner, newPho
   await phone.button("Search guests").click();
   await expect(phone.page.getByTestId("guest-row")).toContainText("Özge Müller");
 });
+
+test("on a small phone the keyboard leaves the field and the verdict in view", async ({
+  owner,
+  newPhone,
+}) => {
+  const { event, ticket } = await invite(owner, "Özge Müller");
+  const phone = await newPhone({ as: owner, viewport: { width: 360, height: 640 } });
+  const field = phone.page.getByLabel("Ticket code");
+  await phone.openScanner(event);
+  await field.click();
+  await phone.page.setViewportSize({ width: 360, height: 320 });
+  await phone.typeCode(ticket.code);
+  await expectBanner(phone, "green");
+  await expect(phone.tab("Scan")).toBeHidden();
+  await expect(field).toBeInViewport({ ratio: 1 });
+  await expect(phone.verdict).toBeInViewport({ ratio: 1 });
+});

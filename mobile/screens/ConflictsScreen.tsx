@@ -42,7 +42,7 @@ export function ConflictsScreen(): ReactElement {
         ListEmptyComponent={
           <EmptyState
             icon="git-compare-outline"
-            title="No conflicts"
+            title={scene.state.open?.ready ? "No conflicts" : "Waiting for the ticket list"}
             message="If two doors without signal admit the same ticket, it shows here once both have synced."
           />
         }

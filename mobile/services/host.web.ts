@@ -11,7 +11,7 @@ const NOT_SECURE: Obstacle = {
     "A browser allows the camera and offline storage only on an https:// address, or on localhost. Ask the organizer for the secure address, or use the phone app.",
 };
 const OTHER_TAB: Obstacle = {
-  title: "Open in another tab",
+  title: "Already open in another tab",
   message: "The app runs in one tab at a time. Use the other tab, or close it to carry on here.",
 };
 const SIGN_IN_WINDOW: Obstacle = {

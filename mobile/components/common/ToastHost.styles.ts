@@ -1,13 +1,20 @@
 import { radius, space, themedStyles } from "@/theme";
 
 export const useStyles = themedStyles((colors) => ({
-  host: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
+  host: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    padding: space.xs,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
   toast: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
+    width: "100%",
     maxWidth: 480,
-    margin: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,

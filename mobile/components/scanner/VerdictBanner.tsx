@@ -73,7 +73,7 @@ function Waiting(): ReactElement {
   const hasPart = useOpenEvent((open) => !!open.download?.loaded);
   const isOnline = useIsOnline();
   const [word, detail] = isReady
-    ? ["Ready to scan", "The ticket list is on this phone, so scanning needs no signal."]
+    ? ["Ready to scan", "The ticket list is on this phone."]
     : isOnline || hasPart
       ? ["Getting the ticket list", "Stay connected until it is complete."]
       : ["No ticket list on this phone", "Connect once to download it."];
@@ -95,7 +95,7 @@ function Flash({ scan }: { scan: LastScan }): ReactElement {
 export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
   const event = useEvent();
   const navigation = useNavigation();
-  const minHeight = Math.max(LEAST_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
+  const height = Math.max(LEAST_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
   const scan = useStore(last);
   const [faded, setFaded] = useState<LastScan | null>(null);
 
@@ -109,7 +109,14 @@ export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
   const guestId = scan?.guestId;
 
   return (
-    <View role="alert" testID="verdict" style={{ backgroundColor: ground }}>
+    <View
+      role="alert"
+      testID="verdict"
+      style={[
+        { backgroundColor: ground },
+        scan ? { minHeight: height } : [styles.yielding, { height }],
+      ]}
+    >
       <Pressable
         role={guestId ? "button" : undefined}
         accessibilityHint="Opens the guest"
@@ -117,7 +124,7 @@ export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
         onPress={() =>
           guestId && navigation.navigate("GuestDetail", { eventId: event.id, guestId })
         }
-        style={({ pressed }) => [styles.banner, { minHeight }, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
       >
         {scan && !isLit ? (
           <Text variant="caption" style={{ color: ink }}>
