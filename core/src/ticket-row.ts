@@ -3,7 +3,10 @@ import { isClosed, settleTicket } from "./settle";
 
 export const ROW_FLAGS = { telegramLinked: 1, paid: 2, refundable: 4, closedAfterUse: 8 } as const;
 
-/** The feed's compact form, which is also how a phone stores a ticket. Nothing is lost in it. */
+/**
+ * The feed's compact form, which is also how a phone stores a ticket. Nothing is lost in it.
+ * The two amounts and the admissions come last, so that they can be stored apart from the rest.
+ */
 export function packTicket(ticket: Ticket): TicketRow {
   return [
     ticket.id,
@@ -14,9 +17,7 @@ export function packTicket(ticket: Ticket): TicketRow {
     ticket.guestPhone,
     ticket.ticketTypeId,
     ticket.source,
-    ticket.amountPaidMinor,
     ticket.currency,
-    ticket.paymentRef,
     ticket.issuedAt,
     (ticket.telegramLinked ? ROW_FLAGS.telegramLinked : 0) |
       (ticket.paid ? ROW_FLAGS.paid : 0) |
@@ -25,15 +26,17 @@ export function packTicket(ticket: Ticket): TicketRow {
     isClosed(ticket.status) ? ticket.status : null,
     ticket.closedAt,
     ticket.replacesTicketId,
+    ticket.amountPaidMinor,
+    ticket.paymentRef,
     ticket.admissions,
   ];
 }
 
 export function unpackTicket(row: TicketRow, eventId: string): Ticket {
-  const flags = row[12];
+  const flags = row[10];
   const admissions = row[16];
   const { status, checkedInAt, checkedInBy } = settleTicket({
-    status: row[13] ?? "valid",
+    status: row[11] ?? "valid",
     admissions,
   });
   return {
@@ -46,16 +49,16 @@ export function unpackTicket(row: TicketRow, eventId: string): Ticket {
     guestPhone: row[5],
     ticketTypeId: row[6],
     source: row[7],
-    amountPaidMinor: row[8],
-    currency: row[9],
-    paymentRef: row[10],
-    issuedAt: row[11],
+    amountPaidMinor: row[14],
+    currency: row[8],
+    paymentRef: row[15],
+    issuedAt: row[9],
     telegramLinked: (flags & ROW_FLAGS.telegramLinked) !== 0,
     paid: (flags & ROW_FLAGS.paid) !== 0,
     refundable: (flags & ROW_FLAGS.refundable) !== 0,
     closedAfterUse: (flags & ROW_FLAGS.closedAfterUse) !== 0,
-    closedAt: row[14],
-    replacesTicketId: row[15],
+    closedAt: row[12],
+    replacesTicketId: row[13],
     admissions,
     status,
     checkedInAt,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { bodyOf } from "../../server/tests/support/caller";
 import { startNight } from "./support/night";
+import { startPhone } from "./support/phone";
 import { LINKS } from "./support/phone";
 
 const names = ({ guests }) => guests.map(({ name }) => name);
@@ -76,4 +77,39 @@ test("a guest with several tickets is under each filter that one of them meets",
   ]);
   const { tickets } = await a.door.guest(event.id, admitted.guestId);
   expect(tickets.map(({ status }) => status)).toEqual(["used", "refunded", "valid"]);
+});
+
+test("a long list pages in the server's order, and every part of it answers", async () => {
+  const buyers = Array.from({ length: 12_000 }, (_, n) => ({ name: `Guest ${(n * 7919) % 9000}` }));
+  const { server, owner, event, path, tickets } = await startNight({ buyers });
+  const a = await startPhone(server, owner);
+  a.link = (config, send) => send({ ...config, params: { ...config.params, limit: 3000 } });
+  await a.open(event);
+  expect(a.sqlite.prepare("SELECT * FROM parts").all()).toHaveLength(2);
+  for (const ticket of [tickets[0], tickets.at(-1)]) {
+    expect([await a.verdict(event, ticket), await a.verdict(event, ticket)]).toEqual([
+      "ok",
+      "used",
+    ]);
+  }
+  await a.sync(event);
+
+  for (const [query, filter] of [
+    ["77", "all"],
+    ["777", "notCheckedIn"],
+    ["", "checkedIn"],
+  ]) {
+    const ids = [];
+    let after = null;
+    do {
+      const page = await a.door.searchGuests(event.id, { query, filter, after, limit: 70 });
+      ids.push(...page.guests.map(({ id }) => id));
+      after = page.next;
+    } while (after);
+    const { guests } = await bodyOf(
+      owner.get(`${path}/guests?q=${query}&filter=${filter}&limit=1000`)
+    );
+    expect(ids.length).toBeGreaterThan(1);
+    expect(ids).toEqual(guests.map(({ id }) => id));
+  }
 });

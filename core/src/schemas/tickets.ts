@@ -61,14 +61,14 @@ export const ticketRowSchema = z.tuple([
   field.guestPhone,
   field.ticketTypeId,
   field.source,
-  field.amountPaidMinor,
   field.currency,
-  field.paymentRef,
   field.issuedAt,
   z.number().describe("Sum of telegramLinked 1, paid 2, refundable 4, closedAfterUse 8"),
   ticketStatusSchema.extract(["refunded", "void"]).nullable(),
   field.closedAt,
   field.replacesTicketId,
+  field.amountPaidMinor,
+  field.paymentRef,
   field.admissions,
 ]);
 export type TicketRow = z.infer<typeof ticketRowSchema>;

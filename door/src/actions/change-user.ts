@@ -8,7 +8,9 @@ export async function changeUser(engine: Engine, userId: string | null): Promise
     if (phone.record.userId === userId) return false;
     for (const event of events.all()) await events.drop(tx, event.id);
     await tx.exec(`
+      DELETE FROM states;
       DELETE FROM tickets;
+      DELETE FROM parts;
       DELETE FROM lists;
       DELETE FROM queues WHERE event_id NOT IN (SELECT event_id FROM scans)
         AND event_id NOT IN (SELECT event_id FROM undos);

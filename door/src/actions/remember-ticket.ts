@@ -2,7 +2,8 @@ import { isClosed, packTicket, type Ticket } from "@event-organizer/core";
 import { copyOf, type Engine } from "../engine";
 import { PRIORITY } from "../store/database";
 import { listsOf } from "../store/lists";
-import { selectTickets, storeRows } from "../store/tickets";
+import { storeRows } from "../store/pages";
+import { selectTickets } from "../store/tickets";
 
 /** A reply can be older than the copy, so of a known ticket it gives only the closing. */
 function combine(known: Ticket | undefined, replied: Ticket): Ticket | null {
@@ -30,7 +31,7 @@ export function rememberTicket(engine: Engine, ticket: Ticket): Promise<void> {
           }),
       ];
       const rows = changed.flatMap((each) => (each ? [packTicket(each)] : []));
-      if (list.cursor) await storeRows(tx, copy, list.id, rows);
+      if (list.cursor) await storeRows(tx, copy, list, rows);
     }
     const { ticketsAhead } = engine;
     tx.afterCommit(() => ticketsAhead.set(eventId, (ticketsAhead.get(eventId) ?? 0) + 1));

@@ -1,6 +1,11 @@
 import { eventListSchema, receiptSchema, rowFeedSchema } from "@event-organizer/core";
+import { z } from "zod";
 import type { DoorApi } from "../ports";
 import type { ApiClient } from "./client";
+
+// Where code cannot be generated, as under the web app's content policy, these stay as they are.
+const pageSchema = z.compile(rowFeedSchema);
+const answerSchema = z.compile(receiptSchema);
 
 export function eventPath(eventId: string): string {
   return `/events/${encodeURIComponent(eventId)}`;
@@ -11,13 +16,13 @@ export function createDoorApi(client: ApiClient): DoorApi {
     listEvents: async (signal) =>
       (await client.read(eventListSchema, { url: "/events", signal })).events,
     readFeed: (eventId, request, signal) =>
-      client.read(rowFeedSchema, {
+      client.read(pageSchema, {
         url: `${eventPath(eventId)}/tickets`,
         params: { ...request, format: "rows" },
         signal,
       }),
     sendScans: (eventId, data, signal) =>
-      client.read(receiptSchema, {
+      client.read(answerSchema, {
         method: "POST",
         url: `${eventPath(eventId)}/scans`,
         data,

@@ -79,12 +79,15 @@ export async function sweepDroppedLists(database: Database): Promise<void> {
     const [list] = await tx.query<{ id: number }>("SELECT id FROM lists WHERE state = 'dropped'");
     if (!list) return false;
     const deleted = await tx.query(
-      `DELETE FROM tickets WHERE rowid IN (
-        SELECT rowid FROM tickets INDEXED BY tickets_by_id WHERE list_id = ? LIMIT ${SWEEP_ROWS}
+      `DELETE FROM tickets WHERE key IN (
+        SELECT key FROM tickets INDEXED BY tickets_by_id WHERE list_id = ? LIMIT ${SWEEP_ROWS}
       ) RETURNING 1`,
       [list.id]
     );
-    if (deleted.length < SWEEP_ROWS) await tx.query("DELETE FROM lists WHERE id = ?", [list.id]);
+    if (deleted.length < SWEEP_ROWS) {
+      await tx.query("DELETE FROM parts WHERE list_id = ?", [list.id]);
+      await tx.query("DELETE FROM lists WHERE id = ?", [list.id]);
+    }
     return true;
   };
   while (await database.write(PRIORITY.cleanup, sweepSome));

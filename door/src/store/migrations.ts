@@ -32,37 +32,57 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX lists_by_event ON lists (event_id);
 
-  -- data is the server's row, untouched. status and conflict include this phone's own work.
-  CREATE TABLE tickets (
+  -- Codes and names come in no order, so a page would rewrite most of an index over a whole list.
+  -- Their indexes are cut into parts instead, and a page adds only to the newest.
+  CREATE TABLE parts (
     list_id INTEGER NOT NULL,
+    part INTEGER NOT NULL,
+    PRIMARY KEY (list_id, part)
+  ) WITHOUT ROWID;
+
+  -- data is the server's row without its admissions, so a check-in writes nothing here.
+  CREATE TABLE tickets (
+    key INTEGER PRIMARY KEY,
+    list_id INTEGER NOT NULL,
+    part INTEGER NOT NULL,
     id TEXT NOT NULL,
     code TEXT NOT NULL,
     guest_id TEXT NOT NULL,
     search TEXT NOT NULL,
     digits TEXT NOT NULL,
-    status TEXT NOT NULL,
-    conflict TEXT,
     data TEXT NOT NULL
   );
   CREATE UNIQUE INDEX tickets_by_id ON tickets (list_id, id);
-  CREATE INDEX tickets_by_code ON tickets (list_id, code);
   CREATE INDEX tickets_by_guest ON tickets (list_id, guest_id);
-  CREATE INDEX tickets_by_name ON tickets (list_id, search, guest_id, digits, status);
-  CREATE INDEX tickets_in_conflict ON tickets (list_id, conflict) WHERE conflict IS NOT NULL;
+  CREATE INDEX tickets_by_code ON tickets (list_id, part, code);
+  CREATE INDEX tickets_by_name ON tickets (list_id, part, search, guest_id, digits);
 
-  CREATE TRIGGER count_new_ticket AFTER INSERT ON tickets BEGIN
+  -- A ticket with no row here is valid and has no admissions. admissions are the server's;
+  -- status and conflict include this phone's own work.
+  CREATE TABLE states (
+    ticket INTEGER PRIMARY KEY,
+    list_id INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    conflict TEXT,
+    admissions TEXT NOT NULL DEFAULT '[]'
+  );
+  CREATE INDEX states_in_conflict ON states (list_id, conflict) WHERE conflict IS NOT NULL;
+
+  CREATE TRIGGER count_first_state AFTER INSERT ON states BEGIN
     UPDATE lists SET
-      total = total + 1,
-      sold = sold + (NEW.status IN ('valid', 'used')),
+      sold = sold - (NEW.status NOT IN ('valid', 'used')),
       arrived = arrived + (NEW.status = 'used')
     WHERE id = NEW.list_id;
   END;
-  CREATE TRIGGER count_changed_ticket AFTER UPDATE OF status ON tickets
+  CREATE TRIGGER count_changed_state AFTER UPDATE OF status ON states
   WHEN NEW.status <> OLD.status BEGIN
     UPDATE lists SET
       sold = sold + (NEW.status IN ('valid', 'used')) - (OLD.status IN ('valid', 'used')),
       arrived = arrived + (NEW.status = 'used') - (OLD.status = 'used')
     WHERE id = NEW.list_id;
+  END;
+  CREATE TRIGGER forget_state AFTER DELETE ON tickets BEGIN
+    DELETE FROM states WHERE ticket = OLD.key;
   END;
 
   CREATE TABLE seen_conflicts (

@@ -2,6 +2,7 @@ import type { Event, Receipt, Undo, UploadedScan } from "@event-organizer/core";
 import type { Sql } from "../ports";
 import type { Queue } from "../types";
 import type { Transaction } from "./database";
+import { BY_CODE } from "./tickets";
 
 export interface StoredQueue extends Queue {
   mark: string | null;
@@ -118,8 +119,10 @@ export async function requeueWaitingUndos(
   const requeued = await tx.query(
     `UPDATE undos SET delivery = 'pending'
     WHERE event_id = ? AND delivery = 'waiting' AND EXISTS (
-      SELECT 1 FROM tickets t, json_each(t.data, '$[#-1]') AS admission
-      WHERE t.list_id = ? AND t.code = undos.code AND admission.value ->> 'id' = undos.scan_id
+      SELECT 1 FROM lists l CROSS JOIN tickets t ON t.list_id = l.id
+      CROSS JOIN states state ON state.ticket = t.key, json_each(state.admissions) AS admission
+      WHERE l.id = ? AND ${BY_CODE} = undos.code
+        AND admission.value ->> 'id' = undos.scan_id
     ) RETURNING 1`,
     [eventId, listId]
   );

@@ -4,8 +4,8 @@ import { type Connection, copyOf, type Engine } from "../engine";
 import { PRIORITY, type Transaction } from "../store/database";
 import { saveTeam } from "../store/events";
 import { advanceList, type List, listsOf, startFreshList, sweepDroppedLists } from "../store/lists";
+import { storeRows } from "../store/pages";
 import { openQueue, requeueWaitingUndos } from "../store/queue";
-import { storeRows } from "../store/tickets";
 import { dropEvent } from "./event-list";
 import { PageSize } from "./page-size";
 
@@ -134,7 +134,7 @@ export class Downloader {
       await startFreshList(tx, eventId);
       return null;
     }
-    await storeRows(tx, copyOf(this.engine, eventId), list.id, page.tickets);
+    await storeRows(tx, copyOf(this.engine, eventId), list, page.tickets);
     const hasUndosToRetry =
       page.tickets.length > 0 && (await requeueWaitingUndos(tx, eventId, list.id));
     if (page.reset || hasUndosToRetry) tx.afterCommit(() => this.listener.onResendDue());

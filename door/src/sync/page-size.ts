@@ -13,8 +13,13 @@ export class PageSize {
   limit = FIRST;
 
   measured(rows: number, fetchMs: number, writeMs: number): void {
-    const headroom = Math.min(GROWTH, FETCH_BUDGET_MS / fetchMs, WRITE_BUDGET_MS / writeMs);
-    this.limit = Math.max(SMALLEST, Math.min(LIMITS.feedPage, Math.floor(rows * headroom)));
+    // The phone's clock can stand still or jump back.
+    const fitting = (budgetMs: number, tookMs: number): number =>
+      (rows * budgetMs) / Math.max(1, tookMs);
+    const forLink = Math.max(SMALLEST, fitting(FETCH_BUDGET_MS, fetchMs));
+    // Below this size a write's fixed cost outweighs its rows, and smaller pages only take longer.
+    const forPhone = Math.max(FIRST, fitting(WRITE_BUDGET_MS, writeMs));
+    this.limit = Math.floor(Math.min(LIMITS.feedPage, this.limit * GROWTH, forLink, forPhone));
   }
 
   failed(): void {

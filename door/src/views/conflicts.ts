@@ -7,15 +7,15 @@ import { selectTickets } from "../store/tickets";
 import type { OpenEvent, TicketConflicts } from "../types";
 import { forRole } from "./for-role";
 
-const IN_CONFLICT = `t.list_id = ${ANSWERING_LIST} AND t.conflict IS NOT NULL`;
+const IN_CONFLICT = `c.list_id = ${ANSWERING_LIST} AND c.conflict IS NOT NULL`;
 
 type Counts = Pick<OpenEvent, "conflicts" | "newConflicts">;
 
 export async function countConflicts(sql: Sql, eventId: string): Promise<Counts> {
   const [counts] = await sql.query<Counts>(
     `SELECT count(*) AS conflicts, count(*) - count(seen.conflict) AS newConflicts
-    FROM tickets t
-    LEFT JOIN seen_conflicts seen ON seen.event_id = ? AND seen.conflict = t.conflict
+    FROM states c
+    LEFT JOIN seen_conflicts seen ON seen.event_id = ? AND seen.conflict = c.conflict
     WHERE ${IN_CONFLICT}`,
     [eventId, eventId]
   );
@@ -36,7 +36,8 @@ export async function readConflicts(
     [eventId]
   );
   const seen = new Set(seenRows.map(({ conflict }) => conflict));
-  const stored = await selectTickets(sql, copyOf(engine, eventId), IN_CONFLICT, [eventId]);
+  const where = `t.key IN (SELECT ticket FROM states c WHERE ${IN_CONFLICT})`;
+  const stored = await selectTickets(sql, copyOf(engine, eventId), where, [eventId]);
   return stored
     .map(({ ticket, conflict }) => ({
       ticket: forRole(engine, ticket),
@@ -48,7 +49,7 @@ export async function readConflicts(
 
 export async function markConflictsSeen(tx: Transaction, eventId: string): Promise<void> {
   await tx.query(
-    `INSERT OR IGNORE INTO seen_conflicts SELECT ?, t.conflict FROM tickets t WHERE ${IN_CONFLICT}`,
+    `INSERT OR IGNORE INTO seen_conflicts SELECT ?, c.conflict FROM states c WHERE ${IN_CONFLICT}`,
     [eventId, eventId]
   );
 }

@@ -6,6 +6,7 @@ import type { GuestSearch, LocalGuest, LocalGuestPage } from "../types";
 import { ticketsBy } from "./answering";
 
 const PAGE_SIZE = 100;
+const STATUS = "ifnull((SELECT status FROM states WHERE ticket = t.key), 'valid')";
 
 function byIssue(a: Ticket, b: Ticket): number {
   return Date.parse(a.issuedAt) - Date.parse(b.issuedAt) || (a.id < b.id ? -1 : 1);
@@ -33,12 +34,12 @@ function conditions({ query, filter }: GuestSearch): { where: string; params: Sq
   const status = FILTER_STATUS[filter];
   const hasWords = words.map(() => "instr(search, ?)").join(" AND ") || "true";
   return {
-    where: `(${hasWords}${digits ? " OR instr(digits, ?)" : ""})${status ? " AND status = ?" : ""}`,
+    where: `(${hasWords}${digits ? " OR instr(digits, ?)" : ""})${status ? ` AND ${STATUS} = ?` : ""}`,
     params: [...words, digits, status].filter((value) => value !== null),
   };
 }
 
-/** Walks the name index, which holds all that a search needs, and stops when the page is full. */
+/** Walks each part's name index until it has a page, and takes the first of all those guests. */
 export async function searchGuests(
   engine: Engine,
   sql: Sql,
@@ -49,10 +50,17 @@ export async function searchGuests(
   const after: string[] = search.after ? JSON.parse(search.after) : ["", ""];
   const { where, params } = conditions(search);
   const found = await sql.query<{ search: string; guestId: string }>(
-    `SELECT DISTINCT search, guest_id AS guestId FROM tickets INDEXED BY tickets_by_name
-    WHERE list_id = ${ANSWERING_LIST} AND (search, guest_id) > (?, ?) AND ${where}
-    ORDER BY search, guest_id LIMIT ?`,
-    [eventId, ...after, ...params, limit + 1]
+    `SELECT DISTINCT guest.value ->> 0 AS search, guest.value ->> 1 AS guestId
+    FROM parts p, json_each((
+      SELECT json_group_array(json_array(search, guest_id)) FROM (
+        SELECT DISTINCT search, guest_id FROM tickets t INDEXED BY tickets_by_name
+        WHERE t.list_id = p.list_id AND t.part = p.part
+          AND (search, guest_id) > (?, ?) AND ${where}
+        ORDER BY search, guest_id LIMIT ?
+      )
+    )) AS guest
+    WHERE p.list_id = ${ANSWERING_LIST} ORDER BY 1, 2 LIMIT ?`,
+    [...after, ...params, limit + 1, eventId, limit + 1]
   );
   const guestIds = found.slice(0, limit).map(({ guestId }) => guestId);
   const last = found.length > limit ? found[limit - 1] : undefined;

@@ -1,87 +1,142 @@
-import { type Insertable, type RawBuilder, type SqlBool, sql, type Updateable } from "kysely";
+import {
+  type Compilable,
+  type Insertable,
+  type RawBuilder,
+  type SqlBool,
+  sql,
+  type Updateable,
+} from "kysely";
+import { prepared } from "./prepared";
 import type { Db, Tables } from "./tables";
 
 // Any number of rows travel as one JSON parameter, which avoids SQLite's limit on parameters and
 // keeps the statement's text, and so its prepared form, the same. Values are text, whole numbers
-// or null, and every row has the keys of the first.
+// or null, and every row has the keys of the first, in the same order.
 
-type Row = Record<string, unknown>;
+type Key = string | number;
+type Condition = RawBuilder<SqlBool>;
 
-/** An object rather than an array, since `jsonb_each` then reads alike on both databases. */
-function jsonTable(rows: readonly unknown[][]): RawBuilder<unknown> {
-  return sql`jsonb_each(${JSON.stringify({ ...rows })}) as bulk`;
-}
+const ROWS = "<rows>";
 
-function unpack(rows: readonly Row[]): { table: RawBuilder<unknown>; cells: Map<string, string> } {
-  const columns = Object.keys(rows[0] ?? {});
-  const cell = (column: string, index: number): string => {
-    const sample = rows.find((row) => row[column] != null)?.[column];
+/** `cells` are the SQL that reads each column from the table of `json`. */
+function pack(rows: readonly unknown[][]): { json: string; cells: string[] } {
+  const cells = (rows[0] ?? []).map((_, index) => {
+    const sample = rows.find((row) => row[index] != null)?.[index];
     if (sample === undefined) return "null";
     const text = `bulk.value ->> ${index}`;
     return typeof sample === "number" ? `cast(${text} as bigint)` : `(${text})`;
-  };
-  return {
-    table: jsonTable(rows.map((row) => columns.map((column) => row[column]))),
-    cells: new Map(columns.map((column, index) => [`"${column}"`, cell(column, index)])),
-  };
+  });
+  // An object rather than an array, since `jsonb_each` then reads alike on both databases.
+  return { json: JSON.stringify({ ...rows }), cells };
 }
+
+/** The text, with the table of `json` in the place of `ROWS`. */
+function overRows<T>(text: string, json: string): RawBuilder<T> {
+  const [head = "", tail = ""] = text.split(ROWS);
+  return sql`${sql.raw(head)}jsonb_each(${json}) as bulk${sql.raw(tail)}`;
+}
+
+const runOverRows = prepared((db, { json }: { json: string }, text) => ({
+  compile: () => overRows(text, json).compile(db),
+}));
 
 export async function insertMany<T extends keyof Tables>(
   db: Db,
   into: T,
   rows: readonly Insertable<Tables[T]>[],
-  onConflict: RawBuilder<unknown> = sql``
+  onConflict = ""
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const { table, cells } = unpack(rows);
-  const head = `insert into "${into}" (${[...cells.keys()]}) select ${[...cells.values()]}`;
+  const [first] = rows;
+  if (!first) return;
+  const columns = Object.keys(first);
+  const { json, cells } = pack(
+    rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]))
+  );
   // SQLite would take the "on" of a conflict clause for a join's without the "where".
-  await sql`${sql.raw(head)} from ${table} where true ${onConflict}`.execute(db);
+  const text = `insert into "${into}" ("${columns.join('","')}")
+    select ${cells} from ${ROWS} where true ${onConflict}`;
+  await runOverRows(db, { json }, text);
 }
 
-/** Finds each row by its `keys` and sets its other columns. */
 export async function updateMany<T extends keyof Tables>(
   db: Db,
   target: T,
-  keys: readonly (keyof Tables[T] & string)[],
-  rows: readonly Updateable<Tables[T]>[]
+  changes: readonly Record<"where" | "set", Updateable<Tables[T]>>[]
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const { table, cells } = unpack(rows);
-  const matches: string[] = [];
-  const changes: string[] = [];
-  for (const [column, cell] of cells) {
-    if (keys.some((key) => column === `"${key}"`)) matches.push(`"${target}".${column} = ${cell}`);
-    else changes.push(`${column} = ${cell}`);
-  }
-  const head = sql.raw(`update "${target}" set ${changes}`);
-  await sql`${head} from ${table} where ${sql.raw(matches.join(" and "))}`.execute(db);
+  const [first] = changes;
+  if (!first) return;
+  const { json, cells } = pack(
+    changes.map(({ where, set }) => [...Object.values(where), ...Object.values(set)])
+  );
+  const matches = Object.keys(first.where).map(
+    (column) => `"${target}"."${column}" = ${cells.shift()}`
+  );
+  const settings = Object.keys(first.set).map((column) => `"${column}" = ${cells.shift()}`);
+  const text = `update "${target}" set ${settings} from ${ROWS} where ${matches.join(" and ")}`;
+  await runOverRows(db, { json }, text);
 }
 
-function matchesAny(rows: readonly Row[]): RawBuilder<SqlBool> {
+function refs(columns: string[]): RawBuilder<unknown> {
+  return sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
+}
+
+/** PostgreSQL plans for a hundred rows from any function, which misleads it when there is one. */
+function matchesOne(columns: string[], row: Key[]): Condition {
+  return sql`${refs(columns)} = (${sql.join(row)})`;
+}
+
+function matchesMany(columns: string[], json: string, cells: string): Condition {
+  return sql`${refs(columns)} in (${overRows(`select ${cells} from ${ROWS}`, json)})`;
+}
+
+function matchesAny(columns: string[], rows: Key[][]): Condition {
   const [first] = rows;
   if (!first) return sql`false`;
-  const columns = sql.join(Object.keys(first).map((column) => sql.ref(column)));
-  // PostgreSQL plans for a hundred rows from any function, which misleads it when there is one.
-  if (rows.length === 1) return sql`(${columns}) = (${sql.join(Object.values(first))})`;
-  const { table, cells } = unpack(rows);
-  return sql`(${columns}) in (select ${sql.raw([...cells.values()].join())} from ${table})`;
+  if (rows.length === 1) return matchesOne(columns, first);
+  const { json, cells } = pack(rows);
+  return matchesMany(columns, json, cells.join());
 }
 
 /** `column in (values)` for any number of values, none included. */
-export function isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
-  return matchesAny(values.map((value) => ({ [column]: value })));
+export function isAmong(column: string, values: readonly Key[]): Condition {
+  return matchesAny(
+    [column],
+    values.map((value) => [value])
+  );
+}
+
+function withEvent(column: string): string[] {
+  return [column.replace(/\w+$/, "eventId"), column];
 }
 
 /**
  * `isAmong` within one event, for an index that begins with the event. Given the event as a filter
  * of its own, PostgreSQL reads all its rows whenever its statistics take the event for a small one.
  */
-export function isAmongInEvent(
-  eventId: string,
+export function isAmongInEvent(eventId: string, column: string, values: readonly Key[]): Condition {
+  return matchesAny(
+    withEvent(column),
+    values.map((value) => [eventId, value])
+  );
+}
+
+/** A `prepared` query around `isAmongInEvent`. */
+export function lookupInEvent<Row>(
   column: string,
-  values: readonly (string | number)[]
-): RawBuilder<SqlBool> {
-  const eventColumn = column.replace(/\w+$/, "eventId");
-  return matchesAny(values.map((value) => ({ [eventColumn]: eventId, [column]: value })));
+  build: (db: Db, isWanted: Condition) => Compilable<Row>
+): (db: Db, eventId: string, values: readonly Key[]) => Promise<Row[]> {
+  const columns = withEvent(column);
+  const one = prepared((db, { eventId, value }: { eventId: string; value: Key }) =>
+    build(db, matchesOne(columns, [eventId, value]))
+  );
+  const many = prepared((db, { json }: { json: string }, cells) =>
+    build(db, matchesMany(columns, json, cells))
+  );
+  return async (db, eventId, values) => {
+    const [value] = values;
+    if (value === undefined) return [];
+    if (values.length === 1) return one(db, { eventId, value });
+    const { json, cells } = pack(values.map((each) => [eventId, each]));
+    return many(db, { json }, cells.join());
+  };
 }

@@ -106,8 +106,8 @@ export interface TicketRecord {
   issuedBy: string | null;
   closedAt: string | null;
   closedAfterUse: Flag;
-  /** JSON of `Admission[]`, oldest first. */
-  admissions: string;
+  /** The event's version when the ticket last changed, which is its place in the feed. */
+  version: number;
   orderId: string | null;
   waveId: string | null;
   /** The ticket that was sold, online or for cash: this one, or the first of its exchanges. */
@@ -117,14 +117,16 @@ export interface TicketRecord {
   refundPending: Flag;
 }
 
-/** A ticket's place in the feed, and the JSON of its `TicketRow`. Derived from tickets and guests. */
+/** A ticket in the feed: the JSON of its `TicketRow`, in three pieces. */
 export interface FeedRow {
-  ticketId: string;
   eventId: string;
-  /** The event's version when the ticket last changed. */
   version: number;
-  withAmounts: string;
-  withoutAmounts: string;
+  ticketId: string;
+  /** What every role may see. */
+  facts: string;
+  amounts: string;
+  /** JSON of `Admission[]`, oldest first. */
+  admissions: string;
 }
 
 export interface ScanRow {

@@ -9,7 +9,7 @@ const KEPT_DOORS = 200;
 /** A phone that follows the feed calls far more often than its last contact is worth a write. */
 const NOTE_CONTACT_AFTER_MS = 10 * SECOND;
 
-const KEEP_WHAT_IS_NOT_SAID = sql`on conflict ("eventId", "deviceId") do update set
+const KEEP_WHAT_IS_NOT_SAID = `on conflict ("eventId", "deviceId") do update set
   "lastSeenAt" = excluded."lastSeenAt",
   name = coalesce(excluded.name, doors.name),
   pending = coalesce(excluded.pending, doors.pending)`;

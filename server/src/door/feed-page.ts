@@ -1,5 +1,5 @@
 import { may, type Role } from "@event-organizer/core";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import type { Cursor } from "./history";
@@ -15,12 +15,11 @@ function selectAfter(db: Db, { eventId, version, id }: Range) {
     .orderBy("ticketId");
 }
 
-function joinRows(column: "withAmounts" | "withoutAmounts") {
+function joinRows(amounts: RawBuilder<string>) {
+  const packed = sql`'[' || facts || ',' || ${amounts} || ',' || admissions || ']'`.as("packed");
   return prepared((db, range: Range) =>
     db
-      .selectFrom(
-        selectAfter(db, range).select(`${column} as packed`).limit(range.count).as("page")
-      )
+      .selectFrom(selectAfter(db, range).select(packed).limit(range.count).as("page"))
       .select([
         sql<string | null>`string_agg(packed, ',')`.as("rows"),
         sql<number>`count(*)`.as("count"),
@@ -28,8 +27,8 @@ function joinRows(column: "withAmounts" | "withoutAmounts") {
   );
 }
 
-const joinWithAmounts = joinRows("withAmounts");
-const joinWithoutAmounts = joinRows("withoutAmounts");
+const joinWithAmounts = joinRows(sql`amounts`);
+const joinWithoutAmounts = joinRows(sql`'null,null'`);
 
 const skipAndTakeTwo = prepared((db, range: Range) =>
   selectAfter(db, range).select(["version", "ticketId as id"]).offset(range.count).limit(2)

@@ -1,6 +1,6 @@
 import { idField } from "@event-organizer/core";
 import { z } from "zod";
-import { isAmongInEvent } from "../db/bulk";
+import { lookupInEvent } from "../db/bulk";
 import type { Db, EventRow } from "../db/tables";
 import { decodeOpaque, encodeOpaque } from "../http/opaque";
 
@@ -44,6 +44,10 @@ export function readCursor(cursor: string): Cursor | null {
   );
 }
 
+const selectHeads = lookupInEvent("version", (db, isWanted) =>
+  db.selectFrom("history").select(["version", "token"]).where(isWanted)
+);
+
 /** Looks the heads up at once, and returns the test of whether one is in the event's history. */
 export async function recall(
   db: Db,
@@ -52,13 +56,7 @@ export async function recall(
 ): Promise<(head: Head) => boolean> {
   const tokens = new Map([[event.version, event.token]]);
   const earlier = heads.map(({ version }) => version).filter((version) => version < event.version);
-  if (earlier.length > 0) {
-    const rows = await db
-      .selectFrom("history")
-      .select(["version", "token"])
-      .where(isAmongInEvent(event.id, "version", earlier))
-      .execute();
-    for (const { version, token } of rows) tokens.set(version, token);
-  }
+  for (const { version, token } of await selectHeads(db, event.id, earlier))
+    tokens.set(version, token);
   return ({ version, token }) => tokens.get(version) === token;
 }

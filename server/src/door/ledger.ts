@@ -7,21 +7,19 @@ import {
   type Undo,
   type UndoRejection,
 } from "@event-organizer/core";
-import { insertMany, isAmongInEvent, updateMany } from "../db/bulk";
+import { insertMany, lookupInEvent, updateMany } from "../db/bulk";
 import type { ScanRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
-import { admissionsOf, type GuestTicket, selectTickets, toAdmission } from "../store/ticket-view";
-import { saveAdmissions } from "../store/tickets";
+import { type DoorTicket, readDoorTickets, saveAdmissions } from "../store/admissions";
+import { toAdmission } from "../store/ticket-view";
 
-interface LedgerTicket {
-  ticket: GuestTicket;
-  closedAt: string | null;
-  admissions: Admission[];
-}
+const selectScans = lookupInEvent("id", (db, isWanted) =>
+  db.selectFrom("scans").selectAll().where(isWanted)
+);
 
 /** A refusal keeps the door's verdict. */
 export function settleScan(
-  ticket: Pick<LedgerTicket, "closedAt" | "admissions"> | undefined,
+  ticket: Pick<DoorTicket, "closedAt" | "admissions"> | undefined,
   scan: ScanRow
 ): ScanResult {
   return scan.shown === "ok" ? settleAdmission(ticket ?? null, toAdmission(scan)) : scan.shown;
@@ -34,7 +32,7 @@ export function settleScan(
 export class Ledger {
   readonly #added = new Set<ScanRow>();
   readonly #undone = new Set<ScanRow>();
-  readonly #tickets = new Map<string, LedgerTicket>();
+  readonly #tickets = new Map<string, DoorTicket>();
 
   private constructor(
     private readonly write: EventWrite,
@@ -42,11 +40,7 @@ export class Ledger {
   ) {}
 
   static async open(write: EventWrite, scanIds: readonly string[]): Promise<Ledger> {
-    const known = await write.db
-      .selectFrom("scans")
-      .selectAll()
-      .where(isAmongInEvent(write.event.id, "id", scanIds))
-      .execute();
+    const known = await selectScans(write.db, write.event.id, scanIds);
     return new Ledger(write, new Map(known.map((scan) => [scan.id, scan])));
   }
 
@@ -76,13 +70,12 @@ export class Ledger {
     await this.#readTickets();
     await insertMany(db, "scans", [...this.#added]);
     const undone = [...this.#undone].map(({ eventId, id, undoneAt }) => ({
-      eventId,
-      id,
-      undoneAt,
+      where: { eventId, id },
+      set: { undoneAt },
     }));
-    await updateMany(db, "scans", ["eventId", "id"], undone);
+    await updateMany(db, "scans", undone);
 
-    const news = new Map<LedgerTicket, Admission[]>();
+    const news = new Map<DoorTicket, Admission[]>();
     for (const scan of new Set([...this.#added, ...this.#undone])) {
       const ticket = scan.shown === "ok" && this.#tickets.get(scan.ticketCode);
       if (!ticket) continue;
@@ -106,12 +99,8 @@ export class Ledger {
   async #readTickets(): Promise<void> {
     const admitted = [...this.scans.values()].filter(({ shown }) => shown === "ok");
     const codes = admitted.map(({ ticketCode }) => ticketCode);
-    const tickets = await selectTickets(this.write.db)
-      .where(isAmongInEvent(this.write.event.id, "tickets.code", codes))
-      .execute();
-    for (const ticket of tickets) {
-      const { code, closedAt } = ticket;
-      this.#tickets.set(code, { ticket, closedAt, admissions: admissionsOf(ticket) });
+    for (const ticket of await readDoorTickets(this.write, codes)) {
+      this.#tickets.set(ticket.code, ticket);
     }
   }
 }

@@ -9,7 +9,7 @@ import {
   toInstant,
 } from "@event-organizer/core";
 import type { Context } from "../context";
-import { isAmongInEvent } from "../db/bulk";
+import { lookupInEvent } from "../db/bulk";
 import type { Db, EventRow, MembershipRow } from "../db/tables";
 import { readEventRow } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
@@ -33,6 +33,10 @@ interface Accepted extends SentUpload {
 type Scene = Pick<EventWrite, "db" | "event" | "now">;
 type Outcome = Pick<Receipt, "scans" | "undos">;
 
+const selectMembers = lookupInEvent("userId", (db, isWanted) =>
+  db.selectFrom("memberships").select(["userId", "role", "status"]).where(isWanted)
+);
+
 /** The uploads of present and former members, by their place in `sent`. */
 async function accept(
   db: Db,
@@ -40,11 +44,7 @@ async function accept(
   sent: SentUpload[],
   now: string
 ): Promise<Map<number, Accepted>> {
-  const members = await db
-    .selectFrom("memberships")
-    .select(["userId", "role", "status"])
-    .where(isAmongInEvent(event.id, "userId", [...new Set(sent.map(({ userId }) => userId))]))
-    .execute();
+  const members = await selectMembers(db, event.id, [...new Set(sent.map(({ userId }) => userId))]);
   // Throwing takes the write back, so that a stranger's upload leaves no trace.
   if (members.length === 0) throw notMember();
   const isInGrace = Date.parse(now) < Date.parse(event.endsAt) + FORMER_MEMBERS_GRACE_MS;

@@ -8,6 +8,7 @@ import {
   type Wave,
 } from "@event-organizer/core";
 import { isAmong } from "../db/bulk";
+import { prepared } from "../db/prepared";
 import type { Db, EventRow, TicketTypeRow, WaveRow } from "../db/tables";
 import { notFound } from "../errors";
 
@@ -15,11 +16,26 @@ export interface StockedType extends TicketTypeRow {
   waves: WaveRow[];
 }
 
-/** Each event's ticket types and their waves, in order, with their counters. */
-export async function readStocks(
-  db: Db,
-  eventIds: readonly string[]
-): Promise<Map<string, StockedType[]>> {
+function withWaves(types: TicketTypeRow[], waves: WaveRow[]): StockedType[] {
+  return types.map((type) => ({
+    ...type,
+    waves: waves.filter(({ ticketTypeId }) => ticketTypeId === type.id),
+  }));
+}
+
+const selectTypes = prepared((db, { eventId }: { eventId: string }) =>
+  db.selectFrom("ticketTypes").selectAll().where("eventId", "=", eventId).orderBy("position")
+);
+const selectWaves = prepared((db, { eventId }: { eventId: string }) =>
+  db.selectFrom("waves").selectAll().where("eventId", "=", eventId).orderBy("position")
+);
+
+/** The event's ticket types and their waves, in order, with their counters. */
+export async function readStock(db: Db, eventId: string): Promise<StockedType[]> {
+  return withWaves(await selectTypes(db, { eventId }), await selectWaves(db, { eventId }));
+}
+
+async function readStocks(db: Db, eventIds: readonly string[]): Promise<StockedType[][]> {
   const ofEvents = isAmong("eventId", eventIds);
   const types = await db
     .selectFrom("ticketTypes")
@@ -33,17 +49,12 @@ export async function readStocks(
     .where(ofEvents)
     .orderBy("position")
     .execute();
-  const stocks = new Map(eventIds.map((id): [string, StockedType[]] => [id, []]));
-  for (const type of types) stocks.get(type.eventId)?.push({ ...type, waves: [] });
-  for (const wave of waves) {
-    const type = stocks.get(wave.eventId)?.find(({ id }) => id === wave.ticketTypeId);
-    type?.waves.push(wave);
-  }
-  return stocks;
-}
-
-export async function readStock(db: Db, eventId: string): Promise<StockedType[]> {
-  return (await readStocks(db, [eventId])).get(eventId) ?? [];
+  const byEvent = new Map(
+    eventIds.map((id) => [id, { types: [] as TicketTypeRow[], waves: [] as WaveRow[] }])
+  );
+  for (const type of types) byEvent.get(type.eventId)?.types.push(type);
+  for (const wave of waves) byEvent.get(wave.eventId)?.waves.push(wave);
+  return [...byEvent.values()].map((rows) => withWaves(rows.types, rows.waves));
 }
 
 export function sumOf(
@@ -130,5 +141,5 @@ export async function listEvents(db: Db, userId: string, now: number): Promise<E
     db,
     rows.map(({ id }) => id)
   );
-  return rows.map((row) => toEvent(row, stocks.get(row.id) ?? [], row.role, now));
+  return rows.map((row, index) => toEvent(row, stocks[index] ?? [], row.role, now));
 }

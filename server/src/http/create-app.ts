@@ -1,11 +1,11 @@
 import { LIMITS, MINUTE } from "@event-organizer/core";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { LogController } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
-import type { z } from "zod";
+import helmet from "helmet";
+import { z } from "zod";
 import type { Settings } from "../settings";
 import type { Api } from "./api";
 import { replyWithError } from "./error-reply";
@@ -48,22 +48,29 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
     frameworkErrors: replyWithError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error } : { value: data };
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (input) => {
+      const { data, error } = compiled.safeParse(input);
+      return error ? { error } : { value: data };
+    };
   });
   // Reply schemas type the handlers and fill the OpenAPI document; running them costs too much.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(replyWithError);
   allowEmptyJson(app);
 
-  await app.register(helmet, {
+  // Fastify's own plugin would build this anew for every request.
+  const setSafeHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     // It would cut the app off from its sign-in popup.
     crossOriginOpenerPolicy: false,
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSafeHeaders(request.raw, reply.raw, () => done())
+  );
   if (settings.webOrigins.length > 0) {
     await app.register(cors, {
       origin: settings.webOrigins,

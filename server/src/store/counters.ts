@@ -1,4 +1,5 @@
 import { isClosed, type TicketStatus } from "@event-organizer/core";
+import { prepared } from "../db/prepared";
 import type { EventWrite } from "../events/write";
 
 export interface StatusChange {
@@ -12,12 +13,27 @@ const isSold = (status: TicketStatus | null): number =>
   Number(status !== null && !isClosed(status));
 const isArrived = (status: TicketStatus | null): number => Number(status === "used");
 
+type Counters = Record<"sold" | "arrived" | "total", number>;
+
+const addToType = prepared(
+  (db, { eventId, id, sold, arrived, total }: Counters & { eventId: string; id: string }) =>
+    db
+      .updateTable("ticketTypes")
+      .set((eb) => ({
+        sold: eb("sold", "+", sold),
+        arrived: eb("arrived", "+", arrived),
+        total: eb("total", "+", total),
+      }))
+      .where("eventId", "=", eventId)
+      .where("id", "=", id)
+);
+
 /** Keeps each type's counters in step, so that no request has to count tickets. */
 export async function countChanges(
   { db, event }: EventWrite,
   changes: readonly StatusChange[]
 ): Promise<void> {
-  const byType = new Map<string, { sold: number; arrived: number; total: number }>();
+  const byType = new Map<string, Counters>();
   for (const { ticketTypeId, from, to } of changes) {
     if (from === to) continue;
     const sums = byType.get(ticketTypeId) ?? { sold: 0, arrived: 0, total: 0 };
@@ -26,18 +42,7 @@ export async function countChanges(
     sums.total += Number(from === null);
     byType.set(ticketTypeId, sums);
   }
-  for (const [id, { sold, arrived, total }] of byType) {
-    await db
-      .updateTable("ticketTypes")
-      .set((eb) => ({
-        sold: eb("sold", "+", sold),
-        arrived: eb("arrived", "+", arrived),
-        total: eb("total", "+", total),
-      }))
-      .where("eventId", "=", event.id)
-      .where("id", "=", id)
-      .execute();
-  }
+  for (const [id, sums] of byType) await addToType(db, { eventId: event.id, id, ...sums });
 }
 
 /** Takes the wave of each new ticket, or null where it counts toward none. */

@@ -1,39 +1,49 @@
 import { packTicket } from "@event-organizer/core";
-import { sql } from "kysely";
-import { insertMany } from "../db/bulk";
+import { insertMany, updateMany } from "../db/bulk";
+import type { FeedRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { type GuestTicket, selectTickets, toTicket } from "./ticket-view";
 
-const REPLACE = sql`on conflict ("ticketId") do update set
-  version = excluded.version,
-  "withAmounts" = excluded."withAmounts",
-  "withoutAmounts" = excluded."withoutAmounts"`;
-
 /**
- * Moves tickets, as they now are, to the end of the feed. A ticket is written a few times and read
- * by every phone, so it is stored ready to send: a page is then several times faster to build.
+ * A ticket is written a few times and read by every phone, so it is stored ready to send: a page
+ * is then several times faster to build.
  */
-export async function publishTickets(
-  { db, event }: EventWrite,
-  tickets: readonly GuestTicket[]
-): Promise<void> {
-  const rows = tickets.map((ticket) => ({
-    ticketId: ticket.id,
+function toFeedRow({ event }: EventWrite, ticket: GuestTicket): FeedRow {
+  const row = packTicket(toTicket(ticket, "owner"));
+  const items = (values: unknown[]): string => JSON.stringify(values).slice(1, -1);
+  return {
     eventId: event.id,
     version: event.version,
-    withAmounts: JSON.stringify(packTicket(toTicket(ticket, "owner"))),
-    withoutAmounts: JSON.stringify(packTicket(toTicket(ticket, "door"))),
-  }));
-  await insertMany(db, "feed", rows, REPLACE);
+    ticketId: ticket.id,
+    facts: items(row.slice(0, -3)),
+    amounts: items(row.slice(-3, -1)),
+    admissions: ticket.admissions,
+  };
 }
 
+export function publishTickets(write: EventWrite, tickets: readonly GuestTicket[]): Promise<void> {
+  return insertMany(
+    write.db,
+    "feed",
+    tickets.map((ticket) => toFeedRow(write, ticket))
+  );
+}
+
+/** Moves tickets, as they now are, to the end of the feed. */
 export async function republish(
   write: EventWrite,
   column: "id" | "guestId",
   value: string
 ): Promise<void> {
-  await publishTickets(
-    write,
-    await selectTickets(write.db).where(`tickets.${column}`, "=", value).execute()
+  const { db, event } = write;
+  const tickets = await selectTickets(db).where(`tickets.${column}`, "=", value).execute();
+  await updateMany(
+    db,
+    "feed",
+    tickets.map((ticket) => ({
+      where: { eventId: event.id, version: ticket.version, ticketId: ticket.id },
+      set: toFeedRow(write, ticket),
+    }))
   );
+  await db.updateTable("tickets").set("version", event.version).where(column, "=", value).execute();
 }

@@ -7,9 +7,9 @@ import {
   type Ticket,
   withoutAmounts,
 } from "@event-organizer/core";
-import type { Db, ScanRow, TicketRecord } from "../db/tables";
+import type { Db, FeedRow, ScanRow, TicketRecord } from "../db/tables";
 
-export interface GuestTicket extends TicketRecord {
+export interface GuestTicket extends TicketRecord, Pick<FeedRow, "admissions"> {
   guestName: string;
   guestEmail: string | null;
   guestPhone: string | null;
@@ -23,16 +23,26 @@ export const GUEST_COLUMNS = [
   "guests.telegramChatId",
 ] as const;
 
-/** Tickets with their guests, as `toTicket` takes them. Add a `where`. */
-export function selectTickets(db: Db) {
+export function ticketsInFeed(db: Db) {
   return db
     .selectFrom("tickets")
-    .innerJoin("guests", "guests.id", "tickets.guestId")
-    .selectAll("tickets")
-    .select(GUEST_COLUMNS);
+    .innerJoin("feed", (join) =>
+      join
+        .onRef("feed.eventId", "=", "tickets.eventId")
+        .onRef("feed.version", "=", "tickets.version")
+        .onRef("feed.ticketId", "=", "tickets.id")
+    );
 }
 
-export function admissionsOf(ticket: Pick<TicketRecord, "admissions">): Admission[] {
+/** Tickets with their guests, as `toTicket` takes them. Add a `where`. */
+export function selectTickets(db: Db) {
+  return ticketsInFeed(db)
+    .innerJoin("guests", "guests.id", "tickets.guestId")
+    .selectAll("tickets")
+    .select([...GUEST_COLUMNS, "admissions"]);
+}
+
+export function admissionsOf(ticket: Pick<FeedRow, "admissions">): Admission[] {
   return JSON.parse(ticket.admissions) as Admission[];
 }
 

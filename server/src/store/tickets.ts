@@ -1,5 +1,5 @@
 import { type Admission, mergeAdmissions, settleTicket } from "@event-organizer/core";
-import { insertMany, isAmong, isAmongInEvent, updateMany } from "../db/bulk";
+import { insertMany, isAmong, isAmongInEvent } from "../db/bulk";
 import type { Db, TicketRecord } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId, newTicketCode } from "../ids";
@@ -7,8 +7,8 @@ import { countChanges, countWaveSales } from "./counters";
 import { publishTickets, republish } from "./feed-rows";
 import { GUEST_COLUMNS, type GuestTicket, toAdmission } from "./ticket-view";
 
-// Whatever changes a ticket as the doors see it goes through here, to keep the feed and the
-// event's counters right.
+// Whatever changes a ticket as the doors see it goes through here or admissions.ts, to keep the
+// feed and the event's counters right.
 
 type Given = "ticketTypeId" | "guestId" | "source" | "amountPaidMinor";
 type Optional =
@@ -49,7 +49,10 @@ async function earlierAdmissions(
   return byCode;
 }
 
-async function withGuests(db: Db, records: TicketRecord[]): Promise<GuestTicket[]> {
+async function withGuests(
+  db: Db,
+  records: (TicketRecord & Pick<GuestTicket, "admissions">)[]
+): Promise<GuestTicket[]> {
   const guests = await db
     .selectFrom("guests")
     .select(["id as guestId", ...GUEST_COLUMNS])
@@ -78,10 +81,11 @@ export async function insertTickets(
     write,
     tickets.flatMap(({ code }) => code ?? [])
   );
+  const admissionsOf = (code: string): Admission[] =>
+    mergeAdmissions([], earlier.get(code) ?? [], []);
   const records = tickets.map((ticket): TicketRecord => {
     const id = ticket.id ?? newId();
     const code = ticket.code ?? newTicketCode();
-    const admissions = mergeAdmissions([], earlier.get(code) ?? [], []);
     const isSale = ticket.source === "online" || ticket.source === "cash";
     return {
       id,
@@ -93,13 +97,13 @@ export async function insertTickets(
       amountPaidMinor: ticket.amountPaidMinor,
       currency: event.currency,
       paymentRef: ticket.paymentRef ?? null,
-      status: settleTicket({ status: "valid", admissions }).status,
+      status: settleTicket({ status: "valid", admissions: admissionsOf(code) }).status,
       replacesTicketId: ticket.replacesTicketId ?? null,
       issuedAt: ticket.issuedAt ?? now,
       issuedBy: ticket.issuedBy ?? null,
       closedAt: null,
       closedAfterUse: 0,
-      admissions: JSON.stringify(admissions),
+      version: event.version,
       orderId: ticket.orderId ?? null,
       waveId: ticket.waveId ?? null,
       soldTicketId: isSale ? id : (ticket.soldTicketId ?? null),
@@ -109,7 +113,11 @@ export async function insertTickets(
     };
   });
   await insertMany(db, "tickets", records);
-  await publishTickets(write, await withGuests(db, records));
+  const admitted = records.map((record) => ({
+    ...record,
+    admissions: JSON.stringify(admissionsOf(record.code)),
+  }));
+  await publishTickets(write, await withGuests(db, admitted));
   await countChanges(
     write,
     records.map(({ ticketTypeId, status }) => ({ ticketTypeId, from: null, to: status }))
@@ -139,24 +147,4 @@ export async function closeTicket(
     .execute();
   await republish(write, "id", id);
   await countChanges(write, [{ ticketTypeId, from, to }]);
-}
-
-/** Takes tickets as they were read in this write, each with all the admissions that it has now. */
-export async function saveAdmissions(
-  write: EventWrite,
-  changes: readonly { ticket: GuestTicket; admissions: Admission[] }[]
-): Promise<void> {
-  const settled = changes.map(({ ticket, admissions }) => ({
-    ...ticket,
-    from: ticket.status,
-    status: settleTicket({ status: ticket.status, admissions }).status,
-    admissions: JSON.stringify(admissions),
-  }));
-  const rows = settled.map(({ id, status, admissions }) => ({ id, status, admissions }));
-  await updateMany(write.db, "tickets", ["id"], rows);
-  await publishTickets(write, settled);
-  await countChanges(
-    write,
-    settled.map(({ ticketTypeId, from, status }) => ({ ticketTypeId, from, to: status }))
-  );
 }

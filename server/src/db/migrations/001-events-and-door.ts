@@ -39,7 +39,7 @@ const createAccounts: Migrate = async ({ schema }, { text }) => {
     .execute();
 };
 
-const createEvents: Migrate = async ({ schema }, { text, bytes }) => {
+const createEvents: Migrate = async ({ schema }, { text, bytes, inKeyOrder }) => {
   await schema
     .createTable("events")
     .addColumn("id", text, key)
@@ -67,6 +67,7 @@ const createEvents: Migrate = async ({ schema }, { text, bytes }) => {
     .addColumn("version", "integer", required)
     .addColumn("token", text, required)
     .addPrimaryKeyConstraint("historyKey", ["eventId", "version"])
+    .modifyEnd(inKeyOrder)
     .execute();
 
   await schema
@@ -123,7 +124,7 @@ const createEvents: Migrate = async ({ schema }, { text, bytes }) => {
     .execute();
 };
 
-const createTickets: Migrate = async ({ schema }, { text }) => {
+const createTickets: Migrate = async ({ schema }, { text, inKeyOrder }) => {
   await schema
     .createTable("guests")
     .addColumn("id", text, key)
@@ -167,7 +168,7 @@ const createTickets: Migrate = async ({ schema }, { text }) => {
     .addColumn("issuedBy", text)
     .addColumn("closedAt", text)
     .addColumn("closedAfterUse", "integer", required)
-    .addColumn("admissions", text, required)
+    .addColumn("version", "integer", required)
     .addColumn("orderId", text)
     .addColumn("waveId", text)
     .addColumn("soldTicketId", text)
@@ -180,16 +181,14 @@ const createTickets: Migrate = async ({ schema }, { text }) => {
 
   await schema
     .createTable("feed")
-    .addColumn("ticketId", text, key)
     .addColumn("eventId", text, ofEvent)
     .addColumn("version", "integer", required)
-    .addColumn("withAmounts", text, required)
-    .addColumn("withoutAmounts", text, required)
-    .execute();
-  await schema
-    .createIndex("feedInOrder")
-    .on("feed")
-    .columns(["eventId", "version", "ticketId"])
+    .addColumn("ticketId", text, required)
+    .addColumn("facts", text, required)
+    .addColumn("amounts", text, required)
+    .addColumn("admissions", text, required)
+    .addPrimaryKeyConstraint("feedKey", ["eventId", "version", "ticketId"])
+    .modifyEnd(inKeyOrder)
     .execute();
 
   await schema

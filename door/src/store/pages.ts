@@ -1,0 +1,108 @@
+import {
+  phoneDigits,
+  searchText,
+  type Ticket,
+  type TicketRow,
+  unpackTicket,
+} from "@event-organizer/core";
+import type { SqlValue } from "../ports";
+import { overRows } from "./bulk";
+import type { Transaction } from "./database";
+import type { List } from "./lists";
+import { conflictKey, type Copy, restate } from "./tickets";
+
+const PART_TICKETS = 8192;
+
+async function lastKey(tx: Transaction): Promise<number> {
+  const [row] = await tx.query<{ key: number | null }>("SELECT max(key) AS key FROM tickets");
+  return row?.key ?? 0;
+}
+
+/** Returns how many of them are new. */
+async function saveTickets(tx: Transaction, list: List, rows: SqlValue[][]): Promise<number> {
+  const part = Math.floor(list.total / PART_TICKETS);
+  const before = await lastKey(tx);
+  await overRows(
+    tx,
+    (page) => `INSERT INTO tickets (list_id, part, id, code, guest_id, search, digits, data)
+      SELECT ?, ?, * FROM ${page} WHERE true
+      ON CONFLICT (list_id, id) DO UPDATE
+      SET search = excluded.search, digits = excluded.digits, data = excluded.data
+      WHERE data <> excluded.data`,
+    [list.id, part],
+    rows
+  );
+  const added = (await lastKey(tx)) - before;
+  if (added > 0) {
+    await tx.query("INSERT OR IGNORE INTO parts VALUES (?, ?)", [list.id, part]);
+    await tx.query("UPDATE lists SET total = total + ?, sold = sold + ? WHERE id = ?", [
+      added,
+      added,
+      list.id,
+    ]);
+  }
+  return added;
+}
+
+function saveServerStates(tx: Transaction, list: List, tickets: Ticket[]): Promise<void> {
+  return overRows(
+    tx,
+    (page) => `INSERT INTO states (ticket, list_id, status, conflict, admissions)
+      SELECT t.key, t.list_id, column2, column3, column4
+      FROM (SELECT ? AS id) AS list, ${page} CROSS JOIN tickets t
+      WHERE t.list_id = list.id AND t.id = column1
+      ON CONFLICT DO UPDATE
+      SET status = excluded.status, conflict = excluded.conflict, admissions = excluded.admissions`,
+    [list.id],
+    tickets.map((ticket) => [
+      ticket.id,
+      ticket.status,
+      conflictKey(ticket),
+      JSON.stringify(ticket.admissions),
+    ])
+  );
+}
+
+/** Those of the tickets that this phone has admitted or undone. */
+async function ownCodes(tx: Transaction, { eventId }: Copy, tickets: Ticket[]): Promise<string[]> {
+  // SQLite tests the first condition once, which spares a new phone the rest.
+  const own = await tx.query<{ code: string }>(
+    `SELECT value AS code FROM json_each(?)
+    WHERE EXISTS (SELECT 1 FROM scans UNION ALL SELECT 1 FROM undos) AND (
+      EXISTS (SELECT 1 FROM scans WHERE event_id = ? AND code = value AND shown = 'ok')
+      OR EXISTS (SELECT 1 FROM undos WHERE event_id = ? AND code = value)
+    )`,
+    [JSON.stringify(tickets.map(({ code }) => code)), eventId, eventId]
+  );
+  return own.map(({ code }) => code);
+}
+
+function isUntouched({ status, admissions }: Ticket): boolean {
+  return status === "valid" && admissions.length === 0;
+}
+
+/** Stores the server's rows, then lays this phone's own work over them again. */
+export async function storeRows(
+  tx: Transaction,
+  copy: Copy,
+  list: List,
+  rows: TicketRow[]
+): Promise<void> {
+  if (rows.length === 0) return;
+  const tickets = rows.map((row) => unpackTicket(row, copy.eventId));
+  const columns = tickets.map((ticket, index) => [
+    ticket.id,
+    ticket.code,
+    ticket.guestId,
+    searchText(ticket.guestName, ticket.guestEmail),
+    phoneDigits(ticket.guestPhone),
+    JSON.stringify(rows[index]?.slice(0, -1)),
+  ]);
+  const areAllNew = (await saveTickets(tx, list, columns)) === rows.length;
+  await saveServerStates(
+    tx,
+    list,
+    areAllNew ? tickets.filter((ticket) => !isUntouched(ticket)) : tickets
+  );
+  await restate(tx, copy, await ownCodes(tx, copy, tickets));
+}
