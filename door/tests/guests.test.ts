@@ -1,8 +1,7 @@
 import { expect, test } from "vitest";
 import { bodyOf } from "../../server/tests/support/caller";
 import { startNight } from "./support/night";
-import { startPhone } from "./support/phone";
-import { LINKS } from "./support/phone";
+import { LINKS, startPhone } from "./support/phone";
 
 const names = ({ guests }) => guests.map(({ name }) => name);
 
