@@ -3,6 +3,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** A phone's clock that is further than this from the server's is wrong. */
+export const CLOCK_TOLERANCE_MS = 2 * MINUTE;
+
 export const LIMITS = {
   /** Scans, undos or platform orders in one call. */
   batchItems: 1000,

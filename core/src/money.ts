@@ -1,9 +1,13 @@
 import { decimalsOf } from "./currencies";
+import { latinDigits } from "./digits";
 import { LIMITS } from "./limits";
 
 export type ParsedPrice = { minor: number; error?: never } | { minor?: never; error: string };
 
 const CURRENCY_SIGN = /^[€$£¥₴₽₺₹₩]|[€$£¥₴₽₺₹₩]$/;
+/** As in "8,-". */
+const NO_CENTS = /[.,][-–]+$/;
+const ARABIC_DECIMAL_MARK = "\u066b";
 const WHOLE = /^\d*$/;
 /** Thousands, or the Indian lakh pattern, with one kind of separator throughout. */
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;
@@ -19,13 +23,15 @@ function splitAtDecimalMark(text: string, decimals: number): [whole: string, fra
 /** Reads a typed price as text, never through a float. */
 export function parsePrice(typed: string, currency: string): ParsedPrice {
   const decimals = decimalsOf(currency);
-  const text = typed
+  const text = latinDigits(typed)
     .normalize("NFKC")
     .toUpperCase()
     .replace(currency, "")
     .trim()
-    .replace(CURRENCY_SIGN, "")
-    .trim();
+    .replace(CURRENCY_SIGN, (sign) => (formatMoney(0, currency).includes(sign) ? "" : sign))
+    .trim()
+    .replace(NO_CENTS, "")
+    .replace(ARABIC_DECIMAL_MARK, ".");
   if (text === "") return { error: "Enter a price, or 0 for free" };
   if (/^[-−]/.test(text)) return { error: "A price cannot be negative" };
 

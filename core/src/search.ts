@@ -1,3 +1,4 @@
+import { latinDigits } from "./digits";
 import { LIMITS } from "./limits";
 import type { GuestFilter } from "./schemas/guests";
 import type { TicketStatus } from "./schemas/tickets";
@@ -30,7 +31,7 @@ const SHORTEST_NATIONAL_NUMBER = 7;
 
 export function fold(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase();
-  return text
+  return latinDigits(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")
@@ -44,7 +45,7 @@ export function searchText(name: string, email: string | null): string {
 }
 
 export function phoneDigits(phone: string | null): string {
-  return phone?.replace(/\D/g, "") ?? "";
+  return phone ? latinDigits(phone).replace(/\D/g, "") : "";
 }
 
 /** A guest matches when `searchText` has every word, or `phoneDigits` has the digits. */

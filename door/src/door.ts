@@ -40,9 +40,10 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
 
   const read = <T>(job: (sql: Sql) => Promise<T>): Promise<T> =>
     database.alone(PRIORITY.screen, job);
+  /** What was committed has succeeded, even if the state cannot be read just now. */
   const publish = async (change: "records" | "status"): Promise<void> => {
     state.announce(change);
-    await state.settled();
+    await state.settled().catch(() => {});
   };
   /** Returns a test of whether this is still the latest change of session. */
   const endSession = (): (() => boolean) => {
@@ -50,7 +51,8 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
     sync.disconnect();
     return () => turn === signIns;
   };
-  await publish("status");
+  state.announce("status");
+  await state.settled();
 
   return {
     getState: () => state.get(),
@@ -76,6 +78,7 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
     async nameDevice(name) {
       const { data: deviceName, error } = deviceNameField.safeParse(name);
       if (error) throw new Error(describeIssues(error));
+      if (!deviceName) throw new Error("Enter a name, such as North gate");
       await database.write(PRIORITY.screen, (tx) => engine.phone.save(tx, { deviceName }));
       sync.reportSoon();
       await publish("status");

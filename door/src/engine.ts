@@ -11,8 +11,8 @@ export interface Engine {
   events: Events;
   clock: Clock;
   newId(): string;
-  /** By event: tickets put into the copy ahead of the feed since the app started. */
-  ticketsAhead: Map<string, number>;
+  /** By event: ids of tickets that were put into the copy, and that the feed has yet to bring. */
+  ticketsAhead: Map<string, Set<string>>;
   /** Tells the screens. `records` means that tickets or history changed, not only a status. */
   announce(change: "records" | "status"): void;
 }

@@ -21,6 +21,8 @@ export interface DoorApi {
 
 export interface Clock {
   now(): number;
+  /** Milliseconds that no one can set. They may stand still while the phone sleeps. */
+  uptime(): number;
   /** Returns a function that cancels the call. */
   after(ms: number, call: () => void): () => void;
   /** From 0 to 1. Spreads retries, so that a venue's phones do not all call at once. */
@@ -29,6 +31,7 @@ export interface Clock {
 
 export const systemClock: Clock = {
   now: () => Date.now(),
+  uptime: () => performance.now(),
   jitter: () => Math.random(),
   after(ms, call) {
     const timer = setTimeout(call, ms);

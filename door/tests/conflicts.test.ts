@@ -104,6 +104,37 @@ describe("a server restored from a backup", () => {
     expect([await a.count(), await a.pending()]).toEqual(["1/10", 0]);
   });
 
+  test("takes back a refund that the phone had applied ahead of the feed", async () => {
+    const buyers = [{ name: "Free", amountPaidMinor: 0 }];
+    const { server, owner, event, tickets, phone } = await startNight({ storage: "file", buyers });
+    const a = await phone();
+    const restore = backUp(server);
+    const { ticket } = await bodyOf(owner.post(`/tickets/${tickets[0].id}/refund`));
+    await a.door.rememberTicket(ticket);
+    expect(await a.count()).toBe("0/0");
+    await restore();
+    await a.sync(event);
+    expect(await a.count()).toBe("0/1");
+  });
+
+  test("still acknowledges an undo that it holds from an editor who has been demoted", async () => {
+    const { server, owner, event, path, tickets, phone, member } = await startNight({
+      storage: "file",
+    });
+    const editor = await member("editor");
+    const a = await phone(editor);
+    const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code);
+    await a.door.undo(ticket, { id: scanId });
+    await a.sync(event);
+    await bodyOf(owner.patch(`${path}/memberships/${editor.membershipId}`, { role: "door" }));
+    const restore = backUp(server);
+    await a.verdict(event, tickets[1]);
+    await a.sync(event);
+    await restore();
+    await a.sync(event);
+    expect([await a.count(), await a.door.rejectedUndos(event.id)]).toEqual(["1/5", []]);
+  });
+
   test("takes an undo once another door has sent the lost scan again", async () => {
     const { server, event, tickets, phone, feed } = await startNight({ storage: "file" });
     const [a, b] = [await phone(), await phone()];

@@ -44,6 +44,19 @@ test("on a network that hangs, a reopened app scans at once, and Sync now does n
   await expect.poll(a.pending, { timeout: 10_000 }).toBe(0);
 });
 
+test("a stream of network hints does not keep cutting off a slow upload", async () => {
+  const { event, tickets, phone } = await startNight();
+  const a = await phone();
+  a.link = async (config, send) => {
+    await null;
+    a.door.syncNow();
+    return send(config);
+  };
+  a.door.start();
+  await a.verdict(event, tickets[0]);
+  await expect.poll(a.pending).toBe(0);
+});
+
 test("a removal reaches a phone that is waiting on the feed", async () => {
   const { owner, path, phone, member } = await startNight();
   const staff = await member("door");

@@ -146,6 +146,7 @@ describe("when the user changes", () => {
     expect((await a.door.searchGuests(event.id, { query: "", filter: "all" })).guests).toEqual([]);
 
     await a.signIn(await member("editor"));
+    await a.door.refreshEvents();
     await a.door.upload();
     expect([await a.pending(), (await feed()).event.arrived]).toEqual([0, 1]);
 
@@ -175,6 +176,24 @@ describe("when access ends", () => {
     await a.door.undo(ticket, conflicts[0].admission);
     await a.sync(event);
     expect([await a.count(), await a.conflicts(event)]).toEqual(["0/5", []]);
+  });
+
+  test("a former member who signs in leaves another's scans for a member to send", async () => {
+    const { owner, event, path, tickets, phone, member, feed } = await startNight();
+    const staff = await member("door");
+    await bodyOf(owner.delete(`${path}/memberships/${staff.membershipId}`));
+    const a = await phone();
+    await a.verdict(event, tickets[0]);
+    await a.signIn(staff);
+    await a.door.refreshEvents();
+    await a.door.upload();
+    expect((await a.state()).queues).toMatchObject([{ pending: 1, parked: "not_member" }]);
+
+    await a.signIn(owner);
+    a.door.start();
+    await a.door.refreshEvents();
+    await expect.poll(a.pending).toBe(0);
+    expect((await feed()).tickets.at(-1).admissions).toMatchObject([{ afterRemoval: false }]);
   });
 
   test("a week after the event a former member's scans are rejected, and kept", async () => {

@@ -50,6 +50,31 @@ test("a phone that is a day slow dates and judges by the server's time, after a 
   expect((await a.state()).clockOffsetMs).toBe(DAY);
 });
 
+test.each([-DAY, DAY])(
+  "a clock that is %i ms off and is put right offline is not corrected twice",
+  async (skewMs) => {
+    const { server, owner, event, tickets, phone } = await startNight();
+    const a = await phone(owner, { skewMs });
+    a.skewMs = 0;
+    server.clock.set(at("23:30"));
+    expect(await a.door.scan(event.id, tickets[0].code)).toMatchObject({
+      result: "ok",
+      scannedAt: at("23:30"),
+    });
+    await a.restart(event);
+    expect([a.door.now(), (await a.state()).clockOffsetMs]).toEqual([at("23:30"), 0]);
+  }
+);
+
+test("a reply that a suspended app handles late does not set its clock back", async () => {
+  const { server, event, phone } = await startNight();
+  const a = await phone();
+  a.link = (config, send) => send(config).finally(() => server.clock.advance(20 * MINUTE));
+  await a.door.upload();
+  await a.door.download(event.id);
+  expect(a.door.now()).toBe(at("22:40"));
+});
+
 test("a clock that jumps back does not date a scan before the last contact", async () => {
   const { event, tickets, phone } = await startNight();
   const a = await phone();

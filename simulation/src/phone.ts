@@ -48,6 +48,7 @@ export class Phone implements Radio {
       sql: this.mortal(this.sqlite),
       clock: {
         now: () => time.now + this.skewMs,
+        uptime: () => time.now,
         after: (ms, call) => time.after(ms, call),
         jitter: () => chance.fraction(),
       },

@@ -16,6 +16,8 @@ export function rememberTicket(engine: Engine, ticket: Ticket): Promise<void> {
   const { eventId, replacesTicketId } = ticket;
   const copy = copyOf(engine, eventId);
   return engine.database.write(PRIORITY.screen, async (tx) => {
+    const ahead = engine.ticketsAhead.get(eventId) ?? new Set<string>();
+    engine.ticketsAhead.set(eventId, ahead);
     for (const list of await listsOf(tx, eventId)) {
       const find = async (id: string): Promise<Ticket | undefined> =>
         (await selectTickets(tx, copy, "l.id = ? AND t.id = ?", [list.id, id]))[0]?.known;
@@ -29,11 +31,10 @@ export function rememberTicket(engine: Engine, ticket: Ticket): Promise<void> {
             closedAt: ticket.issuedAt,
             refundable: false,
           }),
-      ];
-      const rows = changed.flatMap((each) => (each ? [packTicket(each)] : []));
-      if (list.cursor) await storeRows(tx, copy, list, rows);
+      ].flatMap((each) => each ?? []);
+      if (!list.cursor) continue;
+      await storeRows(tx, copy, list, changed.map(packTicket));
+      tx.afterCommit(() => changed.forEach(({ id }) => ahead.add(id)));
     }
-    const { ticketsAhead } = engine;
-    tx.afterCommit(() => ticketsAhead.set(eventId, (ticketsAhead.get(eventId) ?? 0) + 1));
   });
 }

@@ -36,6 +36,7 @@ export async function scan(
 
     const id = engine.newId();
     const scannedAt = engine.phone.now();
+    await engine.phone.saveCorrection(tx);
     const result = verdictFor(found[0]?.ticket ?? null, event, scannedAt);
     await queueScan(tx, eventId, userId, { id, ticketCode: code, scannedAt, result, manual });
     if (result === "ok") {

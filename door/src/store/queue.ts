@@ -77,17 +77,21 @@ export async function queueUndo(
   );
 }
 
-/** Oldest first. Undos go only with the last scans, so that none overtakes the one it cancels. */
+/**
+ * Oldest first. Undos go only with the last scans, so that none overtakes the one it cancels.
+ * A former member sends only their own scans: the server would mark or refuse the others' too.
+ */
 export async function nextBatch(
   sql: Sql,
   eventId: string,
-  userId: string,
+  { userId, isMember }: { userId: string; isMember: boolean },
   size: number
 ): Promise<Batch> {
   const rows = await sql.query<Omit<Batch["scans"][number], "manual"> & { manual: 0 | 1 }>(
     `SELECT position, id, code AS ticketCode, scanned_at AS scannedAt, shown AS result, manual
-    FROM scans WHERE event_id = ? AND delivery = 'pending' ORDER BY scanned_at, position LIMIT ?`,
-    [eventId, size]
+    FROM scans WHERE event_id = ? AND delivery = 'pending' AND (? OR user_id = ?)
+    ORDER BY scanned_at, position LIMIT ?`,
+    [eventId, Number(isMember), userId, size]
   );
   const scans = rows.map((row) => ({ ...row, manual: row.manual === 1 }));
   if (scans.length === size) return { scans, undos: [] };
@@ -169,8 +173,10 @@ export async function storeReceipt(
   if (undos.length > 0) {
     await tx.query(
       `UPDATE undos SET delivery = answer.value ->> 2, rejection = answer.value ->> 3
-      FROM json_each(?) AS answer
-      WHERE event_id = ? AND code = answer.value ->> 0 AND scan_id = answer.value ->> 1`,
+      FROM json_each(?) AS answer WHERE undos.rowid = (
+        SELECT rowid FROM undos
+        WHERE event_id = ? AND code = answer.value ->> 0 AND scan_id = answer.value ->> 1
+      )`,
       [JSON.stringify(undos), eventId]
     );
   }

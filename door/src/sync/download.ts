@@ -11,10 +11,10 @@ import { PageSize } from "./page-size";
 
 interface Fetched {
   page: RowFeed;
+  sentAt: number;
   receivedAt: number;
-  fetchMs: number;
-  /** `engine.ticketsAhead` when the request began. */
-  ticketsAhead: number | undefined;
+  /** `engine.ticketsAhead` when the request began. The feed must bring these before it is level. */
+  due: string[];
 }
 
 export interface DownloadListener {
@@ -78,7 +78,11 @@ export class Downloader {
         return connection.signal.aborted ? null : this.store(tx, eventId, expected, fetched);
       });
       if (page.more) {
-        this.pageSize.measured(page.tickets.length, fetched.fetchMs, clock.now() - writeStart);
+        this.pageSize.measured(
+          page.tickets.length,
+          fetched.receivedAt - fetched.sentAt,
+          clock.now() - writeStart
+        );
       }
       const wasReplaced = list?.state !== expected.state || list.id !== expected.id;
       this.engine.announce(page.tickets.length > 0 || wasReplaced ? "records" : "status");
@@ -86,11 +90,13 @@ export class Downloader {
       if (page.more) continue;
 
       if (wasReplaced) await sweepDroppedLists(database);
-      const isComparable = fetched.ticketsAhead === this.engine.ticketsAhead.get(eventId);
-      if (list.total === page.total || !isComparable) return true;
+      const ahead = this.engine.ticketsAhead.get(eventId);
+      const wasLost = fetched.due.some((id) => ahead?.has(id));
+      if (!wasLost && (list.total === page.total || ahead?.size)) return true;
       if (wasLoading) throw new Error(`The list has ${list.total} of ${page.total} tickets`);
       await database.write(PRIORITY.sync, async (tx) => {
         if (events.get(eventId)) await startFreshList(tx, eventId);
+        tx.afterCommit(() => ahead?.clear());
       });
       return false;
     }
@@ -103,14 +109,14 @@ export class Downloader {
     wait: number
   ): Promise<Fetched> {
     const { clock, phone } = this.engine;
-    const ticketsAhead = this.engine.ticketsAhead.get(eventId);
+    const due = [...(this.engine.ticketsAhead.get(eventId) ?? [])];
     const sentAt = clock.now();
     const { deviceId } = phone.record;
     const request = { since: cursor ?? undefined, limit: this.pageSize.limit, wait, deviceId };
     const page = await api.readFeed(eventId, request, signal);
     const receivedAt = clock.now();
     this.listener.onPage();
-    return { page, receivedAt, fetchMs: receivedAt - sentAt, ticketsAhead };
+    return { page, sentAt, receivedAt, due };
   }
 
   /** The page and its cursor, together. Null when the page does not belong in any list. */
@@ -118,7 +124,7 @@ export class Downloader {
     tx: Transaction,
     eventId: string,
     expected: List,
-    { page, receivedAt }: Fetched
+    { page, sentAt, receivedAt }: Fetched
   ): Promise<List | null> {
     const { events, phone } = this.engine;
     const current = (await listsOf(tx, eventId)).at(-1);
@@ -127,7 +133,7 @@ export class Downloader {
     await events.save(tx, page.event);
     await saveTeam(tx, eventId, page);
     await openQueue(tx, page.event);
-    await phone.setClock(tx, { serverTime: page.serverTime, receivedAt });
+    await phone.setClock(tx, { serverTime: page.serverTime, sentAt, receivedAt });
 
     const list = page.reset ? await startFreshList(tx, eventId) : current;
     if (list.role !== null && list.role !== page.event.role) {
@@ -135,6 +141,8 @@ export class Downloader {
       return null;
     }
     await storeRows(tx, copyOf(this.engine, eventId), list, page.tickets);
+    const ahead = this.engine.ticketsAhead.get(eventId);
+    if (ahead?.size) tx.afterCommit(() => page.tickets.forEach(([id]) => ahead.delete(id)));
     const hasUndosToRetry =
       page.tickets.length > 0 && (await requeueWaitingUndos(tx, eventId, list.id));
     if (page.reset || hasUndosToRetry) tx.afterCommit(() => this.listener.onResendDue());

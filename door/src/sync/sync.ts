@@ -11,6 +11,8 @@ import { Uploader } from "./upload";
 
 const LONGEST_RETRY_MS = { eventOpen: 5 * SECOND, otherwise: 30 * SECOND };
 const THOROUGH_EVERY_MS = MINUTE;
+/** Or repeated hints would keep cutting off the requests of a slow link. */
+const INTERRUPT_EVERY_MS = 5 * SECOND;
 
 /** One per phone: uploads every queue, and follows the feed of the open event. */
 export class Sync {
@@ -18,6 +20,7 @@ export class Sync {
   private followed: string | null = null;
   private link = new Link();
   private lastThoroughAt = -Infinity;
+  private lastInterruptAt = -Infinity;
   /** Whether the next feed request may wait. The first after any doubt must answer at once. */
   private isLevel = false;
   private readonly uploader: Uploader;
@@ -50,7 +53,9 @@ export class Sync {
   connect(userId: string, api: DoorApi): void {
     this.disconnect();
     this.session = { userId, api, end: new AbortController() };
-    this.tryNow();
+    this.isLevel = false;
+    this.reportSoon();
+    this.downloads.wake();
   }
 
   disconnect(): void {
@@ -80,7 +85,11 @@ export class Sync {
   }
 
   tryNow(): void {
-    this.lastThoroughAt = -Infinity;
+    this.reportSoon();
+    this.downloads.wake();
+    const now = this.engine.clock.uptime();
+    if (now - this.lastInterruptAt < INTERRUPT_EVERY_MS) return;
+    this.lastInterruptAt = now;
     this.isLevel = false;
     this.uploads.interrupt();
     this.downloads.interrupt();
@@ -115,7 +124,10 @@ export class Sync {
 
   refreshEvents(): Promise<void> {
     return this.call("events", undefined, async (connection) => {
+      const countBefore = this.engine.events.all().length;
       await refreshEvents(this.engine, connection);
+      // Scans that another user left on the phone wait until the event is this user's too.
+      if (this.engine.events.all().length !== countBefore) this.reportSoon();
       this.heard("events");
       this.eventsChanged();
     });

@@ -57,23 +57,27 @@ export class Uploader {
     } catch (error) {
       if (connection.signal.aborted) throw error;
       if (!failedWith(error, "not_member", "not_found")) {
-        this.batchSize = CAUTIOUS_BATCH;
+        if (error instanceof ApiFailure) this.batchSize = CAUTIOUS_BATCH;
         throw error;
       }
-      const reason = error.reason === "not_member" ? "not_member" : "not_found";
-      await this.engine.database.write(PRIORITY.sync, (tx) => parkQueue(tx, eventId, reason));
-      this.engine.announce("status");
+      await this.park(eventId, error.reason === "not_member" ? "not_member" : "not_found");
     }
+  }
+
+  private async park(eventId: string, reason: StoredQueue["parked"]): Promise<void> {
+    await this.engine.database.write(PRIORITY.sync, (tx) => parkQueue(tx, eventId, reason));
+    this.engine.announce("status");
   }
 
   /** True while more is left to send. */
   private async sendBatch({ api, signal, userId }: Connection, eventId: string): Promise<boolean> {
-    const { database, phone, clock } = this.engine;
+    const { database, events, phone, clock } = this.engine;
+    const sender = { userId, isMember: events.get(eventId) !== null };
     const readQueue = async (sql: Sql): Promise<StoredQueue | undefined> =>
       (await readQueues(sql, userId)).find((queue) => queue.eventId === eventId);
     const { queue, batch } = await database.alone(PRIORITY.sync, async (sql) => ({
       queue: await readQueue(sql),
-      batch: await nextBatch(sql, eventId, userId, this.batchSize),
+      batch: await nextBatch(sql, eventId, sender, this.batchSize),
     }));
     if (!queue) return false;
 
@@ -87,8 +91,9 @@ export class Uploader {
       pending: left,
       mark: queue.mark,
     };
+    const sentAt = clock.now();
     const receipt = await api.sendScans(eventId, upload, signal);
-    const reading = { serverTime: receipt.serverTime, receivedAt: clock.now() };
+    const reading = { serverTime: receipt.serverTime, sentAt, receivedAt: clock.now() };
     this.onReceipt();
 
     const unanswered = await database.write(PRIORITY.sync, async (tx) => {
@@ -103,6 +108,11 @@ export class Uploader {
       throw new ApiFailure("unreadable", `The server's receipt leaves out ${unanswered} scans`);
     }
     this.batchSize = Math.min(LIMITS.batchItems, this.batchSize * 2);
+    if (batch.scans.length + pendingUndos.length === 0) {
+      const isLeftForMember = left > 0 && !sender.isMember && phone.record.eventsLoaded;
+      if (isLeftForMember && !receipt.forgotten) await this.park(eventId, "not_member");
+      return receipt.forgotten;
+    }
     return left > 0 || receipt.forgotten;
   }
 }

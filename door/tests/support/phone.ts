@@ -49,7 +49,11 @@ export async function startPhone(server, user, { file = "", skewMs = 0 } = {}) {
     },
     async launch() {
       phone.sqlite = new Sqlite(phone.file);
-      const clock = { ...systemClock, now: () => server.clock.now() + phone.skewMs };
+      const clock = {
+        ...systemClock,
+        now: () => server.clock.now() + phone.skewMs,
+        uptime: server.clock.now,
+      };
       phone.door = await openDoor({ sql: nodeSql(phone.sqlite), clock, newId: randomUUID });
       await phone.signIn(phone.user);
     },

@@ -48,6 +48,11 @@ export class Ledger {
     return this.scans.has(scanId);
   }
 
+  /** The very same undo, sent again, is acknowledged whatever its sender's role has become. */
+  hasUndo({ scanId, undoneAt }: Undo): boolean {
+    return this.scans.get(scanId)?.undoneAt === undoneAt;
+  }
+
   add(scan: ScanRow): void {
     this.scans.set(scan.id, scan);
     this.#added.add(scan);

@@ -88,6 +88,7 @@ function enter(
   const undos = upload.undos.map((undo): Outcome["undos"][number] => {
     if (isMalformed(undo)) return { scanId: undo.id, rejected: "invalid" };
     const { scanId } = undo;
+    if (ledger.hasUndo(undo)) return { scanId, rejected: null };
     if (isFormer || !may(member.role, "undo")) return { scanId, rejected: "forbidden" };
     return { scanId, rejected: ledger.undo({ scanId, undoneAt: noLaterThanNow(undo.undoneAt) }) };
   });
