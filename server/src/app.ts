@@ -5,6 +5,7 @@ import { DEMO_FEATURES, FEATURES } from "./features";
 import type { Api, Routes, Worker } from "./http/api";
 import { createApp } from "./http/create-app";
 import { guardRoutes } from "./http/guard";
+import { screenInput } from "./http/input";
 import type { LogStream } from "./http/logging";
 import { localOrigin } from "./http/origins";
 import { describeRoutes } from "./http/service-routes";
@@ -42,7 +43,7 @@ export async function serve(
 ): Promise<RunningServer> {
   const app = await createApp(settings, logStream);
   const { db, wakeups } = await openDatabase(settings.database, app.log);
-  const outside = connectOutside(settings);
+  const outside = connectOutside(settings, app.log);
   const context: Context = { settings, db, wakeups, clock, outside, log: app.log };
   const workers: Worker[] = [];
   const add = (scope: Api, features: Routes[]): void => {
@@ -61,6 +62,7 @@ export async function serve(
       async (api) => {
         await describeRoutes(api);
         guardRoutes(api, context);
+        screenInput(api);
         add(api, FEATURES);
       },
       { prefix: "/api" }

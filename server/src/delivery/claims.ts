@@ -1,11 +1,10 @@
 import { type Channel, isOver, MINUTE, SECOND, toInstant } from "@event-organizer/core";
 import { sql } from "kysely";
 import type { Context } from "../context";
-import { isAmong } from "../db/bulk";
 import type { DeliveryRow } from "../db/sales-tables";
 import type { Db } from "../db/tables";
 import { newId } from "../ids";
-import { countFinished } from "../messages/progress";
+import { countIfFinished } from "../messages/progress";
 import type { SendFailure } from "../outside/send-failure";
 import { PRIORITY } from "./outbox";
 
@@ -18,20 +17,15 @@ export interface Outcome {
   failure: SendFailure | null;
 }
 
-/** Updates those of one claim's deliveries that it still holds. */
-function updateClaimed(db: Db, deliveries: readonly DeliveryRow[]) {
-  const ids = deliveries.map(({ id }) => id);
-  return db
-    .updateTable("deliveries")
-    .where(isAmong("id", ids))
-    .where("claim", "=", deliveries[0]?.claim ?? "");
+/** Changes nothing once the claim has run out and another process has taken the delivery. */
+function updateClaimed(db: Db, { id, claim }: DeliveryRow) {
+  return db.updateTable("deliveries").where("id", "=", id).where("claim", "=", claim);
 }
 
-export function claimDue(
+export function claimNext(
   { db, clock, settings }: Context,
-  channel: Channel,
-  most: number
-): Promise<DeliveryRow[]> {
+  channel: Channel
+): Promise<DeliveryRow | undefined> {
   const now = clock.now();
   const due = db
     .selectFrom("deliveries")
@@ -42,22 +36,18 @@ export function claimDue(
     .where("dueAt", "<=", toInstant(now))
     .orderBy("priority")
     .orderBy("dueAt")
-    .limit(most)
+    .limit(1)
     .$if(settings.database.kind === "postgres", (query) => query.forUpdate().skipLocked());
   return db
-    .with(
-      (cte) => cte("due").materialized(),
-      () => due
-    )
     .updateTable("deliveries")
     .set({ claim: newId(), dueAt: toInstant(now + CLAIM_MS) })
-    .where("id", "in", (eb) => eb.selectFrom("due").select("id"))
+    .where("id", "=", due)
     .returningAll()
-    .execute();
+    .executeTakeFirst();
 }
 
-export async function renewClaim({ db, clock }: Context, batch: DeliveryRow[]): Promise<void> {
-  await updateClaimed(db, batch)
+export async function renewClaim({ db, clock }: Context, delivery: DeliveryRow): Promise<void> {
+  await updateClaimed(db, delivery)
     .set("dueAt", toInstant(clock.now() + CLAIM_MS))
     .execute();
 }
@@ -80,33 +70,26 @@ async function retryDelay(
   return Math.min(2 ** attempts * SECOND, LONGEST_TICKET_RETRY_MS);
 }
 
-/** Takes the outcomes of one claim. Run it in a transaction; a repeat does nothing. */
-export async function recordOutcomes(
+async function changesAfter(
   context: Context,
-  outcomes: readonly Outcome[]
-): Promise<void> {
-  if (outcomes.length === 0) return;
-  const { db, clock } = context;
-  const sent = outcomes.flatMap(({ delivery, failure }) => (failure ? [] : delivery));
-  const finished = await updateClaimed(db, sent)
-    .set({ status: "sent", error: null, claim: null })
+  { delivery, failure }: Outcome
+): Promise<Partial<DeliveryRow>> {
+  if (!failure) return { status: "sent", error: null };
+  const delay = await retryDelay(context, delivery, failure);
+  return {
+    status: delay === null ? "failed" : "queued",
+    error: failure.message,
+    // Being told to slow down is no fault of this delivery.
+    attempts: delivery.attempts + Number(failure.retryAfterMs === null),
+    dueAt: toInstant(context.clock.now() + (delay ?? 0)),
+  };
+}
+
+/** Run it in a transaction. A repeat does nothing. */
+export async function recordOutcome(context: Context, outcome: Outcome): Promise<void> {
+  const recorded = await updateClaimed(context.db, outcome.delivery)
+    .set({ ...(await changesAfter(context, outcome)), claim: null })
     .returning(["messageId", "person"])
-    .execute();
-  for (const { delivery, failure } of outcomes) {
-    if (!failure) continue;
-    const delay = await retryDelay(context, delivery, failure);
-    const updated = await updateClaimed(db, [delivery])
-      .set({
-        status: delay === null ? "failed" : "queued",
-        error: failure.message,
-        // Being told to slow down is no fault of this delivery.
-        attempts: delivery.attempts + Number(failure.retryAfterMs === null),
-        dueAt: toInstant(clock.now() + (delay ?? 0)),
-        claim: null,
-      })
-      .returning(["messageId", "person"])
-      .execute();
-    if (delay === null) finished.push(...updated);
-  }
-  await countFinished(db, finished);
+    .executeTakeFirst();
+  if (recorded?.messageId) await countIfFinished(context.db, recorded.messageId, recorded.person);
 }

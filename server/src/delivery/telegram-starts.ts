@@ -10,6 +10,8 @@ import { pause } from "./pause";
 const AFTER_FAULT_MS = 3 * SECOND;
 /** Keeps the loop calm if a proxy answers at once instead of holding the poll. */
 const BETWEEN_POLLS_MS = SECOND / 10;
+const NO_TICKET =
+  "To get a ticket here, open the Telegram link that came with it. A link works only once: if yours is used up and your ticket is not in this chat, ask the organizer.";
 
 function guestOfLink(db: Db, token: string): Promise<GuestRow | undefined> {
   return db
@@ -19,13 +21,13 @@ function guestOfLink(db: Db, token: string): Promise<GuestRow | undefined> {
     .executeTakeFirst();
 }
 
-/** Linking spends the token, so an update that Telegram repeats after a restart does nothing. */
-async function link(context: Context, { chatId, token }: TelegramStart): Promise<void> {
+/** Whether a ticket is on its way. It spends the token, so a repeated update sends no second. */
+async function link(context: Context, { chatId, token }: TelegramStart): Promise<boolean> {
   const eventId = (await guestOfLink(context.db, token))?.eventId;
-  if (!eventId) return;
-  await writeEvent(context, eventId, async (write) => {
+  if (!eventId) return false;
+  return writeEvent(context, eventId, async (write) => {
     const guest = await guestOfLink(write.db, token);
-    if (!guest) return;
+    if (!guest) return false;
     await linkTelegram(write, guest.id, chatId);
     const tickets = await write.db
       .selectFrom("tickets")
@@ -40,6 +42,7 @@ async function link(context: Context, { chatId, token }: TelegramStart): Promise
       channel: "telegram" as const,
     }));
     await queueTickets(context, write, posts);
+    return posts.length > 0;
   });
 }
 
@@ -53,8 +56,15 @@ export async function followStarts(
   while (!stop.aborted) {
     try {
       const { starts, next } = await bot.starts(from, stop);
-      for (const start of starts) await link(context, start);
+      const unserved = new Set<string>();
+      for (const start of starts) if (!(await link(context, start))) unserved.add(start.chatId);
       from = next;
+      for (const chatId of unserved) {
+        if (stop.aborted) break;
+        await bot
+          .send(chatId, NO_TICKET)
+          .catch((err: unknown) => context.log.warn({ err }, "A Start got no reply"));
+      }
       await pause(BETWEEN_POLLS_MS, stop);
     } catch (err) {
       if (!stop.aborted) context.log.warn({ err }, "Telegram's updates could not be read");

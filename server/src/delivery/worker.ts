@@ -21,7 +21,7 @@ async function deliverTelegram(context: Context, stop: AbortSignal): Promise<voi
   );
 }
 
-/** On a stop it finishes and records the deliveries that are under way. */
+/** On a stop it finishes and records what is under way. */
 export const deliveryWorker: Routes = (_api, context) => {
   const stopping = new AbortController();
   let running: Promise<unknown> | undefined;

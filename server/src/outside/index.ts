@@ -1,4 +1,5 @@
 import type { Channel } from "@event-organizer/core";
+import type { FastifyBaseLogger } from "fastify";
 import type { Settings } from "../settings";
 import { type Mailer, smtpMailer } from "./mail";
 import { type Payments, paymentService } from "./payments";
@@ -16,10 +17,13 @@ export const NOT_SET_UP: Record<Channel, string> = {
   telegram: "Telegram is not set up on this server",
 };
 
-export function connectOutside({ mail, telegram, payments }: Settings): Outside {
+export function connectOutside(
+  { mail, telegram, payments }: Settings,
+  log: FastifyBaseLogger
+): Outside {
   return {
     email: mail && smtpMailer(mail.url, mail.from),
     telegram: telegram && telegramBot(telegram.token, telegram.apiRoot),
-    payments: payments && paymentService(payments.refundUrl, payments.refundKey),
+    payments: payments && paymentService(payments.refundUrl, payments.refundKey, log),
   };
 }

@@ -3,7 +3,6 @@ import { createTransport } from "nodemailer";
 import { SendFailure } from "./send-failure";
 
 export const QR_CONTENT_ID = "ticket-qr";
-export const MAIL_CONNECTIONS = 5;
 
 export interface Mail {
   to: { name: string; address: string };
@@ -35,7 +34,7 @@ export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
     pool: true,
-    maxConnections: MAIL_CONNECTIONS,
+    maxConnections: 1,
     // The outbox retries, and counts its tries.
     maxRequeues: 0,
     requireTLS: !isLocal,

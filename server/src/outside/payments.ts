@@ -1,4 +1,5 @@
 import { SECOND } from "@event-organizer/core";
+import type { FastifyBaseLogger } from "fastify";
 
 export const PAYMENT_TIMEOUT_MS = 10 * SECOND;
 
@@ -20,7 +21,7 @@ export interface Payments {
 /** These turn away one call, and say nothing of an earlier one with the same key. */
 const UNDECIDED = new Set([401, 403, 408, 409, 425, 429]);
 
-export function paymentService(url: string, key: string): Payments {
+export function paymentService(url: string, key: string, log: FastifyBaseLogger): Payments {
   return {
     async refund(request) {
       const response = await fetch(url, {
@@ -34,6 +35,7 @@ export function paymentService(url: string, key: string): Payments {
         redirect: "manual",
         signal: AbortSignal.timeout(PAYMENT_TIMEOUT_MS),
       }).catch(() => null);
+      if (!response?.ok) log.warn({ status: response?.status }, "A refund was not confirmed");
       if (!response) return "unknown";
       response.body?.cancel().catch(() => {});
       const { ok, status } = response;

@@ -3,9 +3,12 @@ import { Api, GrammyError, InputFile } from "grammy";
 import { SendFailure } from "./send-failure";
 
 const POLL_SECONDS = 20;
+/** Every sale and ticket mail wants the bot's name, and must not wait out an outage each. */
+const ASK_NAME_AGAIN_MS = 30 * SECOND;
 
 export interface TelegramStart {
   chatId: string;
+  /** Blank when the bot was started without a link. */
   token: string;
 }
 
@@ -37,12 +40,16 @@ export function telegramBot(token: string, apiRoot: string): TelegramBot {
   const api = connect(10);
   const poller = connect(POLL_SECONDS + 10);
   const impatient = connect(2);
-  let me: { username: string } | null = null;
+  let name: Promise<string | null> = Promise.resolve(null);
+  let askAt = 0;
+  async function askName(): Promise<string | null> {
+    askAt = Infinity;
+    const me = await impatient.getMe().catch(() => null);
+    if (!me) askAt = Date.now() + ASK_NAME_AGAIN_MS;
+    return me?.username ?? null;
+  }
   return {
-    async username() {
-      me ??= await impatient.getMe().catch(() => me);
-      return me?.username ?? null;
-    },
+    username: () => (askAt <= Date.now() ? (name = askName()) : name),
     async send(chatId, text, photo) {
       const sending = photo
         ? api.sendPhoto(Number(chatId), new InputFile(photo, "ticket.png"), { caption: text })
@@ -57,10 +64,10 @@ export function telegramBot(token: string, apiRoot: string): TelegramBot {
         )
         .catch(fail);
       const starts = updates.flatMap(({ message }) => {
-        const token = /^\/start ([\w-]{1,64})$/.exec(message?.text?.trim() ?? "")?.[1];
+        const start = /^\/start(?: ([\w-]{1,64}))?$/.exec(message?.text?.trim() ?? "");
         // A ticket sent to a group could be used by anyone in it.
-        return token && message?.chat.type === "private"
-          ? [{ chatId: String(message.chat.id), token }]
+        return start && message?.chat.type === "private"
+          ? [{ chatId: String(message.chat.id), token: start[1] ?? "" }]
           : [];
       });
       const last = updates.at(-1);

@@ -4,7 +4,6 @@ import { openBoxOffice } from "../support/box-office";
 import { buyTickets, createEvent } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
 import { readQr } from "../support/read-qr";
-import { restart } from "../support/restart";
 
 const ADDRESS = "ada@example.com";
 const guest = { name: "Ada Guest", email: ADDRESS };
@@ -54,7 +53,7 @@ test("a ticket's mail outlasts a failing mail server and a restart, and arrives 
   office.mailbox.refuse(ADDRESS, 421);
   const { ticket } = await bodyOf(office.sell({ guest }));
   await expectDelivery(office, ticket, { status: "queued", error: expect.stringContaining("421") });
-  await restart(office.server, () => office.mailbox.accept(ADDRESS));
+  await office.server.restart(() => office.mailbox.accept(ADDRESS));
   office.server.clock.advance(MINUTE);
   await expectDelivery(office, ticket, { status: "sent", error: null });
   expect(office.mailbox.mails).toHaveLength(1);
@@ -97,7 +96,7 @@ test("a ticket goes out ahead of a message that is under way", async () => {
   await bodyOf(sell({ guest }));
   release();
   await finished();
-  expect(mailbox.attempts.slice(0, 10)).toContain(ADDRESS);
+  expect(mailbox.attempts.slice(0, 2)).toContain(ADDRESS);
 });
 
 test("a resend mails again, and needs a contact and an open ticket", async () => {

@@ -3,7 +3,6 @@ import { expect, test } from "vitest";
 import { openBoxOffice } from "../support/box-office";
 import { bodyOf, outcomeOf } from "../support/caller";
 import { readQr } from "../support/read-qr";
-import { restart } from "../support/restart";
 import { BOT_USERNAME, TELEGRAM_ERRORS } from "../support/telegram-api";
 
 /** Chat ids take up to 52 bits. */
@@ -24,10 +23,14 @@ test("pressing Start links the guest and brings the ticket, and the link works o
     tickets: [{ telegramLinked: true }],
   });
 
-  await restart(office.server);
+  await office.server.restart();
   office.telegram.pressStart(telegramLink, 2);
   await office.inviteOnTelegram(3);
-  expect(office.telegram.sent.map(({ chatId }) => chatId)).toEqual([CHAT, 3]);
+  expect(office.telegram.to(2)).toMatchObject([
+    { photo: null, text: expect.stringContaining("works only once") },
+  ]);
+  const tickets = office.telegram.sent.filter(({ photo }) => photo);
+  expect(tickets.map(({ chatId }) => chatId)).toEqual([CHAT, 3]);
 });
 
 test("a linked guest gets a resend and an exchange in the chat", async () => {
@@ -83,10 +86,13 @@ test.each([TELEGRAM_ERRORS.tooManyRequests, TELEGRAM_ERRORS.badGateway])(
 
 test("a bot that Telegram refuses stops no sale or mail, and its token is never logged", async () => {
   const token = "654321:revoked";
-  const { server, sell, mailbox } = await openBoxOffice({ env: { TELEGRAM_BOT_TOKEN: token } });
+  const { server, sell, mailbox, telegram } = await openBoxOffice({
+    env: { TELEGRAM_BOT_TOKEN: token },
+  });
   const sale = await bodyOf(sell({ guest: { name: "Ada Guest", email: "ada@example.com" } }));
   expect(sale.telegramLink).toBeNull();
   await expect.poll(() => mailbox.mails).toHaveLength(1);
+  expect(telegram.counts.nameRequests).toBe(1);
   await expect.poll(() => server.logs.join()).toContain("Unauthorized");
   expect(server.logs.join()).not.toContain(token);
 });

@@ -4,7 +4,6 @@ import { openBoxOffice } from "../support/box-office";
 import { buyTickets } from "../support/builders";
 import { bodyOf, callerOf, outcomeOf } from "../support/caller";
 import { POSTGRES_URL } from "../support/database";
-import { restart } from "../support/restart";
 
 async function twoServers() {
   const office = await openBoxOffice();
@@ -34,7 +33,7 @@ describe.runIf(POSTGRES_URL)("two servers on one PostgreSQL database", () => {
     const { server, inviteOnTelegram, invite, telegram } = await twoServers();
     await inviteOnTelegram(1);
     const { telegramLink } = await bodyOf(invite());
-    await restart(server, async () => {
+    await server.restart(async () => {
       telegram.pressStart(telegramLink, 2);
       await expect.poll(() => telegram.to(2)).toHaveLength(1);
     });

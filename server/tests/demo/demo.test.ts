@@ -5,7 +5,6 @@ import { DEMO_ZONE, PARTY_ID } from "../../src/demo/events";
 import { DEMO_ACCOUNTS } from "../../src/demo/issuer-accounts";
 import { bodyOf, outcomeOf } from "../support/caller";
 import { readQr } from "../support/read-qr";
-import { restart } from "../support/restart";
 import { startServer } from "../support/server";
 
 const PARTY = `/events/${PARTY_ID}`;
@@ -58,7 +57,7 @@ test.each(["00:00", "05:59", "23:59"])("at %s each code scans as its card says",
 test("the party is tonight when left running, and when started again weeks later", async () => {
   const { server, owner, expectTrueCards } = await openDemo("23:30");
   const { sold } = await bodyOf(owner.get(PARTY));
-  await restart(server);
+  await server.restart();
   expect((await bodyOf(owner.get(PARTY))).sold).toBe(sold);
 
   server.clock.advance(HOUR);
@@ -66,7 +65,7 @@ test("the party is tonight when left running, and when started again weeks later
   await expectTrueCards();
 
   await bodyOf(owner.patch(PARTY, { status: "cancelled" }));
-  await restart(server, () => server.clock.advance(40 * DAY));
+  await server.restart(() => server.clock.advance(40 * DAY));
   expect((await bodyOf(owner.get(`${PARTY}/stats`))).ticketsSold).toBeGreaterThan(7);
   expect((await bodyOf(owner.get("/events"))).events).toHaveLength(2);
   await expectTrueCards();

@@ -3,7 +3,6 @@ import { expect, test } from "vitest";
 import { openBoxOffice } from "../support/box-office";
 import { buyTickets, createEvent } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
-import { restart } from "../support/restart";
 import { TELEGRAM_ERRORS } from "../support/telegram-api";
 
 const count = async ({ owner, path }, audience, channels = "email") =>
@@ -46,7 +45,7 @@ test("a message is sent once to the list as it stood, through retries and a rest
   const replies = await Promise.all([send({ id: "news" }), send({ id: "news" })]);
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 201]);
   await buyTickets(server, event, [{ name: "Late", email: "late@example.com" }]);
-  await restart(server);
+  await server.restart();
   expect(await outcomeOf(send({ id: "news" }))).toBe(200);
   expect(await finished()).toMatchObject({ recipientCount: 40, sentCount: 40 });
   expect(await messages()).toHaveLength(1);
@@ -84,15 +83,17 @@ test("a refusal fails at once, a passing fault within a minute, and a retry send
   expect(mailbox.mails).toHaveLength(4);
 });
 
-test("a slow address does not keep the rest of its round from being recorded", async () => {
+test("each mail is recorded before the next begins, so a crash can repeat only one", async () => {
   const { server, event, mailbox, send, finished, messages } = await openBoxOffice();
-  await buyTickets(server, event, 3);
-  const release = mailbox.hold("guest2@example.com");
+  await buyTickets(server, event, 8);
+  const release = mailbox.hold("guest3@example.com");
   await bodyOf(send());
-  await expect.poll(async () => (await messages())[0].sentCount).toBe(2);
+  await expect.poll(() => mailbox.attempts).toContain("guest3@example.com");
+  const { sentCount } = (await messages())[0];
+  expect([mailbox.mails.length, mailbox.attempts.length]).toEqual([sentCount, sentCount + 1]);
   release();
-  expect(await finished()).toMatchObject({ sentCount: 3 });
-  expect(mailbox.attempts).toHaveLength(3);
+  expect(await finished()).toMatchObject({ sentCount: 8 });
+  expect(mailbox.attempts).toHaveLength(8);
 });
 
 test("a person on both channels counts once, and as failed while one delivery is", async () => {

@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { serve } from "../../src/app";
 import { type Environment, readSettings } from "../../src/settings";
 import { callerOf } from "./caller";
@@ -33,6 +32,12 @@ export function testClock(start?: string | number) {
 function storageFor({ demo, storage, file }: TestServerOptions): Storage {
   if (demo) return "file";
   return storage ?? (POSTGRES_URL ? "postgres" : file ? "file" : "memory");
+}
+
+/** Until then `fetch` may still hold a kept-alive connection that the server has closed. */
+async function untilRefused(url: string) {
+  const knock = () => fetch(url).catch((error) => error.cause?.code);
+  while ((await knock()) !== "ECONNREFUSED");
 }
 
 /** The real server on a free port, with a database and an OpenID issuer of its own. */
@@ -77,9 +82,7 @@ export async function startServer(options: TestServerOptions = {}) {
     /** Comes back at the same address. `whileStopped` may swap the database's file. */
     async restart(whileStopped?: () => unknown) {
       await running.close();
-      // Clients in this process need a turn of the event loop to see their connections closed.
-      await setImmediate();
-      await setImmediate();
+      await untilRefused(url);
       await whileStopped?.();
       running = await start({ PORT: new URL(url).port });
     },

@@ -44,7 +44,7 @@ export async function startTelegramApi() {
   const sent: TelegramMessage[] = [];
   const started = new Set<number>();
   const failures = new Map<number, ApiError[]>();
-  const counts = { pollConflicts: 0 };
+  const counts = { pollConflicts: 0, nameRequests: 0 };
   let updates: Update[] = [];
   let lastUpdateId = 1000;
   let poller: ServerResponse | null = null;
@@ -85,6 +85,7 @@ export async function startTelegramApi() {
 
   const { url, close } = await serveLocally((request, body, response) => {
     const [, bot, method] = request.url!.split("/");
+    if (method === "getMe") counts.nameRequests++;
     if (bot !== `bot${TOKEN}`) return reply(response, refusal(401, "Unauthorized"));
     const boundary = /boundary=(.+)/.exec(request.headers["content-type"] ?? "")?.[1];
     const input = boundary ? readMultipart(body, boundary) : JSON.parse(body.toString() || "{}");

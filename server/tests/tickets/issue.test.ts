@@ -3,7 +3,6 @@ import { describe, expect, test } from "vitest";
 import { euros, openBoxOffice, withCapacity } from "../support/box-office";
 import { addMember, buyTickets, createEvent } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
-import { restart } from "../support/restart";
 
 describe("a cash sale", () => {
   test("charges the wave's price and gives change, with no amount shown to door staff", async () => {
@@ -31,7 +30,7 @@ describe("a cash sale", () => {
     });
     const replies = await Promise.all([1, 2, 3].map(() => sell({ id: "sale" })));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
-    await restart(server);
+    await server.restart();
     expect(await sell({ id: "sale" })).toMatchObject({ status: 200, body: replies[0].body });
     expect(await stats()).toMatchObject({ ticketsSold: 1, revenueMinor: 2000 });
 

@@ -3,7 +3,6 @@ import { expect, test } from "vitest";
 import { openBoxOffice } from "../support/box-office";
 import { addMember, buyTickets } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
-import { restart } from "../support/restart";
 
 async function withOnlineTicket(options = {}) {
   const office = await openBoxOffice(options);
@@ -52,7 +51,7 @@ test.each(["payThenDrop", 500, 307, 429] as const)(
     payments.answerNext(answer);
     expect(await outcomeOf(refund(sold))).toBe("payment_failed");
     expect(payments.calls).toHaveLength(1);
-    await restart(server);
+    await server.restart();
     expect(await ticket(sold)).toMatchObject({ status: "valid", refundPending: true });
     expect((await stats()).revenueMinor).toBe(2000);
     expect(await outcomeOf(refund(sold))).toBe(200);

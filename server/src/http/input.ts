@@ -1,0 +1,36 @@
+import { LIMITS } from "@event-organizer/core";
+import { ApiError } from "../errors";
+import type { Api } from "./api";
+
+/** More than 5 MB of well-formed tickets can hold, so only malformed input meets it. */
+const MOST_ITEMS = 100_000;
+
+const isNested = (value: unknown): value is object => typeof value === "object" && value !== null;
+
+/** A schema describes every bad item, which for millions of them takes all the memory there is. */
+export function refuseLongLists(body: unknown): void {
+  if (!isNested(body)) return;
+  let items = 0;
+  const pending = [body];
+  for (let value = pending.pop(); value; value = pending.pop()) {
+    if (Array.isArray(value) && (items += value.length) > MOST_ITEMS) {
+      throw new ApiError("too_large", `Send at most ${MOST_ITEMS} list items in all`);
+    }
+    for (const inner of Object.values(value)) if (isNested(inner)) pending.push(inner);
+  }
+  for (const [name, list] of Object.entries(body)) {
+    if (Array.isArray(list) && list.length > LIMITS.batchItems) {
+      throw new ApiError("too_large", `Send at most ${LIMITS.batchItems} ${name} a call`);
+    }
+  }
+}
+
+/** What happens to every call before its schemas see it. */
+export function screenInput(api: Api): void {
+  api.addHook("preValidation", async ({ body, query }) => {
+    refuseLongLists(body);
+    // A blank parameter, as in `?q=&filter=`, is one that was left out.
+    const parameters = query as Record<string, unknown>;
+    for (const name in parameters) if (parameters[name] === "") delete parameters[name];
+  });
+}
