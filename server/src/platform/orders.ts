@@ -1,6 +1,13 @@
-import { isMalformed, type Order, type OrderBatch, type OrderResults } from "@event-organizer/core";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import {
+  idField,
+  isMalformed,
+  type Order,
+  type OrderBatch,
+  type OrderResults,
+} from "@event-organizer/core";
 import type { Context } from "../context";
-import { insertMany, isAmong } from "../db/bulk";
+import { insertMany, isAmong, isAmongInEvent } from "../db/bulk";
 import type { Tables } from "../db/tables";
 import { queueTickets } from "../delivery/outbox";
 import { readStock } from "../events/view";
@@ -11,19 +18,26 @@ import { insertGuests, type NewGuest } from "../store/guests";
 import { insertTickets, type NewTicket } from "../store/tickets";
 import { OrderDesk, type Rejection } from "./order-desk";
 
+/** A call of 5 MB can hold 90,000 tickets: too many to keep in memory, or to make doors wait for. */
+const TICKETS_PER_COMMIT = 1000;
+
+type SentOrders = OrderBatch["orders"];
+
 interface SoldTicket {
   orderId: string | null;
   id: string;
   code: string;
 }
 
-async function earlierTickets({ db, event }: EventWrite, orders: Order[]): Promise<SoldTicket[]> {
-  const orderIds = orders.map(({ id }) => id);
+async function earlierTickets(
+  { db, event }: EventWrite,
+  orders: SentOrders
+): Promise<SoldTicket[]> {
+  const orderIds = orders.flatMap(({ id }) => idField.safeParse(id).data ?? []);
   const known = await db
     .selectFrom("orders")
     .select("guestId")
-    .where("eventId", "=", event.id)
-    .where(isAmong("id", orderIds))
+    .where(isAmongInEvent(event.id, "id", orderIds))
     .execute();
   if (known.length === 0) return [];
   const guestIds = known.map(({ guestId }) => guestId);
@@ -41,8 +55,7 @@ async function takenCodes({ db, event }: EventWrite, orders: Order[]): Promise<S
   const taken = await db
     .selectFrom("tickets")
     .select("code")
-    .where("eventId", "=", event.id)
-    .where(isAmong("code", codes))
+    .where(isAmongInEvent(event.id, "code", codes))
     .execute();
   return new Set(taken.map(({ code }) => code));
 }
@@ -60,22 +73,23 @@ function toResults(
   }
   const orders = batch.orders.map((order) => {
     const { id } = order;
+    // The platform pays back what is rejected, so an id that has tickets never is, whatever it says.
+    const tickets = byOrder.get(id);
+    if (tickets) return { id, tickets, rejected: null, message: null };
     const rejection = isMalformed(order)
       ? { rejected: "invalid" as const, message: order.message }
       : rejections.get(order);
-    return rejection
-      ? { id, tickets: [], ...rejection }
-      : { id, tickets: byOrder.get(id) ?? [], rejected: null, message: null };
+    return { id, tickets: [], rejected: null, message: null, ...rejection };
   });
   return { orders };
 }
 
 /** One transaction, and a handful of statements however many orders there are. */
-export function takeOrders(context: Context, batch: OrderBatch): Promise<OrderResults> {
+function takeSlice(context: Context, batch: OrderBatch): Promise<OrderResults> {
   return writeEvent(context, batch.eventId, async (write) => {
     const { db, event, now } = write;
     const orders = batch.orders.filter((order): order is Order => !isMalformed(order));
-    const earlier = await earlierTickets(write, orders);
+    const earlier = await earlierTickets(write, batch.orders);
     const taken = new Set(earlier.map(({ orderId }) => orderId));
     const desk = new OrderDesk(
       event,
@@ -117,4 +131,28 @@ export function takeOrders(context: Context, batch: OrderBatch): Promise<OrderRe
     }
     return toResults(batch, [...earlier, ...tickets], rejections);
   });
+}
+
+function* slicesOf(orders: SentOrders): Generator<SentOrders> {
+  let slice: SentOrders = [];
+  let tickets = 0;
+  for (const order of orders) {
+    if (tickets >= TICKETS_PER_COMMIT) {
+      yield slice;
+      [slice, tickets] = [[], 0];
+    }
+    slice.push(order);
+    tickets += isMalformed(order) ? 0 : order.tickets.length;
+  }
+  yield slice;
+}
+
+/** A call that breaks off leaves whole orders behind, and its repeat takes the rest. */
+export async function takeOrders(context: Context, batch: OrderBatch): Promise<OrderResults> {
+  const results: OrderResults["orders"] = [];
+  for (const orders of slicesOf(batch.orders)) {
+    results.push(...(await takeSlice(context, { ...batch, orders })).orders);
+    await nextTurn();
+  }
+  return { orders: results };
 }

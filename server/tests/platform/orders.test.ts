@@ -20,6 +20,35 @@ test("an order makes one guest, and a repeat returns the same tickets", async ()
   expect(await stats()).toMatchObject({ ticketsSold: 3, orders: 1 });
 });
 
+test("a repeat that is malformed gets its tickets too, so that it is not paid back", async () => {
+  const { place, order } = await openBoxOffice({ bare: true });
+  const paid = order();
+  const [first] = await place([paid]);
+  expect(await place([{ id: paid.id }, { id: "\0" }])).toMatchObject([
+    first,
+    { rejected: "invalid" },
+  ]);
+});
+
+test("a call of thousands of tickets keeps its order, its capacity and its repeats", async () => {
+  const { place, order, read } = await openBoxOffice({ bare: true, event: withCapacity(2500) });
+  const many = (count) => order({ tickets: Array(count).fill(order().tickets[0]) });
+  const first = many(1000);
+  const orders = [first, many(700), many(700), many(101), first, many(1001), many(100)];
+  const results = await place(orders);
+  expect(results.map(({ rejected, tickets }) => rejected ?? tickets.length)).toEqual([
+    1000,
+    700,
+    700,
+    "sold_out",
+    1000,
+    "invalid",
+    100,
+  ]);
+  expect(await place(orders)).toMatchObject(results.map(({ id, tickets }) => ({ id, tickets })));
+  expect((await read()).sold).toBe(2500);
+});
+
 test("an order is taken whole or not at all, and a bad one blocks no other", async () => {
   const { place, order, read } = await openBoxOffice({ event: withCapacity(2) });
   const [one] = order().tickets;
