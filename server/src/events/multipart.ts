@@ -3,6 +3,7 @@ import multipart from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { ApiError } from "../errors";
 import type { Api } from "../http/api";
+import { refuseLongLists } from "../http/input";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -16,7 +17,7 @@ function readJson(value: unknown): unknown {
   if (Buffer.byteLength(value) >= LIMITS.jsonBytes) {
     throw new ApiError("too_large", "The event part is too large");
   }
-  return JSON.parse(value.toString());
+  return JSON.parse(new TextDecoder().decode(Buffer.from(value)));
 }
 
 async function readParts(request: FastifyRequest): Promise<void> {
@@ -27,6 +28,7 @@ async function readParts(request: FastifyRequest): Promise<void> {
     else if (part.fieldname === "poster" && Buffer.isBuffer(value)) request.posterFile = value;
     else throw new ApiError("invalid", "Send the parts event, as JSON, and poster, as a file");
   }
+  refuseLongLists(request.body);
 }
 
 /** In this scope a multipart request's `event` part becomes its body, beside its `posterFile`. */

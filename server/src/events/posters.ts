@@ -15,6 +15,12 @@ const THUMBNAIL_EDGE = 320;
 /** The first bytes of JPEG, PNG and WebP, so that no other decoder ever sees an upload. */
 const SIGNATURES = /^(?:ffd8ff|89504e47|52494646.{8}57454250)/;
 
+// Nothing is decoded twice, so the cache would only hold memory.
+sharp.cache(false);
+
+/** One at a time: a progressive JPEG is decoded whole, and the largest takes about 400 MB. */
+let decoding: Promise<unknown> = Promise.resolve();
+
 function unreadable(): never {
   throw new ApiError("invalid", "poster: The file is not a readable JPEG, PNG or WebP image");
 }
@@ -36,7 +42,9 @@ export async function preparePoster(bytes: Buffer): Promise<Poster> {
     const message = `The poster is ${width} × ${height}; use at most ${MOST_MEGAPIXELS} megapixels`;
     throw new ApiError("too_large", message);
   }
-  const image = await shrink(bytes, IMAGE_EDGE);
+  const shrunk = decoding.then(() => shrink(bytes, IMAGE_EDGE));
+  decoding = shrunk.catch(() => {});
+  const image = await shrunk;
   return { image, thumbnail: await shrink(image, THUMBNAIL_EDGE), aspect: width / height };
 }
 

@@ -3,22 +3,13 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { ZodError } from "zod";
 import { ApiError } from "../errors";
 
-const BATCHES = new Set<PropertyKey | undefined>(["scans", "undos", "orders"]);
-
-function fromZod(error: ZodError): ApiError {
-  const overlong = error.issues.find(
-    ({ code, path }) => code === "too_big" && path.length === 1 && BATCHES.has(path[0])
-  );
-  return overlong?.code === "too_big"
-    ? new ApiError("too_large", `Send at most ${overlong.maximum} ${overlong.path.join()} a call`)
-    : new ApiError("invalid", describeIssues(error));
-}
-
-function toApiError(error: Error & Partial<FastifyError>): ApiError {
+function toApiError(error: Error & Partial<FastifyError>, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
-  if (error instanceof ZodError) return fromZod(error);
+  if (error instanceof ZodError) return new ApiError("invalid", describeIssues(error));
   const { statusCode = 500, message } = error;
-  if (statusCode === 413) return new ApiError("too_large", message);
+  if (statusCode === 413) {
+    return new ApiError("too_large", `Send at most ${request.routeOptions.bodyLimit} bytes a call`);
+  }
   if (statusCode === 404) return new ApiError("not_found", message);
   if (statusCode < 500) return new ApiError("invalid", message);
   return new ApiError("internal", "The server failed. Try again");
@@ -26,8 +17,10 @@ function toApiError(error: Error & Partial<FastifyError>): ApiError {
 
 /** The one place where an error becomes a reply. */
 export function replyWithError(err: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, retryAfterSeconds } = toApiError(err);
+  const { code, message, retryAfterSeconds } = toApiError(err, request);
   if (code === "internal") request.log.error({ err, req: request }, "A request failed");
+  // Fastify would hang up on a caller that is still sending, who then sees a reset and no reason.
+  if (code === "too_large") reply.removeHeader("connection");
   if (retryAfterSeconds !== undefined) reply.header("retry-after", retryAfterSeconds);
   const body: ErrorReply = { error: { code, message } };
   reply.code(ERROR_STATUS[code]).type("application/json").send(body);

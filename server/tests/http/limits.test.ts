@@ -22,6 +22,31 @@ test("a batch holds 1,000 scans and 1,000 undos, and a call 5 MB", async () => {
   expect(await upload({ padding: "x".repeat(LIMITS.jsonBytes) })).toBe("too_large");
 });
 
+test("a caller that is still sending too much hears why, and keeps its connection", async () => {
+  const { body, headers } = await owner.post("/events", {
+    title: "x".repeat(3 * LIMITS.jsonBytes),
+  });
+  expect(body.error).toEqual({ code: "too_large", message: "Send at most 5242880 bytes a call" });
+  expect(headers.get("connection")).not.toBe("close");
+});
+
+test("lists of countless bad items are refused before they are read, wherever they are", async () => {
+  const message = { channels: Array(2_000_000).fill(0) };
+  expect(await outcomeOf(owner.post(`/events/${event.id}/messages`, message))).toBe("too_large");
+  const orders = Array(101).fill({ tickets: Array(1000).fill({}) });
+  const call = server.platform.post("/platform/orders", { eventId: event.id, orders });
+  expect(await outcomeOf(call)).toBe("too_large");
+});
+
+test.each([
+  `/events/${event.id}/tickets?since=&limit=&wait=&deviceId=`,
+  `/events/${event.id}/guests?q=&filter=&limit=&after=`,
+  `/events/${event.id}/stats?days=`,
+  "/me/notifications?since=&wait=",
+])("a blank parameter counts as left out (%#)", async (path) => {
+  expect(await outcomeOf(owner.get(path))).toBe(200);
+});
+
 test.each([
   ["POST", "/events", "application/json", "{broken", "invalid"],
   ["POST", "/events", "application/json", "", "invalid"],
