@@ -1,6 +1,6 @@
 #!/usr/bin/env node
-import { existsSync } from "node:fs";
 import { backUp, findDatabaseFile } from "./backup";
+import { readEnvFile } from "./env-file";
 import { serveUntilStopped } from "./main";
 
 const USAGE = `Usage:
@@ -10,11 +10,11 @@ const USAGE = `Usage:
 Settings come from the environment, and from .env in the working folder.`;
 
 async function run([command, file, ...rest]: string[]): Promise<void> {
-  if (existsSync(".env")) process.loadEnvFile();
-  if (command === undefined) return serveUntilStopped(process.env);
+  const environment = { ...readEnvFile(".env"), ...process.env };
+  if (command === undefined) return serveUntilStopped(environment);
   if ([command, file].some((word) => word === "--help" || word === "-h")) return console.log(USAGE);
   if (command !== "backup" || !file || rest.length > 0) throw new Error(USAGE);
-  const source = findDatabaseFile(process.env);
+  const source = findDatabaseFile(environment);
   backUp(source, file);
   console.log(`Copied ${source} to ${file}`);
 }

@@ -109,7 +109,9 @@ function missingSettings(values: Values, demo: boolean): string[] {
   const problems = COMPANIONS.filter(([one, other]) => values[one] && !values[other]).map(
     ([one, other]) => `${one} is set, but ${other} is missing`
   );
-  const real = REAL_SERVICES.filter((name) => values[name]).join(", ");
+  const real = REAL_SERVICES.filter((name) => values[name] && values[name] !== IN_MEMORY).join(
+    ", "
+  );
   if (demo && real) {
     problems.push(`${real} needs a sign-in provider: set GOOGLE_CLIENT_IDS or APPLE_CLIENT_IDS`);
   }

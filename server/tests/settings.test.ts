@@ -14,6 +14,13 @@ test("with nothing set, it is the demo, on loopback and in a database of its own
   });
 });
 
+test("a database in memory holds nothing real, so alone it is the demo", () => {
+  expect(readSettings({ DATABASE_URL: ":memory:" })).toMatchObject({
+    demo: true,
+    database: { file: ":memory:" },
+  });
+});
+
 test("a sign-in provider ends the demo", () => {
   expect(readSettings({ ...google, PUBLIC_URL: "https://Tickets.example.com/" })).toMatchObject({
     demo: false,
