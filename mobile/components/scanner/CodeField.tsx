@@ -1,11 +1,15 @@
 import { readCode } from "@event-organizer/core";
-import { type ReactElement, useRef } from "react";
+import { memo, type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 import { Field, IconButton } from "@/components/common";
 import { useHardwareScanner } from "@/hooks/use-hardware-scanner";
 
 /** Not controlled by React: a hardware scanner types faster than a render, and would lose keys. */
-export function CodeField({ onCode }: { onCode: (text: string) => void }): ReactElement {
+export const CodeField = memo(function CodeField({
+  onCode,
+}: {
+  onCode: (text: string) => void;
+}): ReactElement {
   const field = useRef<TextInput>(null);
   const typed = useRef("");
   const hardware = useHardwareScanner(field);
@@ -39,4 +43,4 @@ export function CodeField({ onCode }: { onCode: (text: string) => void }): React
       {...hardware}
     />
   );
-}
+});

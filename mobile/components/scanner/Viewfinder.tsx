@@ -1,6 +1,6 @@
 import { type BarcodeSettings, CameraView, useCameraPermissions } from "expo-camera";
 import { useKeepAwake } from "expo-keep-awake";
-import { type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/common";
 import { installQrDecoder } from "@/services/qr-decoder";
@@ -20,7 +20,11 @@ interface ViewfinderProps {
 }
 
 /** Mounted only while in view. Coming back from the settings therefore checks the permission anew. */
-export function Viewfinder({ onSight, torch, onTorch }: ViewfinderProps): ReactElement {
+export const Viewfinder = memo(function Viewfinder({
+  onSight,
+  torch,
+  onTorch,
+}: ViewfinderProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [permission, requestPermission] = useCameraPermissions();
   const [hasFailed, setHasFailed] = useState(false);
@@ -71,4 +75,4 @@ export function Viewfinder({ onSight, torch, onTorch }: ViewfinderProps): ReactE
       </Pressable>
     </View>
   );
-}
+});
