@@ -20,7 +20,13 @@ export async function startApp(report: (obstacle: Obstacle) => void): Promise<vo
   await restoreSession();
   door.start();
 
-  addNetworkStateListener(() => door.syncNow());
+  let lastNetwork = "";
+  addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android repeats this event, and each new try abandons the requests under way.
+    const network = [type, isConnected, isInternetReachable].join();
+    if (network !== lastNetwork) door.syncNow();
+    lastNetwork = network;
+  });
   AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
     if (state === "active") door.syncNow();

@@ -25,7 +25,7 @@ export function DeviceNameForm(): ReactElement {
       />
       <Button
         label="Save name"
-        disabled={name.trim() === saved}
+        disabled={["", saved].includes(name.trim())}
         busy={save.isPending}
         onPress={save.mutate}
       />

@@ -1,4 +1,4 @@
-import { MINUTE } from "@event-organizer/core";
+import { CLOCK_TOLERANCE_MS, MINUTE } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Notice } from "@/components/common";
@@ -6,8 +6,6 @@ import { useEvent } from "@/hooks/use-event";
 import { useDoorState } from "@/stores/door";
 import { formatDuration } from "@/utils/dates";
 import { useStyles } from "./DoorNotices.styles";
-
-const CLOCK_TOLERANCE_MS = 2 * MINUTE;
 
 function clockWarning(offsetMs: number): string | null {
   if (Math.abs(offsetMs) <= CLOCK_TOLERANCE_MS) return null;
