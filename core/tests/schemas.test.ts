@@ -15,6 +15,14 @@ const type = { name: "Entry", capacity: 5, waves: [wave] };
 const event = { ...CLUB, title: "Club", venue: "", status: "draft", ticketTypes: [type] };
 
 describe("an event", () => {
+  test.each(["22:00+02:00", "22:00:00+0200", "22:00:00.000000+02", "20:00Z", "16:30-0330"])(
+    "may start at %s",
+    (time) => {
+      const startsAt = `2027-06-11T${time}`;
+      expect(eventInputSchema.parse({ ...event, startsAt }).startsAt).toBe(CLUB.startsAt);
+    }
+  );
+
   test("is cleaned as it is read", () => {
     const typed = { ...event, title: " Club ", startsAt: "2027-06-11T22:00:00+02:00" };
     expect(eventInputSchema.parse(typed)).toMatchObject({ title: "Club", startsAt: CLUB.startsAt });

@@ -33,9 +33,23 @@ export function optionalText<T extends z.ZodType<string, string>>(schema: T) {
 
 export const idField = z.string().min(1).max(64).refine(isStorable, UNSTORABLE_MESSAGE);
 
+/** ISO 8601 also allows a time without seconds, and offsets such as +0200 and +02. */
+const SHORTENED_TIME = /(T\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d):?(\d\d)?)$/;
+
+function inFull(instant: string): string {
+  if (instant.endsWith("Z") && instant.length >= "0000-00-00T00:00:00Z".length) return instant;
+  return instant.replace(
+    SHORTENED_TIME,
+    (_, time: string, seconds = ":00", hours?: string, minutes = "00") =>
+      `${time}${seconds}${hours ? `${hours}:${minutes}` : "Z"}`
+  );
+}
+
 /** Any offset goes in, and UTC with milliseconds comes out, so that instants compare as text. */
-export const instantField = z.iso
-  .datetime({ offset: true, abort: true, error: "Choose a date and time" })
+export const instantField = z
+  .string("Choose a date and time")
+  .overwrite(inFull)
+  .check(z.iso.datetime({ offset: true, abort: true, error: "Choose a date and time" }))
   .refine((value) => value >= "1970" && value < "9000", { error: "Check the year", abort: true })
   .overwrite((value) => new Date(value).toISOString());
 

@@ -38,7 +38,10 @@ export type Order = z.output<typeof orderSchema>;
 export const orderBatchSchema = z.object({
   eventId: idField,
   /** False loads the orders without mail or notifications. */
-  deliver: z.boolean().default(true),
+  deliver: z
+    .boolean()
+    .nullish()
+    .transform((deliver) => deliver ?? true),
   orders: batchOf(orderSchema, "id"),
 });
 export type OrderBatch = z.output<typeof orderBatchSchema>;

@@ -23,7 +23,9 @@ export const uploadSchema = z.object({
   deviceName: deviceNameField,
   scans: batchOf(uploadedScanSchema, "id"),
   /** Applied after this batch's scans. */
-  undos: batchOf(uploadedUndoSchema, "scanId").default([]),
+  undos: batchOf(uploadedUndoSchema, "scanId")
+    .nullish()
+    .transform((undos) => undos ?? []),
   /** Left on the phone after this batch. */
   pending: z.int().min(0).max(LIMITS.quantity).nullish(),
   /** From this phone's last receipt for the event. */
