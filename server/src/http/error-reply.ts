@@ -1,11 +1,18 @@
 import { describeIssues, ERROR_STATUS, type ErrorReply } from "@event-organizer/core";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { DatabaseError } from "pg";
 import { ZodError } from "zod";
 import { ApiError } from "../errors";
+
+/** On PostgreSQL, writes to two events can both find a client-made id free. The later one fails. */
+const CLIENT_ID_KEYS = new Set<string | undefined>(["tickets_pkey", "messages_pkey"]);
 
 function toApiError(error: Error & Partial<FastifyError>, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return new ApiError("invalid", describeIssues(error));
+  if (error instanceof DatabaseError && CLIENT_ID_KEYS.has(error.constraint)) {
+    return new ApiError("conflict", "That id is taken in another event");
+  }
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
     return new ApiError("too_large", `Send at most ${request.routeOptions.bodyLimit} bytes a call`);

@@ -5,6 +5,7 @@ import {
   platformRefundSchema,
   visitsSchema,
 } from "@event-organizer/core";
+import { readSnapshot } from "../db/open";
 import { readEvent } from "../events/view";
 import { idParams, noContent, type Routes } from "../http/api";
 import { takeOrders } from "./orders";
@@ -23,7 +24,8 @@ export const platformRoutes: Routes = (api, context) => {
         response: { 200: eventSchema },
       },
     },
-    ({ params }) => readEvent(context.db, params.id, "owner", context.clock.now())
+    ({ params }) =>
+      readSnapshot(context.db, (db) => readEvent(db, params.id, "owner", context.clock.now()))
   );
 
   api.post(

@@ -157,3 +157,17 @@ describe("an exchange", () => {
     expect(outcomes.sort()).toEqual([201, "conflict"]);
   });
 });
+
+test("an id that two events take at once is a conflict in one of them", async () => {
+  const { owner, sell, send } = await openBoxOffice();
+  const other = await createEvent(owner);
+  const news = { subject: "News", body: "Hello", channels: ["email"], audience: "all" };
+  for (const id of ["a", "b", "c"]) {
+    const elsewhere = { id, eventId: other.id, ticketTypeId: other.ticketTypes[0].id };
+    const sales = await Promise.all([sell({ id }), sell(elsewhere)].map(outcomeOf));
+    const messages = await Promise.all(
+      [send({ id }), owner.post(`/events/${other.id}/messages`, { ...news, id })].map(outcomeOf)
+    );
+    expect([...sales.sort(), ...messages.sort()]).toEqual([201, "conflict", 201, "conflict"]);
+  }
+});
