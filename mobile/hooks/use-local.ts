@@ -35,6 +35,8 @@ export function useLocal<T>(key: unknown[], read: (door: Door) => Promise<T>): U
 export interface LocalPages<Item> {
   /** Undefined until the first page is read. */
   items: Item[] | undefined;
+  /** The query that `items` answer, which lags the one that was asked. */
+  source: string | undefined;
   error: Error | null;
   retry: () => void;
   loadMore: () => void;
@@ -47,7 +49,10 @@ export function useLocalPages<Item, Cursor>(
   const query = useInfiniteQuery({
     ...LOCAL,
     queryKey: ["local", ...key],
-    queryFn: ({ pageParam }) => read(getDoor(), pageParam as Cursor | null),
+    queryFn: async ({ pageParam }) => ({
+      ...(await read(getDoor(), pageParam as Cursor | null)),
+      source: JSON.stringify(key),
+    }),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
@@ -56,6 +61,7 @@ export function useLocalPages<Item, Cursor>(
   const pages = query.data?.pages;
   return {
     items: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    source: pages?.[0]?.source,
     error: query.error,
     retry: () => void query.refetch(),
     loadMore() {

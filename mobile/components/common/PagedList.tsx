@@ -15,7 +15,7 @@ interface PagedListProps<Item> extends Pick<
 }
 
 export function PagedList<Item extends { id: string }>({
-  pages: { items, error, retry, loadMore },
+  pages: { items, source, error, retry, loadMore },
   errorTitle,
   empty,
   ...list
@@ -24,6 +24,8 @@ export function PagedList<Item extends { id: string }>({
   if (!items) return <LoadingState />;
   return (
     <FlatList
+      // A new search starts at the top, and paints one screen of rows before the rest.
+      key={source}
       {...list}
       data={items}
       onEndReached={loadMore}
