@@ -3,7 +3,7 @@ import multipart from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { ApiError } from "../errors";
 import type { Api } from "../http/api";
-import { refuseLongLists } from "../http/input";
+import { refuseLongLists, shapeRefusal } from "../http/input";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -17,7 +17,10 @@ function readJson(value: unknown): unknown {
   if (Buffer.byteLength(value) >= LIMITS.jsonBytes) {
     throw new ApiError("too_large", "The event part is too large");
   }
-  return JSON.parse(new TextDecoder().decode(Buffer.from(value)));
+  const json = new TextDecoder().decode(Buffer.from(value));
+  const refusal = shapeRefusal(json);
+  if (refusal) throw refusal;
+  return JSON.parse(json);
 }
 
 async function readParts(request: FastifyRequest): Promise<void> {

@@ -9,6 +9,7 @@ import { z } from "zod";
 import type { Settings } from "../settings";
 import type { Api } from "./api";
 import { replyWithError } from "./error-reply";
+import { shapeRefusal } from "./input";
 import { loggerOptions, type LogStream } from "./logging";
 
 // There is no form-action, since a sign-in's form post ends in a redirect to the app's scheme.
@@ -27,12 +28,16 @@ const CONTENT_POLICY = {
 };
 
 /** Many clients name JSON as the type of every call, also of one that has no body. */
-function allowEmptyJson(app: Api): void {
+function readJsonBodies(app: Api): void {
   const parse = app.getDefaultJsonParser("error", "error");
   app.addContentTypeParser<string>(
     "application/json",
     { parseAs: "string" },
-    (request, body, done) => (body === "" ? done(null, undefined) : parse(request, body, done))
+    (request, body, done) => {
+      const refusal = shapeRefusal(body);
+      if (refusal || body === "") return done(refusal, undefined);
+      return parse(request, body, done);
+    }
   );
 }
 
@@ -58,7 +63,7 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
   // Reply schemas type the handlers and fill the OpenAPI document; running them costs too much.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(replyWithError);
-  allowEmptyJson(app);
+  readJsonBodies(app);
 
   // Fastify's own plugin would build this anew for every request.
   const setSafeHeaders = helmet({
