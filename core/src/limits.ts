@@ -15,6 +15,7 @@ export const LIMITS = {
   callTimeoutMs: 15 * SECOND,
   jsonBytes: 5 * 1024 * 1024,
   posterBytes: 15 * 1024 * 1024,
+  posterMegapixels: 65,
   eventDays: 366,
   ticketTypes: 100,
   waves: 20,

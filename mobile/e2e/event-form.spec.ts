@@ -180,6 +180,9 @@ test.describe("in June 2027", () => {
     await expect(page.getByRole("alert")).toContainText("not a JPEG, PNG or WebP");
     await expectPosterAspect(phone, 2 / 3);
 
+    await pickFile(phone, "huge.png", "image/png", await picture(8200, 8000).png().toBuffer());
+    await expect(page.getByRole("alert")).toContainText("at most 65 megapixels");
+
     await pickFile(phone, "wide.png", "image/png", await picture(1500, 500).png().toBuffer());
     await expectPosterAspect(phone, 3);
     await nextStep(phone, "Review");

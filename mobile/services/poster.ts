@@ -1,8 +1,6 @@
 import { LIMITS } from "@event-organizer/core";
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { shrink } from "./shrink";
 
 export interface PickedPoster {
   uri: string;
@@ -13,30 +11,40 @@ export interface PickedPoster {
 }
 
 const TYPES = ["image/jpeg", "image/png", "image/webp"];
-const NOT_A_POSTER = "That file is not a JPEG, PNG or WebP image. Choose another.";
 const MEGABYTE = 1024 * 1024;
+/** This much goes up in about 10 s at 400 kbit/s, inside a call's time-out. */
+const SENT_AS_IT_IS = MEGABYTE / 2;
+const LONGEST_EDGE = 1600;
+const QUALITY = 0.7;
+
+function refuse(cause?: unknown): never {
+  throw new Error("That file is not a JPEG, PNG or WebP image. Choose another.", { cause });
+}
 
 /** Null when the picker is closed. Throws an error fit to show. */
 export async function pickPoster(): Promise<PickedPoster | null> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: "images",
-    // Without this an iPhone hands over HEIC, which the server does not read.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    // Below 1, Android encodes the picture anew instead of copying a HEIC original.
-    quality: 0.9,
-  }).catch((cause: unknown) => {
-    throw new Error(NOT_A_POSTER, { cause });
-  });
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" }).catch(refuse);
   const [asset] = assets ?? [];
   if (!asset) return null;
 
-  const { uri, file, width, height, fileSize = 0, mimeType: type = "image/jpeg" } = asset;
+  const { uri, file, width, height, fileSize = 0, mimeType: type = "" } = asset;
   // A phone may report no size for a good picture. A browser does so only when it cannot read it.
-  if (file && (width === 0 || !TYPES.includes(type))) throw new Error(NOT_A_POSTER);
+  if (file && width === 0) refuse();
   if (fileSize > LIMITS.posterBytes) {
     throw new Error(
       `A poster is at most ${LIMITS.posterBytes / MEGABYTE} MB. Choose a smaller one.`
     );
+  }
+  if (width * height > LIMITS.posterMegapixels * 1e6) {
+    throw new Error(
+      `A poster is at most ${LIMITS.posterMegapixels} megapixels. Choose a smaller one.`
+    );
+  }
+
+  // A phone hands over the original, which may be HEIC. The server does not read that.
+  if (!TYPES.includes(type) || fileSize > SENT_AS_IT_IS) {
+    const scale = Math.min(1, LONGEST_EDGE / Math.max(width, height));
+    return shrink(uri, Math.round(width * scale) || LONGEST_EDGE, QUALITY).catch(refuse);
   }
   return {
     uri,

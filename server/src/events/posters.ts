@@ -1,3 +1,4 @@
+import { LIMITS } from "@event-organizer/core";
 import sharp from "sharp";
 import type { Db, EventRow } from "../db/tables";
 import { ApiError, notFound } from "../errors";
@@ -9,7 +10,6 @@ export interface Poster {
   aspect: number;
 }
 
-const MOST_MEGAPIXELS = 65;
 const IMAGE_EDGE = 2048;
 const THUMBNAIL_EDGE = 320;
 /** The first bytes of JPEG, PNG and WebP, so that no other decoder ever sees an upload. */
@@ -38,8 +38,8 @@ export async function preparePoster(bytes: Buffer): Promise<Poster> {
   if (!SIGNATURES.test(bytes.toString("hex", 0, 12))) unreadable();
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   const { width, height } = header.autoOrient;
-  if (width * height > MOST_MEGAPIXELS * 1e6) {
-    const message = `The poster is ${width} × ${height}; use at most ${MOST_MEGAPIXELS} megapixels`;
+  if (width * height > LIMITS.posterMegapixels * 1e6) {
+    const message = `The poster is ${width} × ${height}; use at most ${LIMITS.posterMegapixels} megapixels`;
     throw new ApiError("too_large", message);
   }
   const shrunk = decoding.then(() => shrink(bytes, IMAGE_EDGE));
