@@ -11,9 +11,26 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@/api/server-url", () => ({ SERVER_URL: "https://tickets.invalid" }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn() }));
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
-jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-camera", () => ({ CameraView: "CameraView", useCameraPermissions: jest.fn() }));
 jest.mock("expo-audio", () => ({
   createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
