@@ -13,7 +13,10 @@ export function writeCached(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(PREFIX + key, JSON.stringify(value));
 }
 
-export async function wipeUserCache(): Promise<void> {
+/** Everything, or the keys that `isDue` picks. */
+export async function wipeUserCache(isDue: (key: string) => boolean = () => true): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(PREFIX) && isDue(key.slice(PREFIX.length)))
+  );
 }

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { z } from "zod";
 import { readStats } from "@/api/sales";
 import { useServerQuery } from "@/hooks/use-server-query";
+import { figuresKey } from "@/services/stored-figures";
 import { readCached, writeCached } from "@/services/user-cache";
 import { getDoor } from "@/stores/door";
 
@@ -11,12 +12,10 @@ import { getDoor } from "@/stores/door";
 const figuresSchema = z.object({ 7: statsSchema, 30: statsSchema, readAt: z.string() });
 export type Figures = z.infer<typeof figuresSchema>;
 
-const cacheKey = (eventId: string): string => `sales:${eventId}`;
-
 async function readFigures(eventId: string): Promise<Figures> {
   const [week, month] = await Promise.all([readStats(eventId, 7), readStats(eventId, 30)]);
   const figures = { 7: week, 30: month, readAt: getDoor().now() };
-  writeCached(cacheKey(eventId), figures).catch(console.warn);
+  writeCached(figuresKey(eventId), figures).catch(console.warn);
   return figures;
 }
 
@@ -26,7 +25,7 @@ export function useSales({ id, sold }: Event): { figures: Figures | null; query:
   const query = useServerQuery(["sales", id], () => readFigures(id));
   const stored = useQuery({
     queryKey: ["stored-sales", id],
-    queryFn: () => readCached(cacheKey(id), figuresSchema),
+    queryFn: () => readCached(figuresKey(id), figuresSchema),
   });
 
   useEffect(() => {
