@@ -1,8 +1,7 @@
-import { messageOf } from "@event-organizer/door";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { reloadAppAsync } from "expo";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -12,20 +11,12 @@ import { ConfirmHost } from "@/components/common/ConfirmHost";
 import { CrashGuard } from "@/components/common/CrashGuard";
 import { ToastHost } from "@/components/common/ToastHost";
 import { RootNavigator } from "@/navigation/RootNavigator";
-import type { Obstacle } from "@/services/host";
-import { startApp } from "@/services/startup";
+import { startOnce, useStartupStore } from "@/services/startup";
 import { useStyles } from "./App.styles";
 
 function Startup(): ReactElement {
-  const [stage, setStage] = useState<"starting" | "ready" | Obstacle>("starting");
-  const [failure, setFailure] = useState<string | null>(null);
-
-  useEffect(() => {
-    startApp(setStage).then(
-      () => setStage("ready"),
-      (error: unknown) => setFailure(messageOf(error))
-    );
-  }, []);
+  const { stage, failure } = useStartupStore();
+  useEffect(startOnce, []);
 
   if (failure !== null) {
     return (

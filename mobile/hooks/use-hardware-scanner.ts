@@ -1,21 +1,28 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { type RefObject, useCallback, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type RefObject, useEffect, useState } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 
 /** Keeps the field focused for a scanner that types. Only a tap brings the keyboard up. */
 export function useHardwareScanner(
   field: RefObject<TextInput | null>
 ): Omit<TextInputProps, "style"> {
+  const isInFront = useIsFocused();
   const [isTyping, setIsTyping] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isTyping) field.current?.focus();
-    }, [field, isTyping])
-  );
-  useFocusEffect(useCallback(() => () => field.current?.blur(), [field]));
+  // A tap beside the field can take its focus, with or without a keyboard to close.
+  const [blurs, setBlurs] = useState(0);
+  if (isTyping && !isInFront) setIsTyping(false);
+
+  useEffect(() => {
+    if (isInFront) field.current?.focus();
+    else field.current?.blur();
+  }, [field, isInFront, blurs]);
+
   return {
     showSoftInputOnFocus: isTyping,
     onPressIn: () => setIsTyping(true),
-    onBlur: () => setIsTyping(false),
+    onBlur() {
+      setIsTyping(false);
+      setBlurs((count) => count + 1);
+    },
   };
 }

@@ -14,6 +14,8 @@ const IOS_BUZZ_MS = 400;
 // The vibration motor rather than haptics, which iOS mutes while the camera is on.
 function buzz({ count, ms }: { count: number; ms: number }): void {
   const buzzes = Array.from({ length: count }, () => [ms, PAUSE_MS]);
+  // iOS ignores a pattern while one runs, so the next guest would get the rest of this one's.
+  Vibration.cancel();
   Vibration.vibrate(
     Platform.select({
       ios: buzzes.map((_, index) => (index === 0 ? 0 : IOS_BUZZ_MS + PAUSE_MS)),

@@ -38,14 +38,21 @@ async function enter({ accessToken, user }: Session): Promise<void> {
   if (api() === client) useSessionStore.setState({ user });
 }
 
+/** Android's keystore can fail for good, and a new sign-in is the only way past that. */
+async function readSession(): Promise<Session | null> {
+  try {
+    const stored = await secretStore.getItem(SESSION_KEY);
+    return stored === null ? null : sessionSchema.parse(JSON.parse(stored));
+  } catch {
+    showToast("Your sign-in could not be read. Sign in again: your scans are kept", "danger");
+    return null;
+  }
+}
+
 /** Needs no network. */
 export async function restoreSession(): Promise<void> {
-  const [stored, demo] = await Promise.all([
-    secretStore.getItem(SESSION_KEY),
-    AsyncStorage.getItem(DEMO_KEY),
-  ]);
+  const [session, demo] = await Promise.all([readSession(), AsyncStorage.getItem(DEMO_KEY)]);
   useSessionStore.setState({ demo: demo === "true" });
-  const session = stored && sessionSchema.safeParse(JSON.parse(stored)).data;
   if (session) await enter(session);
 }
 

@@ -1,23 +1,35 @@
-import { openDoor, systemClock } from "@event-organizer/door";
+import { messageOf, openDoor, systemClock } from "@event-organizer/door";
 import { focusManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { loadAsync } from "expo-font";
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
+import { create } from "zustand";
 import { ICON_FONT } from "@/components/common";
 import { attachDoor } from "@/stores/door";
 import { openDatabase } from "./database";
 import { claimHost, type Obstacle } from "./host";
 import { restoreSession } from "./session";
+import { dropFiguresWithAccess } from "./stored-figures";
+
+interface StartupState {
+  stage: "starting" | "ready" | Obstacle;
+  failure: string | null;
+}
+
+export const useStartupStore = create<StartupState>(() => ({ stage: "starting", failure: null }));
+
+let hasBegun = false;
 
 /** Everything that the first screen needs. None of it waits for the server. */
-export async function startApp(report: (obstacle: Obstacle) => void): Promise<void> {
+async function start(): Promise<void> {
   // Icons that are late draw themselves when the font comes.
   loadAsync(ICON_FONT).catch(() => {});
-  await claimHost(report);
+  await claimHost((stage) => useStartupStore.setState({ stage }));
   const door = await openDoor({ sql: await openDatabase(), clock: systemClock, newId: randomUUID });
   attachDoor(door);
   await restoreSession();
+  dropFiguresWithAccess(door);
   door.start();
 
   let lastNetwork = "";
@@ -31,4 +43,17 @@ export async function startApp(report: (obstacle: Obstacle) => void): Promise<vo
     focusManager.setFocused(state === "active");
     if (state === "active") door.syncNow();
   });
+}
+
+/**
+ * Android mounts the app anew in the same runtime, after Back or a change of font size. A second
+ * door would get the first one's connection, and their transactions would run into each other.
+ */
+export function startOnce(): void {
+  if (hasBegun) return;
+  hasBegun = true;
+  start().then(
+    () => useStartupStore.setState({ stage: "ready" }),
+    (error: unknown) => useStartupStore.setState({ failure: messageOf(error) })
+  );
 }

@@ -4,10 +4,10 @@ import { ApiFailure, createDoorApi } from "@event-organizer/door";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { setAudioModeAsync } from "expo-audio";
 import { useCameraPermissions } from "expo-camera";
-import { getItemAsync } from "expo-secure-store";
 import { AccessibilityInfo, Linking, Vibration } from "react-native";
 import { queryClient } from "@/api/query-client";
 import { App } from "@/App";
+import { secretStore } from "@/services/secret-store";
 import { getDoor } from "@/stores/door";
 import { ticketWith } from "./support/scene";
 
@@ -81,14 +81,22 @@ test("a phone opens from its keychain, scans, buzzes and speaks", async () => {
     email: null,
     pushDeviceIds: [],
   };
-  getItemAsync.mockResolvedValue(JSON.stringify({ accessToken: "token", user }));
+  await secretStore.setItem("session", JSON.stringify({ accessToken: "token", user }));
   useCameraPermissions.mockReturnValue([{ status: "granted", granted: true }, jest.fn()]);
   const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
+  const cancel = jest.spyOn(Vibration, "cancel").mockImplementation(() => {});
   serveOnce();
+
+  // Android mounts the app again without restarting its runtime.
+  const first = render(<App />);
+  await screen.findByText("Club night", {}, PATIENT);
+  const door = getDoor();
+  first.unmount();
 
   render(<App />);
   fireEvent.press(await screen.findByText("Club night", {}, PATIENT));
   await screen.findByText("Ready to scan", {}, PATIENT);
+  expect(getDoor()).toBe(door);
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true })
   );
@@ -100,9 +108,15 @@ test("a phone opens from its keychain, scans, buzzes and speaks", async () => {
     ["Valid. Özge Müller. Pass"],
   ]);
 
-  fireEvent(screen.getByLabelText("Ticket code"), "submitEditing", { nativeEvent: { text: code } });
+  // A hardware scanner's CR and LF both arrive while the native field still holds the code.
+  const field = screen.getByLabelText("Ticket code");
+  fireEvent.changeText(field, code);
+  fireEvent(field, "submitEditing", { nativeEvent: { text: code } });
+  fireEvent(field, "submitEditing", { nativeEvent: { text: code } });
   await screen.findByText("Already used", {}, PATIENT);
+  expect(await door.history(event.id)).toHaveLength(2);
   expect(vibrate.mock.calls).toEqual([[[0]], [[0, 500]]]);
+  expect(cancel).toHaveBeenCalledTimes(2);
 
   useCameraPermissions.mockReturnValue([{ status: "denied", canAskAgain: false }, jest.fn()]);
   fireEvent.press(screen.getByRole("tab", { name: "Guests" }));

@@ -2,6 +2,7 @@ import type { EventInput } from "@event-organizer/core";
 import { type RefObject, useEffect, useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import type { ScrollView } from "react-native";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import type { EventValues } from "./values";
 
 export const STEPS = ["Details", "Tickets", "Poster", "Review"] as const;
@@ -45,12 +46,14 @@ export function useSteps(form: UseFormReturn<EventValues, unknown, EventInput>):
   }
 
   const index = STEPS.indexOf(step);
+  const back = (): void => goTo(STEPS[index - 1]);
+  useAndroidBack(index > 0 ? back : null);
   return {
     step,
     isBlocked,
     scrollRef,
     goTo,
-    back: () => goTo(STEPS[index - 1]),
+    back,
     async next() {
       if (await trigger(FIELDS[step], { shouldFocus: true })) goTo(STEPS[index + 1]);
       else setIsBlocked(true);

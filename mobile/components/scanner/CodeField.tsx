@@ -1,5 +1,5 @@
 import { readCode } from "@event-organizer/core";
-import { memo, type ReactElement, useRef } from "react";
+import { memo, type ReactElement, useLayoutEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { Field, IconButton } from "@/components/common";
 import { useHardwareScanner } from "@/hooks/use-hardware-scanner";
@@ -14,9 +14,15 @@ export const CodeField = memo(function CodeField({
   const typed = useRef("");
   const hardware = useHardwareScanner(field);
 
-  function submit(text: string): void {
+  // A phone ignores `clear` until the field has rendered the last key that was typed.
+  const [submits, setSubmits] = useState(0);
+  useLayoutEffect(() => field.current?.clear(), [submits]);
+
+  // Not the event's text: the LF of a scanner's CR LF comes before the field is empty.
+  function submit(): void {
+    const text = typed.current;
     typed.current = "";
-    field.current?.clear();
+    setSubmits((count) => count + 1);
     if (readCode(text) !== "") onCode(text);
   }
 
@@ -36,10 +42,8 @@ export const CodeField = memo(function CodeField({
       onChangeText={(text) => {
         typed.current = text;
       }}
-      onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
-      trailing={
-        <IconButton icon="arrow-forward" label="Check code" onPress={() => submit(typed.current)} />
-      }
+      onSubmitEditing={submit}
+      trailing={<IconButton icon="arrow-forward" label="Check code" onPress={submit} />}
       {...hardware}
     />
   );

@@ -29,6 +29,8 @@ export const notifier: Notifier = {
       name: "Ticket sales",
       importance: Notifications.AndroidImportance.HIGH,
     });
+    // Android pauses the app for a request even when it is granted, which would restart the camera.
+    if ((await notifier.permission()) === "granted") return "granted";
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
   async show({ id, title, body }) {
