@@ -50,12 +50,15 @@ function readTicketType(type: TicketTypeValues, path: Path, reading: Reading) {
   if (before && capacity < before.capacity && capacity < before.sold) {
     reading.refuse([...path, "capacity"], `${before.sold} are already sold`);
   }
+  // Nor must a wave that the API was given with no end, though others follow it.
+  const endless = before?.waves.slice(0, -1).filter((wave) => !wave.endsAt && !wave.quantityLimit);
   const waves = type.waves.map((wave, index) => {
     const at = (field: string): Path => [...path, "waves", index, field];
     const { minor = 0, error } = parsePrice(wave.price, reading.currency);
     if (error) reading.refuse(at("price"), error);
     const quantityLimit = wave.quantityLimit.trim() ? wholeNumber(wave.quantityLimit) : null;
-    if (index < type.waves.length - 1 && !wave.endsAt && quantityLimit === null) {
+    const isEndless = index < type.waves.length - 1 && !wave.endsAt && quantityLimit === null;
+    if (isEndless && !endless?.some(({ id }) => id === wave.id)) {
       reading.refuse(at("endsAt"), "Set an end or a limit, or the next wave never starts");
     }
     const deadline = before?.waves.find(({ id }) => id === wave.id)?.endsAt;

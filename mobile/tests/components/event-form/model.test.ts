@@ -81,6 +81,16 @@ test("a capacity cannot fall below sold, but may stay there after invitations", 
   expect(problems(valuesOf(event), event)).toEqual({});
 });
 
+test("an endless wave that came through the API blocks no other change", () => {
+  const [wave] = ticketType("Entry").waves;
+  const waves = [wave, { ...wave, id: "second", order: 1 }];
+  const event = festival({ ticketTypes: [ticketType("Entry", { waves })] });
+  expect(problems({ ...valuesOf(event), title: "Renamed" }, event)).toEqual({});
+  const third = { id: "third", price: "1", endsAt: "", quantityLimit: "" };
+  const longer = edited((values) => values.ticketTypes[0].waves.push(third), event);
+  expect(Object.keys(problems(longer, event))).toEqual(["ticketTypes.0.waves.1.endsAt"]);
+});
+
 test("times are the wall clock of the event's zone", () => {
   expect(valuesOf(festival()).startsAt).toBe("2027-07-09T14:00");
   const inTokyo = edited((values) => (values.timezone = "Asia/Tokyo"));
