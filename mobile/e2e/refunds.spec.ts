@@ -91,6 +91,10 @@ test("a ticket is resent by email, and by Telegram once it is linked", async ({
   await phone.button("Resend").click();
   await expect(phone.button(/Telegram not linked/)).toBeDisabled();
   const link = await page.getByText("https://t.me/").innerText();
+  mailbox.refuse("guest1@example.com", 550, 1);
+  await answer(phone, /^By email/);
+  await expect(page.getByTestId("ticket")).toContainText(/Email could not be delivered.*550/);
+  await phone.button("Resend").click();
   await answer(phone, /^By email/);
   await expect(page.getByText("Email sent")).toBeVisible();
   expect(mailbox.to("guest1@example.com")[0].text).toContain(ticket.code);

@@ -9,23 +9,42 @@ import { joinParts } from "@/utils/words";
 
 const MOST_REFUSALS = 10;
 
-const DELIVERIES: Record<Delivery["status"], { word: string; icon: IconName; tone: Tone }> = {
+const DELIVERIES = {
   queued: { word: "on its way", icon: "time-outline", tone: "muted" },
+  delayed: { word: "delayed, and being tried again", icon: "time-outline", tone: "warning" },
   sent: { word: "sent", icon: "checkmark-done-outline", tone: "muted" },
-  failed: { word: "failed", icon: "alert-circle-outline", tone: "danger" },
-};
+  failed: { word: "could not be delivered", icon: "alert-circle-outline", tone: "danger" },
+} as const;
 
-function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
+interface LineProps {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+  detail?: string;
+}
+
+function Line({ icon, tone, text, detail }: LineProps): ReactElement {
   return (
     <Row>
       <Icon name={icon} size={16} tone={tone} />
-      <Column grow>
+      <Column grow gap="xs">
         <Text variant="caption" tone={tone}>
           {text}
         </Text>
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
       </Column>
     </Row>
   );
+}
+
+function DeliveryLine({ channel, status, error }: Delivery): ReactElement {
+  const { word, ...look } = DELIVERIES[status === "queued" && error ? "delayed" : status];
+  const detail = status !== "sent" && error ? `Reason: ${error}` : undefined;
+  return <Line {...look} text={`${CHANNEL_NAMES[channel]} ${word}`} detail={detail} />;
 }
 
 interface TicketRecordProps {
@@ -54,11 +73,9 @@ export function TicketRecord({ ticket, guest }: TicketRecordProps): ReactElement
   return (
     <Column gap="sm">
       {refusals.slice(-MOST_REFUSALS)}
-      {deliveries.map(({ channel, status, error }) => {
-        const { word, ...look } = DELIVERIES[status];
-        const text = joinParts(`${CHANNEL_NAMES[channel]} ${word}`, status !== "sent" && error);
-        return <Line key={channel} {...look} text={text} />;
-      })}
+      {deliveries.map((delivery) => (
+        <DeliveryLine key={delivery.channel} {...delivery} />
+      ))}
     </Column>
   );
 }
