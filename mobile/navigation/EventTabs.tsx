@@ -1,6 +1,7 @@
 import { may, openDays } from "@event-organizer/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { Header } from "@/components/common";
 import { LiveStrip } from "@/components/live/LiveStrip";
 import { useEvent } from "@/hooks/use-event";
@@ -17,10 +18,13 @@ import { TabBar } from "./TabBar";
 import { WhileFocused } from "./WhileFocused";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+/** On a shorter screen the camera needs the room, and the Scanner has the count anyway. */
+const ROOM_FOR_STRIP = 760;
 
 export function EventTabs(): ReactElement {
   const event = useEvent();
   const { role } = event;
+  const isShort = useWindowDimensions().height < ROOM_FOR_STRIP;
   const isEventDay =
     event.status === "published" && openDays(event.days, getDoor().now()).length > 0;
   return (
@@ -29,10 +33,17 @@ export function EventTabs(): ReactElement {
         title={event.title}
         subtitle={joinParts(formatDateTime(event, event.startsAt), event.venue)}
       />
-      <LiveStrip event={event} />
       <Tabs.Navigator
         initialRouteName={isEventDay ? "Scan" : undefined}
         backBehavior="none"
+        layout={({ state, children }) => (
+          <>
+            {isShort && state.routes[state.index]?.name === "Scan" ? null : (
+              <LiveStrip event={event} />
+            )}
+            {children}
+          </>
+        )}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}

@@ -12,6 +12,7 @@ import {
   LoadingState,
   Page,
   PagedList,
+  Pinned,
   Row,
 } from "@/components/common";
 import { GuestRow } from "@/components/guests/GuestRow";
@@ -80,42 +81,44 @@ export function GuestsScreen(): ReactElement {
 
   return (
     <Page scroll={false}>
-      <View style={styles.controls}>
-        <Row>
-          <Field
-            label="Search guests"
-            labelHidden
-            icon="search-outline"
-            placeholder="Name, email or phone"
-            value={query}
-            onChangeText={setQuery}
-            maxLength={LIMITS.searchLength}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="search"
-            trailing={
-              query ? (
-                <IconButton
-                  icon="close"
-                  label="Clear search"
-                  tone="muted"
-                  onPress={() => setQuery("")}
-                />
-              ) : null
-            }
-            style={styles.search}
-          />
-          <IconButton
-            icon="add"
-            label="Issue ticket"
-            filled
-            onPress={() => navigation.navigate("IssueTicket", { eventId })}
-          />
-        </Row>
-        <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
-        <ListNotice />
-      </View>
+      <Pinned>
+        <View style={styles.controls}>
+          <Row>
+            <Field
+              label="Search guests"
+              labelHidden
+              icon="search-outline"
+              placeholder="Name, email or phone"
+              value={query}
+              onChangeText={setQuery}
+              maxLength={LIMITS.searchLength}
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="search"
+              trailing={
+                query ? (
+                  <IconButton
+                    icon="close"
+                    label="Clear search"
+                    tone="muted"
+                    onPress={() => setQuery("")}
+                  />
+                ) : null
+              }
+              style={styles.search}
+            />
+            <IconButton
+              icon="add"
+              label="Issue ticket"
+              filled
+              onPress={() => navigation.navigate("IssueTicket", { eventId })}
+            />
+          </Row>
+          <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
+          <ListNotice />
+        </View>
+      </Pinned>
       <PagedList
         pages={pages}
         renderItem={({ item }) => <GuestRow guest={item} />}

@@ -1,5 +1,5 @@
-import { StyleSheet, useColorScheme } from "react-native";
-import { type Colors, palettes } from "./tokens";
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { type Colors, palettes, textGrowth } from "./tokens";
 
 export * from "./tokens";
 
@@ -9,6 +9,11 @@ export function useScheme(): keyof typeof palettes {
 
 export function useColors(): Colors {
   return palettes[useScheme()];
+}
+
+/** True where things that stand side by side should go one under the other. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > textGrowth.pinned;
 }
 
 /** Builds a style sheet once for each scheme, and returns the hook that picks between them. */

@@ -70,6 +70,9 @@ export const PRESSED_OPACITY = 0.7;
 /** Keeps lines readable on a tablet or a desktop. */
 export const CONTENT_WIDTH = 640;
 
+/** The most that the system's text size may multiply a size by. */
+export const textGrowth = { content: 2, title: 1.5, pinned: 1.3 } as const;
+
 export const typography = {
   verdict: { fontSize: 36, lineHeight: 42, fontWeight: "800" },
   title: { fontSize: 28, lineHeight: 34, fontWeight: "800" },

@@ -1,7 +1,12 @@
 import { PRESSED_OPACITY, radius, space, themedStyles, TOUCH_TARGET } from "@/theme";
 
 export const useStyles = themedStyles((colors) => ({
-  segments: { flexDirection: "row", backgroundColor: colors.well, borderRadius: radius.control },
+  segments: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    backgroundColor: colors.well,
+    borderRadius: radius.control,
+  },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   chip: {
     minHeight: TOUCH_TARGET,
@@ -13,7 +18,7 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+  segment: { flexGrow: 1, paddingHorizontal: space.xs },
   selected: { backgroundColor: colors.accent },
   selectedLabel: { color: colors.onAccent },
   faded: { opacity: PRESSED_OPACITY },

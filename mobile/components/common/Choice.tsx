@@ -48,7 +48,7 @@ interface ChoiceProps<T> {
   options: readonly { value: T; label: string; disabled?: boolean }[];
   value: T | null;
   onChange: (value: T) => void;
-  /** Segments share one line; chips wrap. */
+  /** Segments fill one bar; chips stand apart. */
   layout?: "segments" | "chips";
 }
 

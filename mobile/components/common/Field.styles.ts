@@ -12,6 +12,8 @@ export const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  fixed: { backgroundColor: colors.well },
+  fixedText: { color: colors.muted },
   invalid: { borderColor: colors.danger },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   input: {

@@ -3,6 +3,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 import { useColors } from "@/theme";
 import { useStyles } from "./Field.styles";
 import { Icon, type IconName } from "./Icon";
+import { useTextLimit } from "./Pinned";
 import { Text } from "./Text";
 
 interface Labelling {
@@ -60,16 +61,24 @@ export function Field({
 }: FieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const limit = useTextLimit();
   const [focused, setFocused] = useState(false);
   return (
     <Labelled {...{ label, labelHidden, hint, error, style }}>
-      <View style={[styles.box, !!error && styles.invalid, focused && styles.focused]}>
+      <View
+        style={[
+          styles.box,
+          input.readOnly && styles.fixed,
+          !!error && styles.invalid,
+          focused && styles.focused,
+        ]}
+      >
         {icon ? <Icon name={icon} tone="muted" /> : null}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={limit}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -79,7 +88,11 @@ export function Field({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            input.readOnly && styles.fixedText,
+          ]}
         />
         {trailing}
       </View>

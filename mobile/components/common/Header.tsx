@@ -6,6 +6,7 @@ import { useSessionStore } from "@/stores/session";
 import { Badge } from "./Badge";
 import { useStyles } from "./Header.styles";
 import { IconButton } from "./IconButton";
+import { Pinned } from "./Pinned";
 import { Text } from "./Text";
 
 export interface HeaderProps {
@@ -28,29 +29,30 @@ export function Header({ title, subtitle, root, onBack, actions }: HeaderProps):
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[!root && styles.bar, { paddingTop: top }]}>
-      <View style={[styles.content, root && styles.rootContent]}>
-        {root ? null : (
-          <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
-        )}
-        <View style={styles.words}>
-          <Text
-            role="heading"
-            variant={root ? "title" : subtitle ? "strong" : "heading"}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {subtitle}
+    <Pinned>
+      <View style={[!root && styles.bar, { paddingTop: top }]}>
+        <View style={[styles.content, root && styles.rootContent]}>
+          {root ? null : (
+            <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
+          )}
+          <View style={styles.words}>
+            <Text
+              role="heading"
+              variant={root ? "title" : subtitle ? "strong" : "heading"}
+              numberOfLines={1}
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <DemoMark />
+          {actions}
         </View>
-        <DemoMark />
-        {actions}
       </View>
-    </View>
+    </Pinned>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import type { Tone } from "@/theme";
+import { type Tone, useHasLargeText } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { useStyles } from "./ListRow.styles";
+import { Row } from "./Stack";
 import { Text } from "./Text";
 
 interface ListRowProps {
@@ -35,14 +36,22 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const lines = truncate ? 1 : undefined;
+  const isStacked = useHasLargeText();
+  const extras =
+    isStacked && (leading || trailing) ? (
+      <Row wrap>
+        {leading}
+        {trailing}
+      </Row>
+    ) : null;
+  const chevron =
+    onPress && !disabled ? <Icon name="chevron-forward" size={18} tone="muted" /> : null;
   const content = (
     <>
-      {icon ? (
-        <Icon name={icon} size={22} tone={disabled ? "muted" : (tone ?? "muted")} />
-      ) : (
-        leading
-      )}
+      {icon ? <Icon name={icon} size={22} tone={disabled ? "muted" : (tone ?? "muted")} /> : null}
+      {isStacked ? null : leading}
       <View style={styles.words}>
+        {leading ? extras : null}
         <Text variant="strong" tone={disabled ? "muted" : tone} numberOfLines={lines}>
           {title}
         </Text>
@@ -51,8 +60,9 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {leading ? null : extras}
       </View>
-      {trailing ?? (onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : null)}
+      {isStacked ? chevron : (trailing ?? chevron)}
     </>
   );
   return onPress ? (

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Header, type HeaderProps } from "./Header";
+import { Pinned } from "./Pinned";
 import { useStyles } from "./Screen.styles";
 
 interface PageProps {
@@ -35,7 +36,9 @@ export function Page({ children, scroll = true, scrollRef, footer }: PageProps):
       )}
       {footer ? (
         <View style={[styles.footerBar, clearOfHomeBar]}>
-          <View style={[styles.column, styles.footer]}>{footer}</View>
+          <View style={[styles.column, styles.footer]}>
+            <Pinned>{footer}</Pinned>
+          </View>
         </View>
       ) : null}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { type Tone, type typography, useColors } from "@/theme";
+import { textGrowth, type Tone, type typography, useColors } from "@/theme";
+import { useTextLimit } from "./Pinned";
 import { styles } from "./Text.styles";
 
 export interface TextProps extends NativeTextProps {
@@ -20,9 +21,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const color = useColors()[tone];
+  const limit = useTextLimit();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === "title" ? Math.min(limit, textGrowth.title) : limit}
       {...props}
       style={[
         styles[variant],

@@ -14,6 +14,7 @@ export * from "./Notice";
 export * from "./OfflineNotice";
 export * from "./PagedList";
 export * from "./PickerBox";
+export * from "./Pinned";
 export * from "./Poster";
 export * from "./ProgressBar";
 export * from "./QrCode";

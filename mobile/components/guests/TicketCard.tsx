@@ -26,17 +26,17 @@ export function TicketCard({ scene, ticket }: { scene: Scene; ticket: Ticket }):
 
   return (
     <Card testID="ticket">
-      <Row>
-        <Column gap="xs" grow>
-          <Text variant="strong" tabular>
-            {joinParts(amountWords([ticket]), typeName(event, ticket))}
-          </Text>
+      <Column gap="xs">
+        <Text variant="strong" tabular>
+          {joinParts(amountWords([ticket]), typeName(event, ticket))}
+        </Text>
+        <Row wrap>
+          <Badge {...STATUS_MARKS[ticket.status]} testID="ticket-status" />
           <Text variant="caption" tone="muted">
             {SOURCE_NAMES[ticket.source]}
           </Text>
-        </Column>
-        <Badge {...STATUS_MARKS[ticket.status]} testID="ticket-status" />
-      </Row>
+        </Row>
+      </Column>
       {ticket.status === "valid" ? (
         <Button label="Check in" icon="checkmark" busy={checkIn.isBusy} onPress={checkIn.run} />
       ) : null}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Card, Icon, Text } from "@/components/common";
 import { useStyles } from "@/components/common/ListRow.styles";
+import { useHasLargeText } from "@/theme";
 import { formatDate } from "@/utils/dates";
 import { formatCount, joinParts } from "@/utils/words";
 import { placesLeft } from "./form";
@@ -16,11 +17,17 @@ interface TypeChoiceProps {
 
 export function TypeChoice({ types, value, showsPrice, onChange }: TypeChoiceProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useHasLargeText();
   return (
     <Card rows role="radiogroup" aria-label="Ticket type">
       {types.map((type) => {
         const { id, name, currentWave: wave, validDates } = type;
         const left = placesLeft(type);
+        const price = showsPrice ? (
+          <Text variant="strong" tone={wave ? "text" : "muted"} tabular>
+            {wave ? formatMoney(wave.priceMinor, wave.currency) : "No price"}
+          </Text>
+        ) : null;
         return (
           <Pressable
             key={id}
@@ -36,6 +43,7 @@ export function TypeChoice({ types, value, showsPrice, onChange }: TypeChoicePro
             )}
             <View style={styles.words}>
               <Text variant="strong">{name}</Text>
+              {isStacked ? price : null}
               <Text variant="caption" tone={left > 0 ? "muted" : "warning"} tabular>
                 {joinParts(
                   left > 0 ? `${formatCount(left)} left` : "Sold out",
@@ -43,11 +51,7 @@ export function TypeChoice({ types, value, showsPrice, onChange }: TypeChoicePro
                 )}
               </Text>
             </View>
-            {showsPrice ? (
-              <Text variant="strong" tone={wave ? "text" : "muted"} tabular>
-                {wave ? formatMoney(wave.priceMinor, wave.currency) : "No price"}
-              </Text>
-            ) : null}
+            {isStacked ? null : price}
           </Pressable>
         );
       })}

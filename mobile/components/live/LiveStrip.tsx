@@ -1,6 +1,6 @@
 import type { Event } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { Icon, Row, Text } from "@/components/common";
+import { Icon, Pinned, Row, Text } from "@/components/common";
 import { useLiveStore } from "@/stores/live";
 import { formatCount } from "@/utils/words";
 import { useStyles } from "./LiveStrip.styles";
@@ -10,17 +10,19 @@ export function LiveStrip({ event }: { event: Event }): ReactElement | null {
   const shown = useLiveStore((state) => state.shown);
   if (shown?.eventId !== event.id) return null;
   return (
-    <Row testID="live-strip" style={styles.strip}>
-      <Icon name="radio-outline" size={16} tone="accent" />
-      <Text variant="label" tone="accent">
-        Live
-      </Text>
-      <Text variant="caption" numberOfLines={1} style={styles.title}>
-        {shown.title}
-      </Text>
-      <Text variant="label" tabular>
-        {`${formatCount(shown.arrived)}/${formatCount(shown.sold)} in`}
-      </Text>
-    </Row>
+    <Pinned>
+      <Row testID="live-strip" style={styles.strip}>
+        <Icon name="radio-outline" size={16} tone="accent" />
+        <Text variant="label" tone="accent">
+          Live
+        </Text>
+        <Text variant="caption" numberOfLines={1} style={styles.title}>
+          {shown.title}
+        </Text>
+        <Text variant="label" tabular>
+          {`${formatCount(shown.arrived)}/${formatCount(shown.sold)} in`}
+        </Text>
+      </Row>
+    </Pinned>
   );
 }

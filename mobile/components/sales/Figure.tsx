@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Card, Column, Text } from "@/components/common";
+import { useHasLargeText } from "@/theme";
 import { styles } from "./Figure.styles";
 
 interface FigureProps {
@@ -11,12 +12,13 @@ interface FigureProps {
 }
 
 export function Figure({ label, value, detail, wide }: FigureProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${value}, ${detail}`}
-      style={wide ? styles.wide : styles.half}
+      style={wide || hasLargeText ? styles.wide : styles.half}
     >
       <Column gap="xs">
         <Text variant="label" tone="muted">

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { Card, Column, Row, Text } from "@/components/common";
-import { useColors } from "@/theme";
+import { textGrowth, useColors } from "@/theme";
 import { formatDate } from "@/utils/dates";
 import { formatCount } from "@/utils/words";
 import { HEIGHT, INSET, styles } from "./SalesChart.styles";
@@ -24,7 +24,13 @@ export function SalesChart({ days }: { days: DailyStat[] }): ReactElement {
   const line = days.map((day, index) => `${x(index)},${y(day.ticketsSold)}`).join(" ");
   const spoken = days.map((day) => `${formatDate(day.date)}: ${day.ticketsSold}`).join(", ");
   const axisLabel = (text: string): ReactElement => (
-    <Text key={text} variant="caption" tone="muted" tabular maxFontSizeMultiplier={1.3}>
+    <Text
+      key={text}
+      variant="caption"
+      tone="muted"
+      tabular
+      maxFontSizeMultiplier={textGrowth.pinned}
+    >
       {text}
     </Text>
   );

@@ -21,8 +21,8 @@ export function DoorStatus(): ReactElement {
     <View style={styles.bar}>
       <View style={styles.figures}>
         <Row wrap style={styles.counts}>
-          <Text tone="muted" variant="label" maxFontSizeMultiplier={1.3}>
-            <Text variant="heading" tabular testID="arrived" maxFontSizeMultiplier={1.3}>
+          <Text tone="muted" variant="label">
+            <Text variant="heading" tabular testID="arrived">
               {formatCount(arrived)}/{formatCount(sold)}
             </Text>{" "}
             arrived

@@ -40,7 +40,7 @@ function Words({ icon, ink, loud, word, subject, detail }: WordsProps): ReactEle
         <Icon name={icon} size={loud ? 44 : 26} color={ink} />
         <Text
           variant={loud ? "verdict" : "heading"}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={loud ? 1 : undefined}
           style={[styles.word, color]}
         >
           {word}
@@ -50,7 +50,7 @@ function Words({ icon, ink, loud, word, subject, detail }: WordsProps): ReactEle
         <Text
           variant={loud ? "heading" : "body"}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+
           style={color}
         >
           {subject}
@@ -59,7 +59,7 @@ function Words({ icon, ink, loud, word, subject, detail }: WordsProps): ReactEle
       <Text
         variant={loud ? "strong" : "body"}
         numberOfLines={3}
-        maxFontSizeMultiplier={1.4}
+
         style={color}
       >
         {detail}

@@ -6,7 +6,7 @@ const STROKE = 4;
 export const styles = StyleSheet.create({
   view: {
     flexGrow: 1,
-    minHeight: 140,
+    minHeight: 96,
     alignItems: "center",
     justifyContent: "center",
     backgroundColor: cameraColors.ground,
