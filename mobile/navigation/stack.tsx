@@ -9,6 +9,7 @@ import {
   useNavigationBuilder,
 } from "@react-navigation/native";
 import { Fragment, type ReactElement } from "react";
+import { TapShield } from "@/components/common";
 import type { StackRoutes } from "./routes";
 
 type State<Routes extends ParamListBase> = StackNavigationState<Routes>;
@@ -28,6 +29,8 @@ function StackNavigator(props: Props): ReactElement {
       {state.routes.map(({ key }) => (
         <Fragment key={key}>{descriptors[key]?.render()}</Fragment>
       ))}
+      {/* With no transition, a double tap on a guest's row would land on "Check in". */}
+      <TapShield key={state.routes[state.index]?.key} />
     </NavigationContent>
   );
 }

@@ -1,10 +1,11 @@
-import type { Event } from "@event-organizer/core";
+import { type Event, may } from "@event-organizer/core";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { EmptyState, Screen } from "@/components/common";
 import { EventForm } from "@/components/event-form/EventForm";
 import { blankValues, copyOf, valuesOf } from "@/components/event-form/values";
+import { NotForRole } from "@/components/team/NotForRole";
 import type { ScreenProps, StackRoutes } from "@/navigation/routes";
-import { getDoor } from "@/stores/door";
+import { getDoor, useDoorState } from "@/stores/door";
 import { phoneZone } from "@/utils/zones";
 
 function latestCurrency(events: readonly Event[]): string {
@@ -30,6 +31,10 @@ function startOf(params: StackRoutes["EventForm"]): ComponentProps<typeof EventF
 
 export function EventFormScreen({ route }: ScreenProps<"EventForm">): ReactElement {
   const [start] = useState(() => startOf(route.params));
+  const role = useDoorState(
+    ({ events }) => events?.find(({ id }) => id === route.params?.editId)?.role
+  );
+  if (role && !may(role, "editEvent")) return <NotForRole title="Edit event" role={role} />;
   return start ? (
     <EventForm {...start} />
   ) : (

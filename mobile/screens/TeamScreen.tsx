@@ -4,15 +4,18 @@ import { listTeam } from "@/api/team";
 import { Column, OfflineNotice, QueryState, Screen, Text } from "@/components/common";
 import { InviteForm } from "@/components/team/InviteForm";
 import { MemberCard } from "@/components/team/MemberCard";
+import { NotForRole } from "@/components/team/NotForRole";
 import { useEvent } from "@/hooks/use-event";
 import { useServerQuery } from "@/hooks/use-server-query";
 
 export function TeamScreen(): ReactElement {
   const event = useEvent();
-  const team = useServerQuery(["team", event.id], () => listTeam(event.id));
+  const enabled = may(event.role, "listTeam");
+  const team = useServerQuery(["team", event.id], () => listTeam(event.id), { enabled });
   const canManage = may(event.role, "manageTeam");
   const reload = (): Promise<unknown> => team.refetch();
 
+  if (!enabled) return <NotForRole title="Team" role={event.role} />;
   return (
     <Screen title="Team" subtitle={event.title}>
       {team.data ? (

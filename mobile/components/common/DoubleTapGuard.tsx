@@ -2,19 +2,24 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Column } from "./Stack";
 
-const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 350;
 
-/** For buttons that appear under the thumb, where the second half of a double tap would land. */
-export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
+/** Covers its parent for a moment, and takes the second half of the double tap that opened it. */
+export function TapShield(): ReactElement | null {
   const [isNew, setIsNew] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
+  return isNew ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
+/** For buttons that appear under the thumb. */
+export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   return (
     <View>
       <Column gap="sm">{children}</Column>
-      {isNew ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null}
+      <TapShield />
     </View>
   );
 }

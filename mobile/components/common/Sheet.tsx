@@ -4,6 +4,7 @@ import { Modal, Pressable } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/theme";
+import { TapShield } from "./DoubleTapGuard";
 import { useStyles } from "./Sheet.styles";
 import { Text } from "./Text";
 
@@ -49,6 +50,7 @@ export function Sheet({ open, title, onClose, children }: SheetProps): ReactElem
             {children}
           </BottomSheetScrollView>
         </BottomSheet>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

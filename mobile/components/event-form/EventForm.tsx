@@ -8,6 +8,7 @@ import {
   Column,
   DoubleTapGuard,
   Notice,
+  OfflineNotice,
   ProgressBar,
   Row,
   Screen,
@@ -80,14 +81,14 @@ export function EventForm({ original, defaultValues }: EventFormProps): ReactEle
         )}
       </DoubleTapGuard>
     ) : (
-      <>
+      <DoubleTapGuard key={step}>
         {isBlocked ? (
           <Text variant="caption" tone="danger" centered>
             Check the marked fields to go on.
           </Text>
         ) : null}
         <Button label="Next" onPress={next} />
-      </>
+      </DoubleTapGuard>
     );
 
   const position = STEPS.indexOf(step) + 1;
@@ -103,6 +104,7 @@ export function EventForm({ original, defaultValues }: EventFormProps): ReactEle
       >
         <Revealing scrollRef={scrollRef}>
           <ProgressBar label="Steps" value={position} total={STEPS.length} />
+          <OfflineNotice message="Saving needs a connection. What you enter stays here." />
           {step === "Details" && !original ? <CopyPicker replacesInput={isDirty} /> : null}
           {step === "Details" ? <DetailsStep /> : null}
           {step === "Tickets" ? <TicketsStep original={original} /> : null}

@@ -49,7 +49,9 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
     verdictFor({ status: "valid", ticketTypeId: id }, event, getDoor().now()) === "ok";
   const types = event.ticketTypes;
 
-  const [mode, setMode] = useState(start.mode);
+  const [chosenMode, setMode] = useState(start.mode);
+  // The role can change while the form is open.
+  const mode = may(event.role, ISSUE_ACTIONS[chosenMode]) ? chosenMode : "cash";
   const [replaced, setReplaced] = useState(start.replaced ?? null);
   const [sameGuest, setSameGuest] = useState(true);
   // Fixed at the start: a type that sells out must not give way to another under the seller's thumb.
