@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { create } from "zustand";
 
 interface Question {
@@ -12,6 +13,9 @@ interface ConfirmState {
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
 }
 
+/** iOS shows no sheet while the last is still leaving, and React Native does not try again. */
+const SHEET_GONE_MS = 150;
+
 export const useConfirmStore = create<ConfirmState>(() => ({ question: null }));
 
 /** Asks in a sheet. Closing the sheet is a no. */
@@ -22,7 +26,8 @@ export function confirm(question: Question): Promise<boolean> {
       if (useConfirmStore.getState().question?.answer === answer) {
         useConfirmStore.setState({ question: null });
       }
-      resolve(confirmed);
+      if (Platform.OS === "ios") setTimeout(() => resolve(confirmed), SHEET_GONE_MS);
+      else resolve(confirmed);
     };
     useConfirmStore.setState({ question: { ...question, answer } });
   });

@@ -36,12 +36,17 @@ test("the local gateway's sale becomes a notification with the event and the amo
   ]);
 });
 
-test("the server's gateway has a device id only with permission", async () => {
+test("the server's gateway has a device id only with permission, and asks until it has it", async () => {
   const gateway = createServerGateway({ deviceId: () => "phone", notifier, readSales: jest.fn() });
+  system.getPermissionsAsync.mockResolvedValue({ granted: false } as never);
   system.requestPermissionsAsync.mockResolvedValueOnce({ granted: false } as never);
   expect(await gateway.register()).toBeNull();
   system.requestPermissionsAsync.mockResolvedValueOnce({ granted: true } as never);
   expect(await gateway.register()).toBe("phone");
+
+  system.getPermissionsAsync.mockResolvedValue({ granted: true } as never);
+  expect(await gateway.register()).toBe("phone");
+  expect(system.requestPermissionsAsync).toHaveBeenCalledTimes(2);
 });
 
 test("Android's answer before it has ever asked is not a refusal", async () => {

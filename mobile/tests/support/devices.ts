@@ -24,13 +24,7 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
+jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("expo-camera", () => ({ CameraView: "CameraView", useCameraPermissions: jest.fn() }));
 jest.mock("expo-audio", () => ({
   createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
