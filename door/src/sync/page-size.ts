@@ -2,6 +2,8 @@ import { LIMITS, SECOND } from "@event-organizer/core";
 
 const FIRST = 1000;
 const SMALLEST = 250;
+/** Below this a write's fixed cost outweighs its rows, and smaller pages only take longer. */
+const SMALLEST_WRITE = 500;
 const GROWTH = 4;
 /** Far inside the call's time-out, so that a slow link that drops often still gets pages through. */
 const FETCH_BUDGET_MS = 3 * SECOND;
@@ -17,8 +19,7 @@ export class PageSize {
     const fitting = (budgetMs: number, tookMs: number): number =>
       (rows * budgetMs) / Math.max(1, tookMs);
     const forLink = Math.max(SMALLEST, fitting(FETCH_BUDGET_MS, fetchMs));
-    // Below this size a write's fixed cost outweighs its rows, and smaller pages only take longer.
-    const forPhone = Math.max(FIRST, fitting(WRITE_BUDGET_MS, writeMs));
+    const forPhone = Math.max(SMALLEST_WRITE, fitting(WRITE_BUDGET_MS, writeMs));
     this.limit = Math.floor(Math.min(LIMITS.feedPage, this.limit * GROWTH, forLink, forPhone));
   }
 
