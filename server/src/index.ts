@@ -1,3 +1,0 @@
-export { type RunningServer, serve, type ServerOptions } from "./app";
-export { backUp } from "./backup";
-export { readSettings, type Settings } from "./settings";
