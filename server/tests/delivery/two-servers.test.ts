@@ -1,5 +1,6 @@
 import { describe, expect, onTestFinished, test } from "vitest";
-import { readSettings, serve } from "../../src";
+import { serve } from "../../src/app";
+import { readSettings } from "../../src/settings";
 import { openBoxOffice } from "../support/box-office";
 import { buyTickets } from "../support/builders";
 import { bodyOf, callerOf, outcomeOf } from "../support/caller";
