@@ -7,6 +7,7 @@ import {
   ErrorState,
   LoadingState,
   Screen,
+  TapShield,
 } from "@/components/common";
 import { ConflictCard } from "@/components/door/ConflictCard";
 import { UndoAfterRemoval } from "@/components/door/UndoAfterRemoval";
@@ -53,6 +54,8 @@ export function ConflictsScreen(): ReactElement {
   return (
     <Screen title="Conflicts" subtitle={title} scroll={false}>
       {body()}
+      {/* An undo brings the next guest's Undo under the thumb. */}
+      <TapShield key={items?.length} />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useConfirmStore } from "@/stores/confirm";
 import { Button } from "./Button";
+import { TapShield } from "./DoubleTapGuard";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
-export function ConfirmHost(): ReactElement | null {
+export function ConfirmHost(): ReactElement {
   const question = useConfirmStore((state) => state.question);
-  if (!question) return null;
+  // The second half of a double tap on an answer must not reach the screen behind.
+  if (!question) return <TapShield />;
   const decline = (): void => question.answer(false);
   return (
     <Sheet key={question.title} open title={question.title} onClose={decline}>

@@ -4,7 +4,7 @@ import { Column } from "./Stack";
 
 const DOUBLE_TAP_MS = 350;
 
-/** Covers its parent for a moment, and takes the second half of the double tap that opened it. */
+/** Covers its parent for a moment, and takes the second half of the double tap that changed it. */
 export function TapShield(): ReactElement | null {
   const [isNew, setIsNew] = useState(true);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { isStanding, may, type Ticket, undoableAdmissions } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { Button } from "@/components/common";
+import { Button, DoubleTapGuard } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { getDoor } from "@/stores/door";
 import { showToast } from "@/stores/toast";
@@ -22,16 +22,18 @@ export function UndoButton({
   if (!admission || !may(scene.event.role, "undo")) return null;
   const isOneOfSeveral = ticket.admissions.filter(isStanding).length > 1;
   return (
-    <Button
-      label={
-        isOneOfSeveral
-          ? `Undo the ${exactMoment(scene, admission.scannedAt)} check-in`
-          : "Undo check-in"
-      }
-      icon="arrow-undo-outline"
-      weight="outlined"
-      busy={undo.isBusy}
-      onPress={() => undo.run(admission.id)}
-    />
+    <DoubleTapGuard key={admission.id}>
+      <Button
+        label={
+          isOneOfSeveral
+            ? `Undo the ${exactMoment(scene, admission.scannedAt)} check-in`
+            : "Undo check-in"
+        }
+        icon="arrow-undo-outline"
+        weight="outlined"
+        busy={undo.isBusy}
+        onPress={() => undo.run(admission.id)}
+      />
+    </DoubleTapGuard>
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
-import { Button, Card, FormField } from "@/components/common";
+import { Button, Card, FormField, TapShield } from "@/components/common";
 import { formatCount } from "@/utils/words";
 import { DaysField } from "./DaysField";
 import { PartHeading } from "./PartHeading";
@@ -50,6 +50,7 @@ export function TicketTypeCard({ index, sold, onRemove }: TicketTypeCardProps): 
           waves.append(blankWave(), { focusName: `${path}.waves.${waves.fields.length}.price` })
         }
       />
+      <TapShield key={waves.fields.length} />
     </Card>
   );
 }

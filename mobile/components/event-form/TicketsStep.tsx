@@ -1,7 +1,7 @@
 import { type Event, LIMITS } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
-import { Button, Card, FormField } from "@/components/common";
+import { Button, Card, FormField, TapShield } from "@/components/common";
 import { MoveDaysOffer } from "./MoveDaysOffer";
 import { TicketTypeCard } from "./TicketTypeCard";
 import { blankTicketType, type EventValues } from "./values";
@@ -48,6 +48,7 @@ export function TicketsStep({ original }: { original: Event | null }): ReactElem
           types.append(blankTicketType(), { focusName: `ticketTypes.${types.fields.length}.name` })
         }
       />
+      <TapShield key={types.fields.length} />
     </>
   );
 }
