@@ -1,5 +1,6 @@
 import { may, type Role } from "@event-organizer/core";
 import { type RawBuilder, sql } from "kysely";
+import { bytesOf } from "../db/bytes";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import type { Cursor } from "./history";
@@ -21,7 +22,7 @@ function joinRows(amounts: RawBuilder<string>) {
     db
       .selectFrom(selectAfter(db, range).select(packed).limit(range.count).as("page"))
       .select([
-        sql<string | null>`string_agg(packed, ',')`.as("rows"),
+        bytesOf(db, sql`string_agg(packed, ',')`).as("rows"),
         sql<number>`count(*)`.as("count"),
       ])
   );
@@ -34,14 +35,14 @@ const skipAndTakeTwo = prepared((db, range: Range) =>
   selectAfter(db, range).select(["version", "ticketId as id"]).offset(range.count).limit(2)
 );
 
-/** `rows` is JSON of `TicketRow[]`. `last` is the page's end, or null when nothing follows it. */
+/** `rows` is `TicketRow`s as JSON, between commas. `last` is the page's end, or null when nothing follows. */
 export async function readRows(
   db: Db,
   role: Role,
   range: Range
-): Promise<{ rows: string; last: Cursor["after"] | null }> {
+): Promise<{ rows: Buffer; last: Cursor["after"] | null }> {
   const [page] = await (may(role, "seeFigures") ? joinWithAmounts : joinWithoutAmounts)(db, range);
   const isFull = page?.count === range.count;
   const [last, next] = isFull ? await skipAndTakeTwo(db, { ...range, count: range.count - 1 }) : [];
-  return { rows: `[${page?.rows ?? ""}]`, last: last && next ? last : null };
+  return { rows: page?.rows ?? Buffer.alloc(0), last: last && next ? last : null };
 }

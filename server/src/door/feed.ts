@@ -63,7 +63,7 @@ async function readPage(
   query: FeedQuery,
   given: Cursor | null,
   now: number
-): Promise<{ rows: string; page: Omit<Feed, "tickets"> }> {
+): Promise<{ rows: Buffer; page: Omit<Feed, "tickets"> }> {
   const { event, role, cursor } = await locate(db, reader, given);
   const range = { ...(cursor?.after ?? BEGINNING), eventId: event.id, count: query.limit };
   const { rows, last } = await readRows(db, role, range);
@@ -81,8 +81,9 @@ async function readPage(
   return { rows, page };
 }
 
-function asObjects(rows: string, eventId: string): string {
-  return JSON.stringify((JSON.parse(rows) as TicketRow[]).map((row) => unpackTicket(row, eventId)));
+function asObjects(rows: Buffer, eventId: string): Buffer {
+  const tickets = (JSON.parse(`[${rows}]`) as TicketRow[]).map((row) => unpackTicket(row, eventId));
+  return Buffer.from(JSON.stringify(tickets).slice(1, -1));
 }
 
 /** Returns the reply's JSON, so that stored rows go out without being parsed. */
@@ -90,7 +91,7 @@ export async function readFeed(
   context: Context,
   reader: Reader,
   query: FeedQuery
-): Promise<string> {
+): Promise<Buffer> {
   const { db, clock, wakeups } = context;
   const { eventId } = reader;
   const seenAt = clock.now();
@@ -108,5 +109,6 @@ export async function readFeed(
   const { deviceId } = query;
   if (deviceId) page.doors = withCaller(context, page.doors, { eventId, deviceId, seenAt });
   const tickets = query.format === "rows" ? rows : asObjects(rows, eventId);
-  return `{"tickets":${tickets},${JSON.stringify(page).slice(1)}`;
+  const rest = `],${JSON.stringify(page).slice(1)}`;
+  return Buffer.concat([Buffer.from('{"tickets":['), tickets, Buffer.from(rest)]);
 }

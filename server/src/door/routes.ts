@@ -25,7 +25,7 @@ export const doorRoutes: Routes = (api, context) => {
     },
     async ({ params, userId, query }, reply) => {
       const json = await readFeed(context, { eventId: params.id, userId }, query);
-      return (reply as FastifyReply).type("application/json").send(json);
+      return (reply as FastifyReply).type("application/json; charset=utf-8").send(json);
     }
   );
 

@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import { LIMITS, MINUTE } from "@event-organizer/core";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
@@ -25,6 +26,11 @@ const CONTENT_POLICY = {
   objectSrc: ["'none'"],
   baseUri: ["'self'"],
   frameAncestors: ["'none'"],
+};
+
+/** Each reply under way holds several times its window, and the default window is 4 MB. */
+const BROTLI = {
+  params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 },
 };
 
 /** Many clients name JSON as the type of every call, also of one that has no body. */
@@ -82,7 +88,11 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
       methods: ["GET", "POST", "PATCH", "DELETE"],
     });
   }
-  await app.register(compress, { globalDecompression: false, threshold: 4096 });
+  await app.register(compress, {
+    globalDecompression: false,
+    threshold: 4096,
+    brotliOptions: BROTLI,
+  });
   await app.register(rateLimit, { global: false });
   return app;
 }

@@ -37,7 +37,7 @@ export async function saveAdmissions(
   const { db, event } = write;
   const { version } = event;
   const settled = tickets.map((ticket) => ({
-    id: ticket.id,
+    code: ticket.code,
     ticketTypeId: ticket.ticketTypeId,
     from: ticket.status,
     to: settleTicket(ticket).status,
@@ -45,7 +45,10 @@ export async function saveAdmissions(
   await updateMany(
     db,
     "tickets",
-    settled.map(({ id, to }) => ({ where: { id }, set: { status: to, version } }))
+    settled.map(({ code, to }) => ({
+      where: { eventId: event.id, code },
+      set: { status: to, version },
+    }))
   );
   await updateMany(
     db,
