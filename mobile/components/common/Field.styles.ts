@@ -16,6 +16,7 @@ export const useStyles = themedStyles((colors) => ({
   fixedText: { color: colors.muted },
   invalid: { borderColor: colors.danger },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  focusedInvalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,

@@ -70,7 +70,7 @@ export function Field({
           styles.box,
           input.readOnly && styles.fixed,
           !!error && styles.invalid,
-          focused && styles.focused,
+          focused && (error ? styles.focusedInvalid : styles.focused),
         ]}
       >
         {icon ? <Icon name={icon} tone="muted" /> : null}

@@ -1,5 +1,7 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { Notice } from "./Notice";
 import { useStyles } from "./Poster.styles";
 
 interface PosterProps {
@@ -12,12 +14,19 @@ interface PosterProps {
 /** Always whole, portrait or landscape. */
 export function Poster({ uri, aspect, maxHeight = 360 }: PosterProps): ReactElement {
   const aspectRatio = aspect || 1;
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (failedUri === uri && !isOnline) {
+    return <Notice icon="image-outline" message="The poster shows once you are online." />;
+  }
   return (
     <Image
       source={{ uri }}
       accessibilityLabel="Poster"
       contentFit="contain"
-      style={[useStyles().poster, { aspectRatio, maxWidth: maxHeight * aspectRatio }]}
+      onError={() => setFailedUri(uri)}
+      style={[styles.poster, { aspectRatio, maxWidth: maxHeight * aspectRatio }]}
     />
   );
 }

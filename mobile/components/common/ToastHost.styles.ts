@@ -15,6 +15,7 @@ export const useStyles = themedStyles((colors) => ({
     gap: space.sm,
     width: "100%",
     maxWidth: 480,
+    minHeight: 52,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,

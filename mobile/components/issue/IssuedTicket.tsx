@@ -66,14 +66,14 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
       ) : null}
       {changeMinor ? (
         <Card>
-          <Row accessible testID="change-due">
-            <Column grow>
-              <Text variant="strong">Change to give</Text>
-            </Column>
-            <Text variant="title" tabular>
+          <Column accessible gap="xs" testID="change-due">
+            <Text variant="strong" centered>
+              Change to give
+            </Text>
+            <Text variant="title" tabular centered>
               {formatMoney(changeMinor, ticket.currency)}
             </Text>
-          </Row>
+          </Column>
         </Card>
       ) : null}
       <Card>

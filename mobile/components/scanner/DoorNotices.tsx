@@ -27,6 +27,10 @@ export function DoorNotices(): ReactElement | null {
       title: "This event is cancelled",
       message: "It sells no tickets. Those not refunded still scan.",
     },
+    status === "ended" && {
+      title: "This event is over",
+      message: "Check that you opened the right one.",
+    },
     clock && {
       title: clock,
       message: "Scans use the server's time. Change the clock only while you are online.",
