@@ -13,22 +13,28 @@ import { isAmong } from "../db/bulk";
 import type { Db } from "../db/tables";
 import { ApiError } from "../errors";
 import { decodeOpaque, encodeOpaque } from "../http/opaque";
-import { toGuest } from "../store/guests";
+import { SORT_KEY_LENGTH, toGuest } from "../store/guests";
 import { selectTickets, toTicket } from "../store/ticket-view";
 
 const afterSchema = z.tuple([z.string().refine((sortKey) => !sortKey.includes("\0")), idField]);
 
-function contains(column: "searchText" | "phoneDigits", part: string): RawBuilder<SqlBool> {
+function contains(
+  column: "sortKey" | "searchText" | "phoneDigits",
+  part: string
+): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+}
+
+/** `sortKey` is in the index, and is all of `searchText` for nearly every guest. */
+function hasWord(word: string): RawBuilder<SqlBool> {
+  return sql`(${contains("sortKey", word)}
+    or length("sortKey") = ${sql.lit(SORT_KEY_LENGTH)} and ${contains("searchText", word)})`;
 }
 
 function matches(query: string): RawBuilder<SqlBool> {
   const { words, digits } = searchTerms(query);
   if (words.length === 0) return sql`true`;
-  const byWords = sql.join(
-    words.map((word) => contains("searchText", word)),
-    sql` and `
-  );
+  const byWords = sql.join(words.map(hasWord), sql` and `);
   return sql`(${byWords} or ${digits === null ? sql`false` : contains("phoneDigits", digits)})`;
 }
 

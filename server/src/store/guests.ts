@@ -5,7 +5,8 @@ import type { EventWrite } from "../events/write";
 import { newId } from "../ids";
 import { republish } from "./feed-rows";
 
-const SORTED_CHARACTERS = /^.{0,200}/su;
+export const SORT_KEY_LENGTH = 200;
+const SORTED_CHARACTERS = new RegExp(`^.{0,${SORT_KEY_LENGTH}}`, "su");
 
 export type NewGuest = GuestInput & { id?: string };
 

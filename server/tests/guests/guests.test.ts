@@ -96,3 +96,10 @@ test("a guest's history has settled results and refusals, within the event alone
   ]);
   expect(await outcomeOf(owner.get(`/events/${party.id}/guests/${guestId}`))).toBe("not_found");
 });
+
+test("a search reaches past the part of a long name that sorts it", async () => {
+  const event = await createEvent(owner);
+  const name = `${"🎉".repeat(40)} ${"ß".repeat(100)} Zed`;
+  await buyTickets(server, event, [{ name, email: "tail@example.com" }]);
+  expect(await names(event, { q: "zed tail sss" })).toEqual([name]);
+});

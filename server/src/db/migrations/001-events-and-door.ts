@@ -142,7 +142,7 @@ const createTickets: Migrate = async ({ schema }, { text, inKeyOrder }) => {
   await schema
     .createIndex("guestsByName")
     .on("guests")
-    .columns(["eventId", "sortKey", "id"])
+    .columns(["eventId", "sortKey", "id", "phoneDigits"])
     .execute();
   await schema
     .createIndex("guestsByLinkToken")
