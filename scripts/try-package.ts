@@ -24,7 +24,7 @@ function install(): void {
   cpSync(ADDON, join(folder, ADDON));
 }
 
-async function use(): Promise<void> {
+async function serveAndBackUp(): Promise<void> {
   const listFiles = (): unknown => readdirSync(installed, { recursive: true });
   const packedFiles = listFiles();
   const env = { PATH: process.env.PATH, PORT: "0" };
@@ -53,7 +53,7 @@ async function use(): Promise<void> {
 
 try {
   install();
-  await use();
+  await serveAndBackUp();
   console.log("The package serves the app, makes a backup and stops cleanly.");
 } finally {
   rmSync(folder, { recursive: true });

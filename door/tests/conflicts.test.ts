@@ -97,7 +97,7 @@ describe("a server restored from a backup", () => {
     await a.verdict(event, tickets[0]);
     await a.door.upload();
     await restore();
-    for (const _ of tickets) await buyTickets(server, event, 1);
+    for (let sale = 0; sale < 5; sale++) await buyTickets(server, event, 1);
     expect(await serverScans()).toEqual([]);
     await a.sync(event);
     expect((await serverScans()).map(({ shown }) => shown).sort()).toEqual(["ok", "used"]);

@@ -48,7 +48,7 @@ test("a stream of network hints does not keep cutting off a slow upload", async 
   const { event, tickets, phone } = await startNight();
   const a = await phone();
   a.link = async (config, send) => {
-    await null;
+    await Promise.resolve();
     a.door.syncNow();
     return send(config);
   };
