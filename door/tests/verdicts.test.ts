@@ -124,6 +124,21 @@ test("festival tickets are good for their day and its night, and a pass admits o
   expect((await scanAt("2027-07-11T20:00", forSunday)).result).toBe("ok");
 });
 
+test("a rollback that fails does not cost the next guest their verdict", async () => {
+  const { event, tickets, phone } = await startNight();
+  const a = await phone();
+  const { sqlite } = a;
+  const exec = sqlite.exec.bind(sqlite);
+  sqlite.exec = (statement) => {
+    if (statement !== "ROLLBACK") return exec(statement);
+    sqlite.exec = exec;
+    throw new Error("disk I/O error");
+  };
+  const refused = a.door.undo({ eventId: event.id, code: tickets[0].code }, { id: "none" });
+  await expect(refused).rejects.toThrow("first check-in");
+  expect(await a.verdict(event, tickets[0])).toBe("ok");
+});
+
 test("on a full disk a scan is not saved and never green, and works once there is room", async () => {
   const { event, tickets, phone, serverScans } = await startNight({ buyers: 300 });
   const a = await phone();

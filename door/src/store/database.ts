@@ -21,6 +21,7 @@ export const PRAGMAS = `
 /** Runs one job at a time, because an open transaction would take in anyone else's statements. */
 export class Database {
   private readonly turns = new PQueue({ concurrency: 1 });
+  private mayBeInTransaction = false;
 
   private constructor(private readonly sql: Sql) {}
 
@@ -41,7 +42,11 @@ export class Database {
 
   /** Outside a transaction, with nothing else running. */
   alone<T>(priority: Priority, job: (sql: Sql) => Promise<T>): Promise<T> {
-    return this.turns.add(() => job(this.sql), { priority, throwOnTimeout: true });
+    const turn = async (): Promise<T> => {
+      if (this.mayBeInTransaction) await this.rollBack();
+      return job(this.sql);
+    };
+    return this.turns.add(turn, { priority, throwOnTimeout: true });
   }
 
   write<T>(priority: Priority, job: (tx: Transaction) => Promise<T>): Promise<T> {
@@ -57,8 +62,7 @@ export class Database {
         });
         await sql.exec("COMMIT");
       } catch (error) {
-        // On a full disk SQLite has already rolled back, and says so with a second error.
-        await sql.exec("ROLLBACK").catch(() => {});
+        await this.rollBack();
         throw error;
       }
       for (const call of onCommit) call();
@@ -68,5 +72,15 @@ export class Database {
 
   idle(): Promise<void> {
     return this.turns.onIdle();
+  }
+
+  /**
+   * An error here mostly says that SQLite has already rolled back, as on a full disk. In case it
+   * has not, the next job tries once more, or it would fail for this one's fault.
+   */
+  private async rollBack(): Promise<void> {
+    const isRetry = this.mayBeInTransaction;
+    this.mayBeInTransaction = false;
+    await this.sql.exec("ROLLBACK").catch(() => (this.mayBeInTransaction = !isRetry));
   }
 }
