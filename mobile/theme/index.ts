@@ -1,10 +1,16 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { Appearance, StyleSheet, useWindowDimensions } from "react-native";
+import { create } from "zustand";
 import { type Colors, palettes, textGrowth } from "./tokens";
 
 export * from "./tokens";
 
+// The web's useColorScheme reads the media query on every render, and in Chromium a read just
+// after a change swallows that change's event.
+const useSystemScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState(colorScheme, true));
+
 export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === "dark" ? "dark" : "light";
+  return useSystemScheme() === "dark" ? "dark" : "light";
 }
 
 export function useColors(): Colors {
