@@ -6,7 +6,10 @@ export type SqlValue = string | number | null;
 export interface Sql {
   /** Statements without parameters. */
   exec(statements: string): Promise<void>;
-  /** One statement, reading or writing. Its text is a constant, so it can stay prepared. */
+  /**
+   * One statement, reading or writing. Its text is a constant, so it can stay prepared; only with
+   * a bare `LIMIT ?` does SQLite compile it again on every run.
+   */
   query<Row = never>(statement: string, params?: SqlValue[]): Promise<Row[]>;
 }
 

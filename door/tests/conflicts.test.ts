@@ -25,6 +25,20 @@ test.each(["earlier", "later"])("two doors agree when the %s one syncs first", a
   expect(await doors.earlier.door.history(event.id)).toMatchObject([{ result: "ok" }]);
 });
 
+test("a check-in that comes for a refunded ticket leaves it refunded, and is a conflict", async () => {
+  const { server, event, tickets, phone } = await startNight();
+  const [offline, online] = [await phone(), await phone()];
+  await bodyOf(server.platform.post("/platform/refunds", { ticketId: tickets[0].id }));
+  await online.sync(event);
+  for (const ticket of tickets.slice(0, 2)) await offline.verdict(event, ticket);
+  await offline.sync(event);
+  await online.sync(event);
+
+  expect(await online.count()).toBe("1/4");
+  expect(await online.conflicts(event)).toEqual(["Guest 1: admittedButRefunded"]);
+  expect(await online.verdict(event, tickets[0])).toBe("refunded");
+});
+
 test("a conflict that was seen is new again when a third door joins it", async () => {
   const { server, event, tickets, phone } = await startNight();
   const [a, b, c] = [await phone(), await phone(), await phone()];
@@ -54,7 +68,7 @@ describe("undo", () => {
     server.clock.set(at("01:00"));
     expect(await a.verdict(event, ticket)).toBe("ok");
     await a.sync(event);
-    expect((await feed()).tickets.at(-1)).toMatchObject({
+    expect((await feed()).tickets[0]).toMatchObject({
       checkedInAt: at("01:00"),
       admissions: [{ manual: true, undoneAt: at("22:10") }, { undoneAt: null }],
     });
@@ -152,6 +166,6 @@ describe("a server restored from a backup", () => {
     await a.door.download(event.id);
     expect(await a.count()).toBe("0/5");
     await a.sync(event);
-    expect((await feed()).tickets.at(-1).admissions).toMatchObject([{ undoneAt: at("22:00") }]);
+    expect((await feed()).tickets[0].admissions).toMatchObject([{ undoneAt: at("22:00") }]);
   });
 });

@@ -193,7 +193,7 @@ describe("when access ends", () => {
     a.door.start();
     await a.door.refreshEvents();
     await expect.poll(a.pending).toBe(0);
-    expect((await feed()).tickets.at(-1).admissions).toMatchObject([{ afterRemoval: false }]);
+    expect((await feed()).tickets[0].admissions).toMatchObject([{ afterRemoval: false }]);
   });
 
   test("a week after the event a former member's scans are rejected, and kept", async () => {

@@ -40,5 +40,13 @@ export const feedSchema = z.object({
 });
 export type Feed = z.infer<typeof feedSchema>;
 
-export const rowFeedSchema = feedSchema.extend({ tickets: z.array(ticketRowSchema) });
+const checkInSchema = z.tuple([ticketSchema.shape.id, ticketSchema.shape.admissions]);
+export type CheckIn = z.infer<typeof checkInSchema>;
+
+export const rowFeedSchema = feedSchema.extend({
+  tickets: z.array(ticketRowSchema),
+  checkIns: z
+    .array(checkInSchema)
+    .describe("The id and all admissions of each ticket of which nothing else has changed"),
+});
 export type RowFeed = z.infer<typeof rowFeedSchema>;

@@ -1,6 +1,8 @@
 import {
+  type CheckIn,
   phoneDigits,
   searchText,
+  settleTicket,
   type Ticket,
   type TicketRow,
   unpackTicket,
@@ -44,7 +46,9 @@ async function saveTickets(tx: Transaction, list: List, rows: SqlValue[][]): Pro
   return added;
 }
 
-function saveServerStates(tx: Transaction, list: List, tickets: Ticket[]): Promise<void> {
+type ServerState = Pick<Ticket, "id" | "status" | "admissions" | "closedAt" | "closedAfterUse">;
+
+function saveServerStates(tx: Transaction, list: List, tickets: ServerState[]): Promise<void> {
   return overRows(
     tx,
     (page) => `INSERT INTO states (ticket, list_id, status, conflict, admissions)
@@ -63,15 +67,17 @@ function saveServerStates(tx: Transaction, list: List, tickets: Ticket[]): Promi
   );
 }
 
-/** Those of the tickets that this phone has admitted or undone. */
+/** Whether this phone has admitted or undone the code. It takes the event's id twice. */
+function isOwn(code: string): string {
+  return `(EXISTS (SELECT 1 FROM scans s WHERE event_id = ? AND s.code = ${code} AND shown = 'ok')
+    OR EXISTS (SELECT 1 FROM undos u WHERE event_id = ? AND u.code = ${code}))`;
+}
+
 async function ownCodes(tx: Transaction, { eventId }: Copy, tickets: Ticket[]): Promise<string[]> {
   // SQLite tests the first condition once, which spares a new phone the rest.
   const own = await tx.query<{ code: string }>(
     `SELECT value AS code FROM json_each(?)
-    WHERE EXISTS (SELECT 1 FROM scans UNION ALL SELECT 1 FROM undos) AND (
-      EXISTS (SELECT 1 FROM scans WHERE event_id = ? AND code = value AND shown = 'ok')
-      OR EXISTS (SELECT 1 FROM undos WHERE event_id = ? AND code = value)
-    )`,
+    WHERE EXISTS (SELECT 1 FROM scans UNION ALL SELECT 1 FROM undos) AND ${isOwn("value")}`,
     [JSON.stringify(tickets.map(({ code }) => code)), eventId, eventId]
   );
   return own.map(({ code }) => code);
@@ -105,4 +111,30 @@ export async function storeRows(
     areAllNew ? tickets.filter((ticket) => !isUntouched(ticket)) : tickets
   );
   await restate(tx, copy, await ownCodes(tx, copy, tickets));
+}
+
+/** Most are of open tickets that this phone never met, and those need not be read. */
+export async function storeCheckIns(
+  tx: Transaction,
+  copy: Copy,
+  list: List,
+  checkIns: CheckIn[]
+): Promise<void> {
+  if (checkIns.length === 0) return;
+  const closedOrOwn = await tx.query<{ code: string }>(
+    `SELECT t.code FROM json_each(?) CROSS JOIN tickets t ON t.list_id = ? AND t.id = value
+    WHERE (SELECT status FROM states WHERE ticket = t.key) IN ('refunded', 'void')
+      OR ${isOwn("t.code")}`,
+    [JSON.stringify(checkIns.map(([id]) => id)), list.id, copy.eventId, copy.eventId]
+  );
+  const asOpen = checkIns.map(([id, admissions]) => {
+    const { status } = settleTicket({ status: "valid", admissions });
+    return { id, status, admissions, closedAt: null, closedAfterUse: false };
+  });
+  await saveServerStates(tx, list, asOpen);
+  await restate(
+    tx,
+    copy,
+    closedOrOwn.map(({ code }) => code)
+  );
 }

@@ -1,4 +1,4 @@
-import type { Event, Receipt, Undo, UploadedScan } from "@event-organizer/core";
+import type { Event, Receipt, ScanResult, Undo, UploadedScan } from "@event-organizer/core";
 import type { Sql } from "../ports";
 import type { Queue } from "../types";
 import type { Transaction } from "./database";
@@ -11,9 +11,12 @@ export interface StoredQueue extends Queue {
 }
 
 export interface Batch {
-  scans: (UploadedScan & { position: number })[];
+  scans: { position: number; scan: UploadedScan }[];
   undos: (Undo & { code: string; delivery: "pending" | "waiting" })[];
 }
+
+type ScanAnswer = Receipt["scans"][number];
+type QueuedScan = [number, string, string, string, ScanResult, 0 | 1];
 
 /** Called with each page of the feed, which also proves that the user may send to the event. */
 export async function openQueue(tx: Transaction, event: Event): Promise<void> {
@@ -87,18 +90,26 @@ export async function nextBatch(
   { userId, isMember }: { userId: string; isMember: boolean },
   size: number
 ): Promise<Batch> {
-  const rows = await sql.query<Omit<Batch["scans"][number], "manual"> & { manual: 0 | 1 }>(
-    `SELECT position, id, code AS ticketCode, scanned_at AS scannedAt, shown AS result, manual
-    FROM scans WHERE event_id = ? AND delivery = 'pending' AND (? OR user_id = ?)
-    ORDER BY scanned_at, position LIMIT ?`,
+  // As one value they cross from SQLite in half the time. For `+ 0`, see `Sql.query`.
+  const [found] = await sql.query<{ scans: string }>(
+    `SELECT json_group_array(json_array(position, id, code, scanned_at, shown, manual)) AS scans
+    FROM (
+      SELECT * FROM scans WHERE event_id = ? AND delivery = 'pending' AND (? OR user_id = ?)
+      ORDER BY scanned_at, position LIMIT ? + 0
+    )`,
     [eventId, Number(isMember), userId, size]
   );
-  const scans = rows.map((row) => ({ ...row, manual: row.manual === 1 }));
+  const scans = (JSON.parse(found?.scans ?? "[]") as QueuedScan[]).map(
+    ([position, id, ticketCode, scannedAt, result, manual]) => ({
+      position,
+      scan: { id, ticketCode, scannedAt, result, manual: manual === 1 },
+    })
+  );
   if (scans.length === size) return { scans, undos: [] };
   const undos = await sql.query<Batch["undos"][number]>(
     `SELECT scan_id AS scanId, undone_at AS undoneAt, code, delivery FROM undos
     WHERE event_id = ? AND user_id = ? AND delivery IN ('pending', 'waiting')
-    ORDER BY delivery, undone_at LIMIT ?`,
+    ORDER BY delivery, undone_at LIMIT ? + 0`,
     [eventId, userId, size]
   );
   return { scans, undos };
@@ -147,17 +158,28 @@ export async function storeReceipt(
   const rejectedCodes: string[] = [];
 
   const scanAnswers = new Map(receipt.scans.map((answer) => [answer.id, answer]));
-  const scans = batch.scans.flatMap(({ id, position, ticketCode }) => {
-    const answer = scanAnswers.get(id);
-    if (answer?.rejected) rejectedCodes.push(ticketCode);
-    return answer ? [[position, answer.result, answer.rejected]] : [];
-  });
-  if (scans.length > 0) {
+  const alike = new Map<string | null, { answer: ScanAnswer; positions: number[] }>();
+  let answered = 0;
+  for (const { position, scan } of batch.scans) {
+    const answer = scanAnswers.get(scan.id);
+    if (!answer) continue;
+    answered++;
+    if (answer.rejected) rejectedCodes.push(scan.ticketCode);
+    const kind = answer.rejected ?? answer.result;
+    const group = alike.get(kind) ?? { answer, positions: [] };
+    alike.set(kind, group);
+    group.positions.push(position);
+  }
+  for (const { answer, positions } of alike.values()) {
     await tx.query(
-      `UPDATE scans SET result = answer.value ->> 1, rejection = answer.value ->> 2,
-        delivery = iif(answer.value ->> 2 IS NULL, 'sent', 'rejected')
-      FROM json_each(?) AS answer WHERE position = answer.value ->> 0`,
-      [JSON.stringify(scans)]
+      `UPDATE scans SET result = ?, rejection = ?, delivery = ?
+      WHERE position IN (SELECT value FROM json_each(?))`,
+      [
+        answer.result,
+        answer.rejected,
+        answer.rejected ? "rejected" : "sent",
+        JSON.stringify(positions),
+      ]
     );
   }
 
@@ -185,6 +207,6 @@ export async function storeReceipt(
     receipt.mark,
     eventId,
   ]);
-  const unanswered = batch.scans.length + batch.undos.length - scans.length - undos.length;
+  const unanswered = batch.scans.length + batch.undos.length - answered - undos.length;
   return { unanswered, rejectedCodes };
 }

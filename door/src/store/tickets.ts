@@ -93,7 +93,7 @@ export function findByCode(sql: Sql, copy: Copy, code: string): Promise<StoredTi
 }
 
 /** Changes whenever the ticket's conflicts do, so that a changed one counts as new. */
-export function conflictKey(ticket: Ticket): string | null {
+export function conflictKey(ticket: Parameters<typeof conflictsOf>[0]): string | null {
   if (ticket.admissions.length === 0) return null;
   const keys = conflictsOf(ticket).map(({ kind, admission }) => `${kind}:${admission.id}`);
   return keys.sort().join() || null;

@@ -4,7 +4,7 @@ import { type Connection, copyOf, type Engine } from "../engine";
 import { PRIORITY, type Transaction } from "../store/database";
 import { saveTeam } from "../store/events";
 import { advanceList, type List, listsOf, startFreshList, sweepDroppedLists } from "../store/lists";
-import { storeRows } from "../store/pages";
+import { storeCheckIns, storeRows } from "../store/pages";
 import { openQueue, requeueWaitingUndos } from "../store/queue";
 import { dropEvent } from "./event-list";
 import { PageSize } from "./page-size";
@@ -22,6 +22,10 @@ export interface DownloadListener {
   onPage(): void;
   /** The server was restored, or has at last got a scan that an undo waits for. */
   onResendDue(): void;
+}
+
+function changesIn({ tickets, checkIns }: RowFeed): number {
+  return tickets.length + checkIns.length;
 }
 
 /** Keeps an event's ticket copy level with the server's feed. */
@@ -79,13 +83,13 @@ export class Downloader {
       });
       if (page.more) {
         this.pageSize.measured(
-          page.tickets.length,
+          changesIn(page),
           fetched.receivedAt - fetched.sentAt,
           clock.now() - writeStart
         );
       }
       const wasReplaced = list?.state !== expected.state || list.id !== expected.id;
-      this.engine.announce(page.tickets.length > 0 || wasReplaced ? "records" : "status");
+      this.engine.announce(changesIn(page) > 0 || wasReplaced ? "records" : "status");
       if (!list) return false;
       if (page.more) continue;
 
@@ -140,11 +144,13 @@ export class Downloader {
       await startFreshList(tx, eventId);
       return null;
     }
-    await storeRows(tx, copyOf(this.engine, eventId), list, page.tickets);
+    const copy = copyOf(this.engine, eventId);
+    await storeRows(tx, copy, list, page.tickets);
+    await storeCheckIns(tx, copy, list, page.checkIns);
     const ahead = this.engine.ticketsAhead.get(eventId);
     if (ahead?.size) tx.afterCommit(() => page.tickets.forEach(([id]) => ahead.delete(id)));
     const hasUndosToRetry =
-      page.tickets.length > 0 && (await requeueWaitingUndos(tx, eventId, list.id));
+      changesIn(page) > 0 && (await requeueWaitingUndos(tx, eventId, list.id));
     if (page.reset || hasUndosToRetry) tx.afterCommit(() => this.listener.onResendDue());
     return advanceList(tx, list, page);
   }

@@ -86,7 +86,7 @@ export class Uploader {
     const upload = {
       deviceId: phone.record.deviceId,
       deviceName: phone.record.deviceName,
-      scans: batch.scans.map(({ position, ...scan }) => scan),
+      scans: batch.scans.map(({ scan }) => scan),
       undos: batch.undos.map(({ scanId, undoneAt }) => ({ scanId, undoneAt })),
       pending: left,
       mark: queue.mark,

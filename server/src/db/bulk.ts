@@ -36,9 +36,7 @@ function overRows<T>(text: string, json: string): RawBuilder<T> {
   return sql`${sql.raw(head)}jsonb_each(${json}) as bulk${sql.raw(tail)}`;
 }
 
-const runOverRows = prepared((db, { json }: { json: string }, text) => ({
-  compile: () => overRows(text, json).compile(db),
-}));
+const runOverRows = prepared((_, { json }: { json: string }, text) => overRows(text, json));
 
 export async function insertMany<T extends keyof Tables>(
   db: Db,

@@ -100,13 +100,13 @@ export interface TicketRecord {
   amountPaidMinor: number;
   currency: string;
   paymentRef: string | null;
-  status: TicketStatus;
   replacesTicketId: string | null;
   issuedAt: string;
   issuedBy: string | null;
+  closedAs: "refunded" | "void" | null;
   closedAt: string | null;
   closedAfterUse: Flag;
-  /** The event's version when the ticket last changed, which is its place in the feed. */
+  /** The event's version when this row last changed, which is its place in `feed`. */
   version: number;
   orderId: string | null;
   waveId: string | null;
@@ -117,7 +117,7 @@ export interface TicketRecord {
   refundPending: Flag;
 }
 
-/** A ticket in the feed: the JSON of its `TicketRow`, in three pieces. */
+/** The JSON of a `TicketRow` up to its admissions, in two pieces. */
 export interface FeedRow {
   eventId: string;
   version: number;
@@ -125,6 +125,18 @@ export interface FeedRow {
   /** What every role may see. */
   facts: string;
   amounts: string;
+}
+
+/** A ticket has one from its first admission on. */
+export interface CheckInRow {
+  eventId: string;
+  /** The event's version when the admissions last changed. */
+  version: number;
+  ticketId: string;
+  /** The ticket's own `version`. */
+  ticketVersion: number;
+  /** The ticket's status, unless it has been closed since. */
+  status: TicketStatus;
   /** JSON of `Admission[]`, oldest first. */
   admissions: string;
 }
@@ -166,6 +178,7 @@ export interface Tables extends SalesTables {
   guests: GuestRow;
   tickets: TicketRecord;
   feed: FeedRow;
+  checkIns: CheckInRow;
   scans: ScanRow;
   doors: DoorRow;
 }

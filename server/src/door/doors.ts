@@ -38,7 +38,7 @@ function selectKept(db: Db, eventId: string) {
     .orderBy(sql`coalesce(pending, 0) = 0`)
     .orderBy("lastSeenAt", "desc")
     .orderBy("deviceId")
-    .limit(KEPT_DOORS);
+    .limit(sql.lit(KEPT_DOORS));
 }
 
 const selectDoors = prepared((db, { eventId }: { eventId: string }) =>

@@ -1,48 +1,93 @@
-import { may, type Role } from "@event-organizer/core";
 import { type RawBuilder, sql } from "kysely";
-import { bytesOf } from "../db/bytes";
-import { prepared } from "../db/prepared";
-import type { Db } from "../db/tables";
-import type { Cursor } from "./history";
+import { bytesOf, jsonOf } from "../db/spellings";
+import { prepared, rowCount } from "../db/prepared";
+import type { Db, EventRow } from "../db/tables";
+import { ADMISSIONS } from "../store/ticket-view";
+import type { Pass, Place } from "./history";
 
-type Range = Cursor["after"] & { eventId: string; count: number };
-
-function selectAfter(db: Db, { eventId, version, id }: Range) {
-  return db
-    .selectFrom("feed")
-    .where("eventId", "=", eventId)
-    .where(sql<boolean>`(version, "ticketId") > (${version}, ${id})`)
-    .orderBy("version")
-    .orderBy("ticketId");
+export interface PageRequest {
+  from: Pass;
+  limit: number;
+  withAmounts: boolean;
+  /** Otherwise a ticket of which only the admissions changed comes as a `CheckIn`. */
+  allWhole: boolean;
 }
 
-function joinRows(amounts: RawBuilder<string>) {
-  const packed = sql`'[' || facts || ',' || ${amounts} || ',' || admissions || ']'`.as("packed");
-  return prepared((db, range: Range) =>
-    db
-      .selectFrom(selectAfter(db, range).select(packed).limit(range.count).as("page"))
-      .select([
-        bytesOf(db, sql`string_agg(packed, ',')`).as("rows"),
-        sql<number>`count(*)`.as("count"),
-      ])
-  );
+/** Each buffer is JSON values between commas. */
+export interface Page {
+  ticketRows: Buffer[];
+  checkIns: Buffer[];
+  /** Null when nothing follows. */
+  rest: Pass | null;
 }
 
-const joinWithAmounts = joinRows(sql`amounts`);
-const joinWithoutAmounts = joinRows(sql`'null,null'`);
+type Range = Place & Pick<Pass, "since" | "until"> & { eventId: string; count: number };
+type Query = RawBuilder<unknown>;
 
-const skipAndTakeTwo = prepared((db, range: Range) =>
-  selectAfter(db, range).select(["version", "ticketId as id"]).offset(range.count).limit(2)
+const JOIN_THE_OTHER: Record<Pass["table"], Query> = {
+  feed: sql`left join "checkIns" on "checkIns"."ticketId" = entry."ticketId"`,
+  checkIns: sql`left join feed on (feed."eventId", feed.version, feed."ticketId")
+    = (entry."eventId", entry."ticketVersion", entry."ticketId")`,
+};
+
+/** A ticket that `feed` has in the same pass brings its admissions along. */
+function entries(table: Pass["table"], range: Range, join: Query = sql``): Query {
+  return sql`from ${sql.table(table)} as entry ${join}
+    where entry."eventId" = ${range.eventId}
+      and (entry.version, entry."ticketId") >= (${range.version}, ${range.id})
+      and entry.version <= ${range.until}
+      and ${table === "feed" ? sql`true` : sql`entry."ticketVersion" <= ${range.since}`}
+    order by entry.version, entry."ticketId"`;
+}
+
+function selectJoined(items: (db: Db) => Query, isWhole: boolean) {
+  return prepared((db, range: Range, variant) => {
+    const table = variant as Pass["table"];
+    const from = entries(table, range, isWhole ? JOIN_THE_OTHER[table] : undefined);
+    return sql<{ json: Buffer | null; count: number }>`
+      select ${bytesOf(db, sql`string_agg(packed, ',')`)} as json, count(*) as count from (
+        select '[' || ${items(db)} || ']' as packed ${from} limit ${rowCount(range.count)}
+      ) as page`;
+  });
+}
+
+const selectWithAmounts = selectJoined(
+  () => sql`facts || ',' || amounts || ',' || ${ADMISSIONS}`,
+  true
+);
+const selectWithoutAmounts = selectJoined(() => sql`facts || ',null,null,' || ${ADMISSIONS}`, true);
+const selectCheckIns = selectJoined(
+  (db) => sql`${jsonOf(db, sql`"ticketId"`)} || ',' || admissions`,
+  false
 );
 
-/** `rows` is `TicketRow`s as JSON, between commas. `last` is the page's end, or null when nothing follows. */
-export async function readRows(
-  db: Db,
-  role: Role,
-  range: Range
-): Promise<{ rows: Buffer; last: Cursor["after"] | null }> {
-  const [page] = await (may(role, "seeFigures") ? joinWithAmounts : joinWithoutAmounts)(db, range);
-  const isFull = page?.count === range.count;
-  const [last, next] = isFull ? await skipAndTakeTwo(db, { ...range, count: range.count - 1 }) : [];
-  return { rows: page?.rows ?? Buffer.alloc(0), last: last && next ? last : null };
+const selectNext = prepared(
+  (_, range: Range, table) => sql<Place>`
+    select version, "ticketId" as id ${entries(table as Pass["table"], range)}
+    limit 1 offset ${range.count}`
+);
+
+export function startPass(since: number, until: number, table: Pass["table"] = "feed"): Pass {
+  return { since, until, table, next: { version: since + 1, id: "" } };
+}
+
+export async function readPage(db: Db, event: EventRow, request: PageRequest): Promise<Page> {
+  const { from, limit, withAmounts, allWhole } = request;
+  const { since, until } = from;
+  const goesOn = from.table === "feed" && since > 0;
+  const ticketRows: Buffer[] = [];
+  const checkIns: Buffer[] = [];
+  let count = limit;
+  for (const pass of goesOn ? [from, startPass(since, until, "checkIns")] : [from]) {
+    const range = { ...pass.next, since, until, eventId: event.id, count };
+    const isWhole = allWhole || pass.table === "feed";
+    const selectWhole = withAmounts ? selectWithAmounts : selectWithoutAmounts;
+    const [found] = await (isWhole ? selectWhole : selectCheckIns)(db, range, pass.table);
+    if (found?.json) (isWhole ? ticketRows : checkIns).push(found.json);
+    count -= found?.count ?? 0;
+    const [next] = count === 0 ? await selectNext(db, range, pass.table) : [];
+    if (next) return { ticketRows, checkIns, rest: { ...pass, next } };
+  }
+  const rest = event.shownVersion > until ? startPass(until, event.version) : null;
+  return { ticketRows, checkIns, rest };
 }

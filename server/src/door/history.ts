@@ -10,16 +10,38 @@ export interface Head {
   token: string;
 }
 
+/** A place in `feed` or `checkIns`, which both run by version and then by ticket. */
+export interface Place {
+  version: number;
+  id: string;
+}
+
+/** One pass brings the tickets whose last change is after version `since`, and by `until`. */
+export interface Pass {
+  since: number;
+  until: number;
+  /** It reads `feed` first, and then what only `checkIns` has. */
+  table: "feed" | "checkIns";
+  next: Place;
+}
+
 export interface Cursor {
   /** The event's head when the cursor was given out. */
   head: Head;
-  /** The feed goes on with the tickets that follow this version and id. */
-  after: { version: number; id: string };
+  /** Null when the reader has everything up to the head. */
+  pass: Pass | null;
 }
 
 const versionField = z.int32().min(0);
 const markSchema = z.tuple([versionField, idField]);
-const cursorSchema = z.tuple([versionField, idField, versionField, idField.or(z.literal(""))]);
+const passSchema = z.tuple([
+  versionField,
+  versionField,
+  z.enum(["feed", "checkIns"]),
+  versionField,
+  idField.or(z.literal("")),
+]);
+const cursorSchema = z.tuple([versionField, idField, passSchema.nullable()]);
 
 export function writeMark({ version, token }: Head): string {
   return encodeOpaque([version, token]);
@@ -30,18 +52,20 @@ export function readMark(mark: string): Head | null {
   return parts && { version: parts[0], token: parts[1] };
 }
 
-export function writeCursor({ head, after }: Cursor): string {
-  return encodeOpaque([head.version, head.token, after.version, after.id]);
+export function writeCursor({ head, pass }: Cursor): string {
+  const rest = pass && [pass.since, pass.until, pass.table, pass.next.version, pass.next.id];
+  return encodeOpaque([head.version, head.token, rest]);
+}
+
+function toPass([since, until, table, version, id]: z.output<typeof passSchema>): Pass {
+  return { since, until, table, next: { version, id } };
 }
 
 export function readCursor(cursor: string): Cursor | null {
   const parts = decodeOpaque(cursorSchema, cursor);
-  return (
-    parts && {
-      head: { version: parts[0], token: parts[1] },
-      after: { version: parts[2], id: parts[3] },
-    }
-  );
+  if (!parts) return null;
+  const [version, token, pass] = parts;
+  return { head: { version, token }, pass: pass && toPass(pass) };
 }
 
 const selectHeads = lookupInEvent("version", (db, isWanted) =>

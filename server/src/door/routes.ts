@@ -7,11 +7,12 @@ import {
 } from "@event-organizer/core";
 import type { FastifyReply } from "fastify";
 import { idParams, type Routes } from "../http/api";
-import { readFeed } from "./feed";
+import { createFeed } from "./feed";
 import { createIntake } from "./intake";
 
 // Neither route names an action: both check membership beside the data they read or write.
 export const doorRoutes: Routes = (api, context) => {
+  const readFeed = createFeed(context);
   const takeUpload = createIntake(context);
 
   api.get(
@@ -24,7 +25,7 @@ export const doorRoutes: Routes = (api, context) => {
       },
     },
     async ({ params, userId, query }, reply) => {
-      const json = await readFeed(context, { eventId: params.id, userId }, query);
+      const json = await readFeed(params.id, userId, query);
       return (reply as FastifyReply).type("application/json; charset=utf-8").send(json);
     }
   );

@@ -8,6 +8,7 @@ import {
 import type { Context } from "../context";
 import type { EventRow } from "../db/tables";
 import { ApiError } from "../errors";
+import { STATUS, withCheckIns } from "../store/ticket-view";
 import { detailsOf } from "./create";
 import { type Poster, savePoster } from "./posters";
 import { saveTicketTypes } from "./ticket-types";
@@ -55,14 +56,13 @@ export function updateEvent(
 
 export function deleteEvent(context: Context, eventId: string): Promise<void> {
   return writeEvent(context, eventId, async ({ db }) => {
-    const onRecord = await db
-      .selectFrom("tickets")
+    const onRecord = await withCheckIns(db)
       .select("id")
-      .where("eventId", "=", eventId)
+      .where("tickets.eventId", "=", eventId)
       .where((eb) =>
         eb.or([
           eb("amountPaidMinor", ">", 0),
-          eb("status", "=", "used"),
+          eb(STATUS, "=", "used"),
           eb("closedAfterUse", "=", 1),
         ])
       )

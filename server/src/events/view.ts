@@ -112,12 +112,12 @@ export function toEvent(row: EventRow, stock: StockedType[], role: Role, now: nu
   };
 }
 
+const selectEvent = prepared((db, { eventId }: { eventId: string }) =>
+  db.selectFrom("events").selectAll().where("id", "=", eventId)
+);
+
 export async function readEventRow(db: Db, eventId: string): Promise<EventRow> {
-  const row = await db
-    .selectFrom("events")
-    .selectAll()
-    .where("id", "=", eventId)
-    .executeTakeFirst();
+  const [row] = await selectEvent(db, { eventId });
   if (!row) throw notFound("event");
   return row;
 }

@@ -14,7 +14,7 @@ import type { Db } from "../db/tables";
 import { ApiError } from "../errors";
 import { decodeOpaque, encodeOpaque } from "../http/opaque";
 import { SORT_KEY_LENGTH, toGuest } from "../store/guests";
-import { selectTickets, toTicket } from "../store/ticket-view";
+import { selectTickets, STATUS, toTicket, withCheckIns } from "../store/ticket-view";
 
 const afterSchema = z.tuple([z.string().refine((sortKey) => !sortKey.includes("\0")), idField]);
 
@@ -74,12 +74,12 @@ export async function searchGuests(
     .where(follows(after))
     .where(matches(q))
     .$if(status !== null, (query) =>
-      query.where(({ exists, selectFrom }) =>
+      query.where(({ exists }) =>
         exists(
-          selectFrom("tickets")
+          withCheckIns(db)
             .select("tickets.id")
-            .whereRef("guestId", "=", "guests.id")
-            .where("status", "=", status)
+            .where("guestId", "=", sql.ref<string>("guests.id"))
+            .where(STATUS, "=", status)
         )
       )
     )

@@ -30,7 +30,7 @@ const CONTENT_POLICY = {
 
 /** Each reply under way holds several times its window, and the default window is 4 MB. */
 const BROTLI = {
-  params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 },
+  params: { [constants.BROTLI_PARAM_QUALITY]: 3, [constants.BROTLI_PARAM_LGWIN]: 18 },
 };
 
 /** Many clients name JSON as the type of every call, also of one that has no body. */
@@ -91,6 +91,8 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
   await app.register(compress, {
     globalDecompression: false,
     threshold: 4096,
+    // Up to this size, a trip through the thread pool takes longer than the work.
+    syncThreshold: 64 * 1024,
     brotliOptions: BROTLI,
   });
   await app.register(rateLimit, { global: false });

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 // For cursors and marks, which a client hands back without reading them.
 
-export function encodeOpaque(parts: (string | number)[]): string {
+export function encodeOpaque(parts: unknown[]): string {
   return Buffer.from(JSON.stringify(parts)).toString("base64url");
 }
 

@@ -4,6 +4,7 @@ import type { Db } from "../db/tables";
 import { PRIORITY } from "../delivery/outbox";
 import type { EventWrite } from "../events/write";
 import { newId } from "../ids";
+import { STATUS } from "../store/ticket-view";
 
 type Fragment = RawBuilder<unknown>;
 
@@ -15,12 +16,13 @@ const ADDRESS: Record<Channel, Fragment> = { email: sql`email`, telegram: sql`"t
 /** Of a person's open tickets, "used" sorts before "valid". */
 const BELONGS: Record<Audience, Fragment> = {
   all: sql`true`,
-  came: sql`min(status) = 'used'`,
-  notCame: sql`min(status) = 'valid'`,
+  came: sql`min(${STATUS}) = 'used'`,
+  notCame: sql`min(${STATUS}) = 'valid'`,
 };
 
 function openTickets(eventId: string): Fragment {
   return sql`tickets join guests on guests.id = tickets."guestId"
+    left join "checkIns" on "ticketId" = tickets.id
     where tickets."eventId" = ${eventId} and "closedAt" is null`;
 }
 

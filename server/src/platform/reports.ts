@@ -4,6 +4,7 @@ import type { Context } from "../context";
 import { ApiError } from "../errors";
 import { readEventRow } from "../events/view";
 import { writeEvent } from "../events/write";
+import { STATUS, withCheckIns } from "../store/ticket-view";
 import { closeTicket } from "../store/tickets";
 import { readTicket } from "../tickets/read";
 
@@ -14,9 +15,8 @@ export async function recordRefund(context: Context, ticketId: string): Promise<
     throw new ApiError("not_refundable", "That ticket was not sold online");
   }
   await writeEvent(context, eventId, async (write) => {
-    const open = await write.db
-      .selectFrom("tickets")
-      .select(["id", "ticketTypeId", "status"])
+    const open = await withCheckIns(write.db)
+      .select(["id", "ticketTypeId", STATUS.as("status")])
       .where("closedAt", "is", null)
       .where((eb) =>
         eb("id", "=", soldTicketId).or(

@@ -1,20 +1,24 @@
 import { type Admission, settleTicket } from "@event-organizer/core";
-import { lookupInEvent, updateMany } from "../db/bulk";
-import type { TicketRecord } from "../db/tables";
+import { insertMany, lookupInEvent } from "../db/bulk";
 import type { EventWrite } from "../events/write";
 import { countChanges } from "./counters";
-import { admissionsOf, ticketsInFeed } from "./ticket-view";
-
-const COLUMNS = ["id", "code", "ticketTypeId", "status", "closedAt"] as const;
+import { ADMISSIONS, admissionsOf, type GuestTicket, STATUS, withCheckIns } from "./ticket-view";
 
 /** As much of a ticket as settling it takes. */
-export interface DoorTicket extends Pick<TicketRecord, (typeof COLUMNS)[number] | "version"> {
+export interface DoorTicket extends Pick<
+  GuestTicket,
+  "id" | "code" | "ticketTypeId" | "status" | "closedAt" | "version"
+> {
   admissions: Admission[];
 }
 
+const REPLACE_EARLIER = `on conflict ("ticketId") do update set
+  version = excluded.version, status = excluded.status, admissions = excluded.admissions`;
+
 const selectByCode = lookupInEvent("tickets.code", (db, isWanted) =>
-  ticketsInFeed(db)
-    .select([...COLUMNS, "tickets.version", "admissions"])
+  withCheckIns(db)
+    .select(["id", "code", "ticketTypeId", "closedAt", "tickets.version"])
+    .select([STATUS.as("status"), ADMISSIONS.as("admissions")])
     .where(isWanted)
 );
 
@@ -28,35 +32,30 @@ export async function readDoorTickets(
 
 /**
  * Takes tickets as they were read in this write, each with all the admissions that it has now.
- * No row grows where it lies: the feed's moves to the end. That keeps a large batch to few pages.
+ * Their own rows lie all over the file and stay untouched, which keeps a large batch to few pages.
  */
 export async function saveAdmissions(
   write: EventWrite,
   tickets: readonly DoorTicket[]
 ): Promise<void> {
   const { db, event } = write;
-  const { version } = event;
-  const settled = tickets.map((ticket) => ({
-    code: ticket.code,
-    ticketTypeId: ticket.ticketTypeId,
-    from: ticket.status,
-    to: settleTicket(ticket).status,
+  const settled = tickets.map((ticket) => ({ ticket, status: settleTicket(ticket).status }));
+  const rows = settled.map(({ ticket, status }) => ({
+    eventId: event.id,
+    version: event.version,
+    ticketId: ticket.id,
+    ticketVersion: ticket.version,
+    status,
+    admissions: JSON.stringify(ticket.admissions),
   }));
-  await updateMany(
-    db,
-    "tickets",
-    settled.map(({ code, to }) => ({
-      where: { eventId: event.id, code },
-      set: { status: to, version },
+  rows.sort((a, b) => (a.ticketId < b.ticketId ? -1 : 1));
+  await insertMany(db, "checkIns", rows, REPLACE_EARLIER);
+  await countChanges(
+    write,
+    settled.map(({ ticket, status }) => ({
+      ticketTypeId: ticket.ticketTypeId,
+      from: ticket.status,
+      to: status,
     }))
   );
-  await updateMany(
-    db,
-    "feed",
-    tickets.map((ticket) => ({
-      where: { eventId: event.id, version: ticket.version, ticketId: ticket.id },
-      set: { version, admissions: JSON.stringify(ticket.admissions) },
-    }))
-  );
-  await countChanges(write, settled);
 }

@@ -1,5 +1,5 @@
 import { packTicket } from "@event-organizer/core";
-import { insertMany, updateMany } from "../db/bulk";
+import { insertMany, isAmong, updateMany } from "../db/bulk";
 import type { FeedRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { type GuestTicket, selectTickets, toTicket } from "./ticket-view";
@@ -17,7 +17,6 @@ function toFeedRow({ event }: EventWrite, ticket: GuestTicket): FeedRow {
     ticketId: ticket.id,
     facts: items(row.slice(0, -3)),
     amounts: items(row.slice(-3, -1)),
-    admissions: ticket.admissions,
   };
 }
 
@@ -46,4 +45,10 @@ export async function republish(
     }))
   );
   await db.updateTable("tickets").set("version", event.version).where(column, "=", value).execute();
+  const ticketIds = tickets.map(({ id }) => id);
+  await db
+    .updateTable("checkIns")
+    .set("ticketVersion", event.version)
+    .where(isAmong("ticketId", ticketIds))
+    .execute();
 }

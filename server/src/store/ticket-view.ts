@@ -5,11 +5,13 @@ import {
   type Role,
   settleTicket,
   type Ticket,
+  type TicketStatus,
   withoutAmounts,
 } from "@event-organizer/core";
-import type { Db, FeedRow, ScanRow, TicketRecord } from "../db/tables";
+import { sql } from "kysely";
+import type { CheckInRow, Db, ScanRow, TicketRecord } from "../db/tables";
 
-export interface GuestTicket extends TicketRecord, Pick<FeedRow, "admissions"> {
+export interface GuestTicket extends TicketRecord, Pick<CheckInRow, "status" | "admissions"> {
   guestName: string;
   guestEmail: string | null;
   guestPhone: string | null;
@@ -23,26 +25,23 @@ export const GUEST_COLUMNS = [
   "guests.telegramChatId",
 ] as const;
 
-export function ticketsInFeed(db: Db) {
-  return db
-    .selectFrom("tickets")
-    .innerJoin("feed", (join) =>
-      join
-        .onRef("feed.eventId", "=", "tickets.eventId")
-        .onRef("feed.version", "=", "tickets.version")
-        .onRef("feed.ticketId", "=", "tickets.id")
-    );
+/** These two read from `withCheckIns`. */
+export const STATUS = sql<TicketStatus>`coalesce("closedAs", "checkIns".status, 'valid')`;
+export const ADMISSIONS = sql<string>`coalesce(admissions, '[]')`;
+
+export function withCheckIns(db: Db) {
+  return db.selectFrom("tickets").leftJoin("checkIns", "checkIns.ticketId", "tickets.id");
 }
 
 /** Tickets with their guests, as `toTicket` takes them. Add a `where`. */
 export function selectTickets(db: Db) {
-  return ticketsInFeed(db)
+  return withCheckIns(db)
     .innerJoin("guests", "guests.id", "tickets.guestId")
     .selectAll("tickets")
-    .select([...GUEST_COLUMNS, "admissions"]);
+    .select([...GUEST_COLUMNS, STATUS.as("status"), ADMISSIONS.as("admissions")]);
 }
 
-export function admissionsOf(ticket: Pick<FeedRow, "admissions">): Admission[] {
+export function admissionsOf(ticket: Pick<CheckInRow, "admissions">): Admission[] {
   return JSON.parse(ticket.admissions) as Admission[];
 }
 

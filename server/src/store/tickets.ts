@@ -1,8 +1,9 @@
-import { type Admission, mergeAdmissions, settleTicket } from "@event-organizer/core";
+import { type Admission, mergeAdmissions } from "@event-organizer/core";
 import { insertMany, isAmong, isAmongInEvent } from "../db/bulk";
 import type { Db, TicketRecord } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId, newTicketCode } from "../ids";
+import { saveAdmissions } from "./admissions";
 import { countChanges, countWaveSales } from "./counters";
 import { publishTickets, republish } from "./feed-rows";
 import { GUEST_COLUMNS, type GuestTicket, toAdmission } from "./ticket-view";
@@ -49,10 +50,7 @@ async function earlierAdmissions(
   return byCode;
 }
 
-async function withGuests(
-  db: Db,
-  records: (TicketRecord & Pick<GuestTicket, "admissions">)[]
-): Promise<GuestTicket[]> {
+async function withGuests(db: Db, records: TicketRecord[]): Promise<GuestTicket[]> {
   const guests = await db
     .selectFrom("guests")
     .select(["id as guestId", ...GUEST_COLUMNS])
@@ -67,7 +65,7 @@ async function withGuests(
   return records.map((record) => {
     const guest = byId.get(record.guestId);
     if (!guest) throw new Error("A ticket's guest must be stored before the ticket");
-    return { ...record, ...guest };
+    return { ...record, ...guest, status: "valid", admissions: "[]" };
   });
 }
 
@@ -81,26 +79,23 @@ export async function insertTickets(
     write,
     tickets.flatMap(({ code }) => code ?? [])
   );
-  const admissionsOf = (code: string): Admission[] =>
-    mergeAdmissions([], earlier.get(code) ?? [], []);
   const records = tickets.map((ticket): TicketRecord => {
     const id = ticket.id ?? newId();
-    const code = ticket.code ?? newTicketCode();
     const isSale = ticket.source === "online" || ticket.source === "cash";
     return {
       id,
       eventId: event.id,
       ticketTypeId: ticket.ticketTypeId,
       guestId: ticket.guestId,
-      code,
+      code: ticket.code ?? newTicketCode(),
       source: ticket.source,
       amountPaidMinor: ticket.amountPaidMinor,
       currency: event.currency,
       paymentRef: ticket.paymentRef ?? null,
-      status: settleTicket({ status: "valid", admissions: admissionsOf(code) }).status,
       replacesTicketId: ticket.replacesTicketId ?? null,
       issuedAt: ticket.issuedAt ?? now,
       issuedBy: ticket.issuedBy ?? null,
+      closedAs: null,
       closedAt: null,
       closedAfterUse: 0,
       version: event.version,
@@ -113,14 +108,19 @@ export async function insertTickets(
     };
   });
   await insertMany(db, "tickets", records);
-  const admitted = records.map((record) => ({
-    ...record,
-    admissions: JSON.stringify(admissionsOf(record.code)),
-  }));
-  await publishTickets(write, await withGuests(db, admitted));
+  await publishTickets(write, await withGuests(db, records));
   await countChanges(
     write,
-    records.map(({ ticketTypeId, status }) => ({ ticketTypeId, from: null, to: status }))
+    records.map(({ ticketTypeId }) => ({ ticketTypeId, from: null, to: "valid" }))
+  );
+  await saveAdmissions(
+    write,
+    records.flatMap((record) => {
+      const found = earlier.get(record.code);
+      return found
+        ? { ...record, status: "valid", admissions: mergeAdmissions([], found, []) }
+        : [];
+    })
   );
   await countWaveSales(
     write,
@@ -132,13 +132,13 @@ export async function insertTickets(
 /** The ticket must have been read in this write, and be open. */
 export async function closeTicket(
   write: EventWrite,
-  { id, ticketTypeId, status: from }: Pick<TicketRecord, "id" | "ticketTypeId" | "status">,
+  { id, ticketTypeId, status: from }: Pick<GuestTicket, "id" | "ticketTypeId" | "status">,
   to: "refunded" | "void"
 ): Promise<void> {
   await write.db
     .updateTable("tickets")
     .set({
-      status: to,
+      closedAs: to,
       closedAt: write.now,
       closedAfterUse: from === "used" ? 1 : 0,
       refundPending: 0,

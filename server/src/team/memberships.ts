@@ -1,7 +1,7 @@
 import type { Invitation, Member, Membership } from "@event-organizer/core";
 import type { Context } from "../context";
 import { prepared } from "../db/prepared";
-import type { Db } from "../db/tables";
+import type { Db, MembershipRow } from "../db/tables";
 import { ApiError, notFound } from "../errors";
 import { type EventWrite, writeEvent } from "../events/write";
 import { newId } from "../ids";
@@ -25,13 +25,16 @@ const selectMembers = prepared((db, { eventId }: { eventId: string }) =>
   db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
-    .select(["users.id as userId", "users.displayName"])
+    .select(["users.id as userId", "users.displayName", "role", "status"])
     .where("eventId", "=", eventId)
     .orderBy("userId")
 );
 
 /** Former members too, since a check-in names who made it. */
-export function listMembers(db: Db, eventId: string): Promise<Member[]> {
+export function listMembers(
+  db: Db,
+  eventId: string
+): Promise<(Member & Pick<MembershipRow, "role" | "status">)[]> {
   return selectMembers(db, { eventId });
 }
 

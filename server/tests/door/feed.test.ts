@@ -81,8 +81,9 @@ test("a cursor that is not of this event's history starts the list afresh", asyn
   for (const since of [
     other.since,
     "nonsense",
-    crafted([2 ** 40, "a", 0, ""]),
-    crafted([1, "a", 0, "\0"]),
+    crafted([2 ** 40, "a", null]),
+    crafted([1, "a", [0, 1, "feed", 0, "\0"]]),
+    crafted([1, "a", [0, 1, "users", 0, ""]]),
   ]) {
     expect(await door.read({ since, wait: 12 })).toMatchObject({ reset: true, tickets: [{}, {}] });
   }
@@ -119,6 +120,24 @@ test("a held poll ends with a change of the event, a removal, a deletion or its 
   const deletion = await held(server, async () => outcomeOf(owner.get(await waitPath())));
   await bodyOf(owner.delete(path));
   expect(await deletion.reply).toBe("not_found");
+});
+
+test("doors that one scan wakes each get what their role and cursor allow", async () => {
+  const { event, tickets, door } = await stage(2);
+  const staff = doorOf(await addMember(server, owner, event, "door"), event);
+  const { cursor: since } = await door.read();
+  const polls = [
+    await held(server, () => door.read({ since, wait: 12 })),
+    await held(server, () => staff.read({ since, wait: 12, deviceId: "gate" })),
+    await held(server, () => door.read({ since, wait: 12, limit: 1 })),
+  ];
+  await door.results(...tickets.map((ticket) => scanOf(ticket, NOW)));
+  const [paid, hidden] = [{ amountPaidMinor: 2000 }, { amountPaidMinor: null, paymentRef: null }];
+  expect(await Promise.all(polls.map(({ reply }) => reply))).toMatchObject([
+    { tickets: [paid, paid], event: { role: "owner" }, more: false },
+    { tickets: [hidden, hidden], event: { role: "door" }, doors: [{ deviceId: "gate" }, {}] },
+    { tickets: [paid], more: true },
+  ]);
 });
 
 test("doors show each phone's name, queue and last contact", async () => {

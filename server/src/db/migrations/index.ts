@@ -2,11 +2,13 @@ import { type Kysely, Migrator } from "kysely";
 import type { Db } from "../tables";
 import { eventsAndDoor } from "./001-events-and-door";
 import { sales } from "./002-sales";
+import { checkIns } from "./003-check-ins";
 import type { ColumnTypes, Migrate } from "./columns";
 
 const MIGRATIONS: Record<string, Migrate> = {
   "001-events-and-door": eventsAndDoor,
   "002-sales": sales,
+  "003-check-ins": checkIns,
 };
 
 /** Kysely holds an advisory lock on PostgreSQL, so processes that start together migrate once. */
