@@ -106,7 +106,7 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
       const outcome = await scan(engine, eventId, input, manual);
       if (outcome.kind === "verdict") {
         sync.queued();
-        state.announce("records");
+        state.announceScan();
       }
       return outcome;
     },

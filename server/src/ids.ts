@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from "node:crypto";
+import { hash, randomBytes, randomInt } from "node:crypto";
 
 const base36 = (value: number, width: number): string => value.toString(36).padStart(width, "0");
 
@@ -23,5 +23,5 @@ export function newSecret(bytes = 24): string {
 }
 
 export function sha256(text: string): string {
-  return createHash("sha256").update(text).digest("hex");
+  return hash("sha256", text);
 }

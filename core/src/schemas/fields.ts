@@ -36,6 +36,8 @@ export const idField = z.string().min(1).max(64).refine(isStorable, UNSTORABLE_M
 /** ISO 8601 also allows a time without seconds, and offsets such as +0200 and +02. */
 const SHORTENED_TIME = /(T\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d):?(\d\d)?)$/;
 
+const UTC_MILLISECONDS = /\.\d{3}Z$/;
+
 function inFull(instant: string): string {
   if (instant.endsWith("Z") && instant.length >= "0000-00-00T00:00:00Z".length) return instant;
   return instant.replace(
@@ -51,7 +53,7 @@ export const instantField = z
   .overwrite(inFull)
   .check(z.iso.datetime({ offset: true, abort: true, error: "Choose a date and time" }))
   .refine((value) => value >= "1970" && value < "9000", { error: "Check the year", abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => (UTC_MILLISECONDS.test(value) ? value : new Date(value).toISOString()));
 
 export const dateField = z.iso.date("Write the date as YYYY-MM-DD");
 

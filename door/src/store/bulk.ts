@@ -7,19 +7,22 @@ const MOST_ROWS = 512;
  * Binding them takes half the time of having SQLite parse them from JSON. `params` are for
  * placeholders that come before the table.
  */
-export async function overRows(
+export async function overRows<Item>(
   sql: Sql,
   statement: (table: string) => string,
   params: SqlValue[],
-  rows: readonly SqlValue[][]
+  items: readonly Item[],
+  toRow: (item: Item) => SqlValue[]
 ): Promise<void> {
-  const blank = (rows[0] ?? []).map(() => null);
-  const placeholders = `(${blank.map(() => "?")})`;
-  for (let from = 0; from < rows.length; from += MOST_ROWS) {
+  for (let from = 0; from < items.length; from += MOST_ROWS) {
+    // Rows are made only now, so that the garbage collector never has a whole page's to keep.
+    const rows = items.slice(from, from + MOST_ROWS).map(toRow);
     // Blank rows fill up to a power of two, so that few statements have to stay prepared.
-    const length = Math.min(MOST_ROWS, 2 ** Math.ceil(Math.log2(rows.length - from)));
+    const length = 2 ** Math.ceil(Math.log2(rows.length));
+    const blank = (rows[0] ?? []).map(() => null);
     const bound = [...params];
-    for (let index = from; index < from + length; index++) bound.push(...(rows[index] ?? blank));
+    for (let index = 0; index < length; index++) bound.push(...(rows[index] ?? blank));
+    const placeholders = `(${blank.map(() => "?")})`;
     const values = placeholders + `,${placeholders}`.repeat(length - 1);
     await sql.query(statement(`(SELECT * FROM (VALUES ${values}) WHERE column1 NOT NULL)`), bound);
   }

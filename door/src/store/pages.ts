@@ -7,7 +7,6 @@ import {
   type TicketRow,
   unpackTicket,
 } from "@event-organizer/core";
-import type { SqlValue } from "../ports";
 import { overRows } from "./bulk";
 import type { Transaction } from "./database";
 import type { List } from "./lists";
@@ -21,7 +20,12 @@ async function lastKey(tx: Transaction): Promise<number> {
 }
 
 /** Returns how many of them are new. */
-async function saveTickets(tx: Transaction, list: List, rows: SqlValue[][]): Promise<number> {
+async function saveTickets(
+  tx: Transaction,
+  copy: Copy,
+  list: List,
+  rows: TicketRow[]
+): Promise<number> {
   const part = Math.floor(list.total / PART_TICKETS);
   const before = await lastKey(tx);
   await overRows(
@@ -32,7 +36,15 @@ async function saveTickets(tx: Transaction, list: List, rows: SqlValue[][]): Pro
       SET search = excluded.search, digits = excluded.digits, data = excluded.data
       WHERE data <> excluded.data`,
     [list.id, part],
-    rows
+    rows,
+    (row) => {
+      const { id, code, guestId, guestName, guestEmail, guestPhone } = unpackTicket(
+        row,
+        copy.eventId
+      );
+      const search = searchText(guestName, guestEmail);
+      return [id, code, guestId, search, phoneDigits(guestPhone), JSON.stringify(row.slice(0, -1))];
+    }
   );
   const added = (await lastKey(tx)) - before;
   if (added > 0) {
@@ -58,12 +70,8 @@ function saveServerStates(tx: Transaction, list: List, tickets: ServerState[]): 
       ON CONFLICT DO UPDATE
       SET status = excluded.status, conflict = excluded.conflict, admissions = excluded.admissions`,
     [list.id],
-    tickets.map((ticket) => [
-      ticket.id,
-      ticket.status,
-      conflictKey(ticket),
-      JSON.stringify(ticket.admissions),
-    ])
+    tickets,
+    (ticket) => [ticket.id, ticket.status, conflictKey(ticket), JSON.stringify(ticket.admissions)]
   );
 }
 
@@ -73,12 +81,12 @@ function isOwn(code: string): string {
     OR EXISTS (SELECT 1 FROM undos u WHERE event_id = ? AND u.code = ${code}))`;
 }
 
-async function ownCodes(tx: Transaction, { eventId }: Copy, tickets: Ticket[]): Promise<string[]> {
-  // SQLite tests the first condition once, which spares a new phone the rest.
+async function ownCodes(tx: Transaction, { eventId }: Copy, rows: TicketRow[]): Promise<string[]> {
+  const hasOwn = await tx.query("SELECT 1 FROM scans UNION ALL SELECT 1 FROM undos LIMIT 1");
+  if (hasOwn.length === 0) return [];
   const own = await tx.query<{ code: string }>(
-    `SELECT value AS code FROM json_each(?)
-    WHERE EXISTS (SELECT 1 FROM scans UNION ALL SELECT 1 FROM undos) AND ${isOwn("value")}`,
-    [JSON.stringify(tickets.map(({ code }) => code)), eventId, eventId]
+    `SELECT value AS code FROM json_each(?) WHERE ${isOwn("value")}`,
+    [JSON.stringify(rows.map(([, code]) => code)), eventId, eventId]
   );
   return own.map(({ code }) => code);
 }
@@ -95,22 +103,11 @@ export async function storeRows(
   rows: TicketRow[]
 ): Promise<void> {
   if (rows.length === 0) return;
-  const tickets = rows.map((row) => unpackTicket(row, copy.eventId));
-  const columns = tickets.map((ticket, index) => [
-    ticket.id,
-    ticket.code,
-    ticket.guestId,
-    searchText(ticket.guestName, ticket.guestEmail),
-    phoneDigits(ticket.guestPhone),
-    JSON.stringify(rows[index]?.slice(0, -1)),
-  ]);
-  const areAllNew = (await saveTickets(tx, list, columns)) === rows.length;
-  await saveServerStates(
-    tx,
-    list,
-    areAllNew ? tickets.filter((ticket) => !isUntouched(ticket)) : tickets
-  );
-  await restate(tx, copy, await ownCodes(tx, copy, tickets));
+  const areAllNew = (await saveTickets(tx, copy, list, rows)) === rows.length;
+  const unpack = (row: TicketRow): Ticket => unpackTicket(row, copy.eventId);
+  const withState = areAllNew ? rows.filter((row) => !isUntouched(unpack(row))) : rows;
+  await saveServerStates(tx, list, withState.map(unpack));
+  await restate(tx, copy, await ownCodes(tx, copy, rows));
 }
 
 /** Most are of open tickets that this phone never met, and those need not be read. */

@@ -101,19 +101,17 @@ export function conflictKey(ticket: Parameters<typeof conflictsOf>[0]): string |
 
 /** Brings the derived columns into line with each `ticket`. */
 export function storeStates(tx: Transaction, tickets: StoredTicket[]): Promise<void> {
-  const changes = tickets.flatMap(({ key, listId, ticket, status, conflict }) => {
-    const next = conflictKey(ticket);
-    return ticket.status === status && next === conflict
-      ? []
-      : [[key, listId, ticket.status, next]];
-  });
+  const changed = tickets.filter(
+    ({ ticket, status, conflict }) => ticket.status !== status || conflictKey(ticket) !== conflict
+  );
   return overRows(
     tx,
     (table) => `INSERT INTO states (ticket, list_id, status, conflict)
       SELECT * FROM ${table} WHERE true
       ON CONFLICT DO UPDATE SET status = excluded.status, conflict = excluded.conflict`,
     [],
-    changes
+    changed,
+    ({ key, listId, ticket }) => [key, listId, ticket.status, conflictKey(ticket)]
   );
 }
 

@@ -48,7 +48,7 @@ export class Loop {
     let failures = 0;
     while (!this.isStopping) {
       this.isWoken = false;
-      this.round = new AbortController();
+      if (this.round.signal.aborted) this.round = new AbortController();
       let restMs: number | null;
       try {
         restMs = await this.job.run(this.round.signal, failures > 0);

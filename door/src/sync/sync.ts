@@ -124,10 +124,11 @@ export class Sync {
 
   refreshEvents(): Promise<void> {
     return this.call("events", undefined, async (connection) => {
-      const countBefore = this.engine.events.all().length;
+      const { events } = this.engine;
+      const known = new Set(events.all().map(({ id }) => id));
       await refreshEvents(this.engine, connection);
       // Scans that another user left on the phone wait until the event is this user's too.
-      if (this.engine.events.all().length !== countBefore) this.reportSoon();
+      if (events.all().some(({ id }) => !known.has(id))) this.reportSoon();
       this.heard("events");
       this.eventsChanged();
     });

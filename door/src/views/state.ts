@@ -41,6 +41,7 @@ export class StateView {
   private readonly listeners = new Set<() => void>();
   private revision = 0;
   private isQueued = false;
+  private cancelPostponed: (() => void) | null = null;
   private reading: Promise<void> = Promise.resolve();
 
   constructor(
@@ -59,7 +60,9 @@ export class StateView {
   }
 
   announce(change: "records" | "status"): void {
-    if (change === "records") this.revision++;
+    if (change === "records" || this.cancelPostponed) this.revision++;
+    this.cancelPostponed?.();
+    this.cancelPostponed = null;
     if (this.isQueued) return;
     this.isQueued = true;
     this.reading = this.engine.database.alone(PRIORITY.sync, (sql) => this.read(sql));
@@ -67,7 +70,13 @@ export class StateView {
     this.reading.catch(() => {});
   }
 
+  /** A scan's banner and its upload go ahead of the counters. */
+  announceScan(): void {
+    this.cancelPostponed ??= this.engine.clock.after(0, () => this.announce("records"));
+  }
+
   async settled(): Promise<DoorState> {
+    if (this.cancelPostponed) this.announce("records");
     await this.reading;
     return this.get();
   }

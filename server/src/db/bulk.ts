@@ -83,24 +83,23 @@ function matchesOne(columns: string[], row: Key[]): Condition {
   return sql`${refs(columns)} = (${sql.join(row)})`;
 }
 
-function matchesMany(columns: string[], json: string, cells: string): Condition {
-  return sql`${refs(columns)} in (${overRows(`select ${cells} from ${ROWS}`, json)})`;
+/** `lead` is the value that all rows have in the first column, if they share one. */
+function matchesMany(columns: string[], json: string, cells: string, lead?: string): Condition {
+  const shared = lead === undefined ? sql`` : sql`cast(${lead} as text),`;
+  return sql`${refs(columns)} in (select ${shared} ${overRows(`${cells} from ${ROWS}`, json)})`;
 }
 
-function matchesAny(columns: string[], rows: Key[][]): Condition {
-  const [first] = rows;
-  if (!first) return sql`false`;
-  if (rows.length === 1) return matchesOne(columns, first);
-  const { json, cells } = pack(rows);
-  return matchesMany(columns, json, cells.join());
+function matchesAny(columns: string[], values: readonly Key[], lead?: string): Condition {
+  const [value] = values;
+  if (value === undefined) return sql`false`;
+  if (values.length === 1) return matchesOne(columns, lead === undefined ? [value] : [lead, value]);
+  const { json, cells } = pack(values.map((each) => [each]));
+  return matchesMany(columns, json, cells.join(), lead);
 }
 
 /** `column in (values)` for any number of values, none included. */
 export function isAmong(column: string, values: readonly Key[]): Condition {
-  return matchesAny(
-    [column],
-    values.map((value) => [value])
-  );
+  return matchesAny([column], values);
 }
 
 function withEvent(column: string): string[] {
@@ -112,10 +111,7 @@ function withEvent(column: string): string[] {
  * of its own, PostgreSQL reads all its rows whenever its statistics take the event for a small one.
  */
 export function isAmongInEvent(eventId: string, column: string, values: readonly Key[]): Condition {
-  return matchesAny(
-    withEvent(column),
-    values.map((value) => [eventId, value])
-  );
+  return matchesAny(withEvent(column), values, eventId);
 }
 
 /** A `prepared` query around `isAmongInEvent`. */
@@ -127,14 +123,14 @@ export function lookupInEvent<Row>(
   const one = prepared((db, { eventId, value }: { eventId: string; value: Key }) =>
     build(db, matchesOne(columns, [eventId, value]))
   );
-  const many = prepared((db, { json }: { json: string }, cells) =>
-    build(db, matchesMany(columns, json, cells))
+  const many = prepared((db, { eventId, json }: { eventId: string; json: string }, cells) =>
+    build(db, matchesMany(columns, json, cells, eventId))
   );
   return async (db, eventId, values) => {
     const [value] = values;
     if (value === undefined) return [];
     if (values.length === 1) return one(db, { eventId, value });
-    const { json, cells } = pack(values.map((each) => [eventId, each]));
-    return many(db, { json }, cells.join());
+    const { json, cells } = pack(values.map((each) => [each]));
+    return many(db, { eventId, json }, cells.join());
   };
 }

@@ -17,6 +17,7 @@ export interface PageRequest {
 export interface Page {
   ticketRows: Buffer[];
   checkIns: Buffer[];
+  count: number;
   /** Null when nothing follows. */
   rest: Pass | null;
 }
@@ -86,8 +87,8 @@ export async function readPage(db: Db, event: EventRow, request: PageRequest): P
     if (found?.json) (isWhole ? ticketRows : checkIns).push(found.json);
     count -= found?.count ?? 0;
     const [next] = count === 0 ? await selectNext(db, range, pass.table) : [];
-    if (next) return { ticketRows, checkIns, rest: { ...pass, next } };
+    if (next) return { ticketRows, checkIns, count: limit, rest: { ...pass, next } };
   }
   const rest = event.shownVersion > until ? startPass(until, event.version) : null;
-  return { ticketRows, checkIns, rest };
+  return { ticketRows, checkIns, count: limit - count, rest };
 }

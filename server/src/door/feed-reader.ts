@@ -17,7 +17,7 @@ export interface FeedRequest {
   given: Cursor | null;
 }
 
-export interface Reading extends Omit<Page, "rest"> {
+export interface Reading extends Pick<Page, "ticketRows" | "checkIns"> {
   about: Omit<Feed, "tickets">;
 }
 
@@ -47,7 +47,17 @@ async function readAll(db: Db, eventId: string, group: Asked[], now: number): Pr
     doors: await listDoors(db, eventId),
     members: team.map(({ userId, displayName }) => ({ userId, displayName })),
   }));
-  const pages = new Map<string, Page>();
+  const lastPages = new Map<string, Page>();
+
+  /** Each phone has its own limit, but all those that a last page fits can have it. */
+  async function readOrShare(wanted: PageRequest): Promise<Page> {
+    const key = JSON.stringify({ ...wanted, limit: null });
+    const shared = lastPages.get(key);
+    if (shared && shared.count <= wanted.limit) return shared;
+    const page = await readPage(db, event, wanted);
+    if (!page.rest) lastPages.set(key, page);
+    return page;
+  }
 
   async function readOne({ userId, query, given, onlyNews }: Asked): Promise<Outcome> {
     const member = team.find((each) => each.userId === userId);
@@ -55,15 +65,12 @@ async function readAll(db: Db, eventId: string, group: Asked[], now: number): Pr
     const cursor = given && isKnown(given.head) ? given : null;
     if (onlyNews && cursor && event.shownVersion <= cursor.head.version) return null;
 
-    const wanted: PageRequest = {
+    const page = await readOrShare({
       from: cursor?.pass ?? startPass(cursor?.head.version ?? 0, event.version),
       limit: query.limit,
       withAmounts: may(member.role, "seeFigures"),
       allWhole: query.format === "objects",
-    };
-    const key = JSON.stringify(wanted);
-    const page = pages.get(key) ?? (await readPage(db, event, wanted));
-    pages.set(key, page);
+    });
     const { stock, doors, members } = await readShared();
     const about = {
       cursor: writeCursor({ head: event, pass: page.rest }),

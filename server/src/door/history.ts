@@ -33,7 +33,7 @@ export interface Cursor {
 }
 
 const versionField = z.int32().min(0);
-const markSchema = z.tuple([versionField, idField]);
+const markSchema = z.compile(z.tuple([versionField, idField]));
 const passSchema = z.tuple([
   versionField,
   versionField,
@@ -41,7 +41,7 @@ const passSchema = z.tuple([
   versionField,
   idField.or(z.literal("")),
 ]);
-const cursorSchema = z.tuple([versionField, idField, passSchema.nullable()]);
+const cursorSchema = z.compile(z.tuple([versionField, idField, passSchema.nullable()]));
 
 export function writeMark({ version, token }: Head): string {
   return encodeOpaque([version, token]);

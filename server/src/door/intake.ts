@@ -26,10 +26,11 @@ export function createIntake(
 
   async function drain(eventId: string, queue: Waiting[]): Promise<void> {
     while (queue.length > 0) {
-      await nextTurn();
       const group = takeGroup(queue);
       try {
         const receipts = await receiveUploads(context, eventId, group);
+        // The doors that this commit woke hear first: a receipt is not urgent, a used ticket is.
+        await nextTurn();
         group.forEach(({ resolve, reject }, index) => {
           const receipt = receipts.get(index);
           if (receipt) resolve(receipt);

@@ -1,9 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
 import { prepared } from "../db/prepared";
 import type { Db, EventRow } from "../db/tables";
 import { notFound } from "../errors";
-import { newSecret } from "../ids";
 
 export interface EventWrite {
   /** The transaction. */
@@ -22,7 +22,7 @@ export function feedTopic(eventId: string): string {
 }
 
 export function newHistoryToken(): string {
-  return newSecret(9);
+  return randomUUID();
 }
 
 type Step = Pick<EventRow, "id" | "version" | "token">;

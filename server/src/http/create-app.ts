@@ -78,6 +78,11 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
     crossOriginOpenerPolicy: false,
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
+    // These four speak to Internet Explorer, Flash or links to other sites, and cost every call.
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   app.addHook("onRequest", (request, reply, done) =>
     setSafeHeaders(request.raw, reply.raw, () => done())
