@@ -1,4 +1,4 @@
-import type { Event, FeedQuery, Receipt, RowFeed, Upload } from "@event-organizer/core";
+import type { Bulletin, Event, FeedQuery, Receipt, RowFeed, Upload } from "@event-organizer/core";
 
 export type SqlValue = string | number | null;
 
@@ -13,12 +13,14 @@ export interface Sql {
   query<Row = never>(statement: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
-export type PageRequest = Omit<FeedQuery, "format">;
+export type PageRequest = Omit<FeedQuery, "format" | "brief">;
 
 /** The server, as one signed-in user. Every failure is an `ApiFailure`. */
 export interface DoorApi {
   listEvents(signal: AbortSignal): Promise<Event[]>;
   readFeed(eventId: string, request: PageRequest, signal: AbortSignal): Promise<RowFeed>;
+  /** The same call, for a phone that holds the page before. */
+  readNews(eventId: string, request: PageRequest, signal: AbortSignal): Promise<RowFeed | Bulletin>;
   sendScans(eventId: string, upload: Upload, signal: AbortSignal): Promise<Receipt>;
 }
 

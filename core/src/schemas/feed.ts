@@ -11,6 +11,8 @@ export const feedQuerySchema = z.object({
   deviceId: idField.optional(),
   /** `rows` sends each ticket as an array. */
   format: z.enum(["objects", "rows"]).default("objects"),
+  /** Lets a held poll end with a `Bulletin`. */
+  brief: z.stringbool().optional(),
 });
 export type FeedQuery = z.output<typeof feedQuerySchema>;
 
@@ -50,3 +52,12 @@ export const rowFeedSchema = feedSchema.extend({
     .describe("The id and all admissions of each ticket of which nothing else has changed"),
 });
 export type RowFeed = z.infer<typeof rowFeedSchema>;
+
+/** What one upload changed, when that is all that has changed since the poll's cursor. */
+export const bulletinSchema = rowFeedSchema
+  .pick({ checkIns: true, cursor: true, serverTime: true })
+  .extend({
+    arrivedSince: z.number().describe("To be added to the event's `arrived`"),
+    senders: z.array(doorStatusSchema).describe("These replace their entries in `doors`"),
+  });
+export type Bulletin = z.infer<typeof bulletinSchema>;

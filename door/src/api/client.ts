@@ -16,7 +16,7 @@ export type Call = Omit<AxiosRequestConfig, "signal"> & { signal?: AbortSignal }
 
 export interface ApiClient {
   /** A call whose reply has a body, which must fit the schema. */
-  read<T>(schema: z.ZodType<T>, call: Call): Promise<T>;
+  read<T>(schema: z.ZodType<T, T>, call: Call): Promise<T>;
   /** A call that answers 204. */
   send(call: Call): Promise<void>;
 }
@@ -70,9 +70,9 @@ export function createApiClient(options: ClientOptions): ApiClient {
 
   return {
     async read(schema, call) {
-      const reply = schema.safeParse((await succeed(call)).data);
-      if (!reply.success) throw unreadable();
-      return reply.data;
+      const { data } = await succeed(call);
+      if (!schema.validate(data)) throw unreadable();
+      return data;
     },
     async send(call) {
       if ((await succeed(call)).status !== 204) throw unreadable();

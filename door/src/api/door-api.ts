@@ -1,10 +1,16 @@
-import { eventListSchema, receiptSchema, rowFeedSchema } from "@event-organizer/core";
+import {
+  bulletinSchema,
+  eventListSchema,
+  receiptSchema,
+  rowFeedSchema,
+} from "@event-organizer/core";
 import { z } from "zod";
 import type { DoorApi } from "../ports";
 import type { ApiClient } from "./client";
 
 // Where code cannot be generated, as under the web app's content policy, these stay as they are.
 const pageSchema = z.compile(rowFeedSchema);
+const newsSchema = z.compile(bulletinSchema.or(rowFeedSchema));
 const answerSchema = z.compile(receiptSchema);
 
 export function eventPath(eventId: string): string {
@@ -19,6 +25,12 @@ export function createDoorApi(client: ApiClient): DoorApi {
       client.read(pageSchema, {
         url: `${eventPath(eventId)}/tickets`,
         params: { ...request, format: "rows" },
+        signal,
+      }),
+    readNews: (eventId, request, signal) =>
+      client.read(newsSchema, {
+        url: `${eventPath(eventId)}/tickets`,
+        params: { ...request, format: "rows", brief: true },
         signal,
       }),
     sendScans: (eventId, data, signal) =>

@@ -7,6 +7,7 @@ import { advanceList, type List, listsOf, startFreshList, sweepDroppedLists } fr
 import { storeCheckIns, storeRows } from "../store/pages";
 import { openQueue, requeueWaitingUndos } from "../store/queue";
 import { dropEvent } from "./event-list";
+import { Feed } from "./feed";
 import { PageSize } from "./page-size";
 
 interface Fetched {
@@ -31,11 +32,14 @@ function changesIn({ tickets, checkIns }: RowFeed): number {
 /** Keeps an event's ticket copy level with the server's feed. */
 export class Downloader {
   private readonly pageSize = new PageSize();
+  private readonly feed: Feed;
 
   constructor(
     private readonly engine: Engine,
     private readonly listener: DownloadListener
-  ) {}
+  ) {
+    this.feed = new Feed(engine.clock);
+  }
 
   /** With `wait`, a copy that is already level waits up to that many seconds for a change. */
   async catchUp(connection: Connection, eventId: string, wait = 0): Promise<void> {
@@ -107,7 +111,7 @@ export class Downloader {
   }
 
   private async fetch(
-    { api, signal }: Connection,
+    connection: Connection,
     eventId: string,
     cursor: string | null,
     wait: number
@@ -117,7 +121,7 @@ export class Downloader {
     const sentAt = clock.now();
     const { deviceId } = phone.record;
     const request = { since: cursor ?? undefined, limit: this.pageSize.limit, wait, deviceId };
-    const page = await api.readFeed(eventId, request, signal);
+    const page = await this.feed.read(connection, eventId, request);
     const receivedAt = clock.now();
     this.listener.onPage();
     return { page, sentAt, receivedAt, due };

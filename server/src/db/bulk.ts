@@ -38,22 +38,32 @@ function overRows<T>(text: string, json: string): RawBuilder<T> {
 
 const runOverRows = prepared((_, { json }: { json: string }, text) => overRows(text, json));
 
-export async function insertMany<T extends keyof Tables>(
+/** A scan mostly comes alone, and is then quicker to bind than to send as JSON. */
+const insertOne = prepared((_, row: Record<string, unknown>, parts) => {
+  const [head, columns, ending] = JSON.parse(parts) as [string, string[], string];
+  const values = columns.map((column) => row[column]);
+  return sql`${sql.raw(head)} values (${sql.join(values)}) ${sql.raw(ending)}`;
+});
+
+/** `ending` may be a conflict clause, and a `returning` one whose rows are of type `Returned`. */
+export async function insertMany<T extends keyof Tables, Returned = never>(
   db: Db,
   into: T,
   rows: readonly Insertable<Tables[T]>[],
-  onConflict = ""
-): Promise<void> {
+  ending = ""
+): Promise<Returned[]> {
   const [first] = rows;
-  if (!first) return;
+  if (!first) return [];
   const columns = Object.keys(first);
+  const head = `insert into "${into}" ("${columns.join('","')}")`;
+  if (rows.length === 1)
+    return (await insertOne(db, first, JSON.stringify([head, columns, ending]))) as Returned[];
   const { json, cells } = pack(
     rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]))
   );
   // SQLite would take the "on" of a conflict clause for a join's without the "where".
-  const text = `insert into "${into}" ("${columns.join('","')}")
-    select ${cells} from ${ROWS} where true ${onConflict}`;
-  await runOverRows(db, { json }, text);
+  const text = `${head} select ${cells} from ${ROWS} where true ${ending}`;
+  return (await runOverRows(db, { json }, text)) as Returned[];
 }
 
 export async function updateMany<T extends keyof Tables>(

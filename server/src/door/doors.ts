@@ -12,10 +12,11 @@ const NOTE_CONTACT_AFTER_MS = 10 * SECOND;
 const KEEP_WHAT_IS_NOT_SAID = `on conflict ("eventId", "deviceId") do update set
   "lastSeenAt" = excluded."lastSeenAt",
   name = coalesce(excluded.name, doors.name),
-  pending = coalesce(excluded.pending, doors.pending)`;
+  pending = coalesce(excluded.pending, doors.pending)
+  returning "deviceId", name, "lastSeenAt", coalesce(pending, 0) as pending`;
 
-/** Takes one event's contacts, oldest first. */
-export async function noteContacts(db: Db, contacts: readonly DoorRow[]): Promise<void> {
+/** Takes one event's contacts, oldest first, and returns those doors as they now stand. */
+export function noteContacts(db: Db, contacts: readonly DoorRow[]): Promise<DoorStatus[]> {
   const latest = new Map<string, DoorRow>();
   for (const contact of contacts) {
     const earlier = latest.get(contact.deviceId);
@@ -27,7 +28,7 @@ export async function noteContacts(db: Db, contacts: readonly DoorRow[]): Promis
   }
   // In one order for all writers, or two of them could deadlock.
   const rows = [...latest.values()].sort((a, b) => (a.deviceId < b.deviceId ? -1 : 1));
-  await insertMany(db, "doors", rows, KEEP_WHAT_IS_NOT_SAID);
+  return insertMany(db, "doors", rows, KEEP_WHAT_IS_NOT_SAID);
 }
 
 /** Doors that still hold scans are the last to be dropped. */

@@ -4,8 +4,9 @@ import { feedTopic } from "../events/write";
 import { withCaller } from "./doors";
 import { FeedReader, type Reading } from "./feed-reader";
 import { readCursor } from "./history";
+import { UploadNews } from "./upload-news";
 
-type ReadFeed = (eventId: string, userId: string, query: FeedQuery) => Promise<Buffer>;
+type ReadFeed = (eventId: string, userId: string, query: FeedQuery) => Promise<Buffer | string>;
 
 function asObjects(rows: Buffer, eventId: string): Buffer {
   const tickets = (JSON.parse(`[${rows}]`) as TicketRow[]).map((row) => unpackTicket(row, eventId));
@@ -38,9 +39,15 @@ export function createFeed(context: Context): ReadFeed {
     const seenAt = clock.now();
     const given = query.since ? readCursor(query.since) : null;
     const request = { eventId, userId, query, given };
+    const readNews = async (note: unknown): Promise<UploadNews | Reading | null> =>
+      note instanceof UploadNews && query.brief && given && note.isAllSince(given.head, query.limit)
+        ? note
+        : reader.readNews(request);
     const mayWait = given?.pass === null && query.wait > 0;
     const hold = { topic: feedTopic(eventId), seconds: query.wait };
-    const news = mayWait ? await wakeups.hold(hold, () => reader.readNews(request), Boolean) : null;
+    const news = mayWait ? await wakeups.hold(hold, readNews, Boolean) : null;
+    if (news instanceof UploadNews) return news.toBulletin();
+
     const reading = news ?? (await reader.read(request));
     const { deviceId } = query;
     const { about } = reading;

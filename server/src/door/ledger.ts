@@ -10,7 +10,12 @@ import {
 import { insertMany, lookupInEvent, updateMany } from "../db/bulk";
 import type { ScanRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
-import { type DoorTicket, readDoorTickets, saveAdmissions } from "../store/admissions";
+import {
+  type DoorTicket,
+  readDoorTickets,
+  saveAdmissions,
+  type Settled,
+} from "../store/admissions";
 import { toAdmission } from "../store/ticket-view";
 
 const selectScans = lookupInEvent("id", (db, isWanted) =>
@@ -69,8 +74,8 @@ export class Ledger {
     return null;
   }
 
-  /** Stores the changes and settles their tickets. Returns whether any ticket changed. */
-  async save(): Promise<boolean> {
+  /** Stores the changes and settles their tickets. */
+  async save(): Promise<Settled> {
     const { db } = this.write;
     await this.#readTickets();
     await insertMany(db, "scans", [...this.#added]);
@@ -91,8 +96,7 @@ export class Ledger {
     for (const [ticket, admissions] of news) {
       ticket.admissions = mergeAdmissions(admissions, ticket.admissions, []);
     }
-    await saveAdmissions(this.write, [...news.keys()]);
-    return news.size > 0;
+    return saveAdmissions(this.write, [...news.keys()]);
   }
 
   /** After `save`. Null for a scan that was not taken. */

@@ -1,4 +1,5 @@
 import {
+  bulletinSchema,
   feedQuerySchema,
   feedSchema,
   receiptSchema,
@@ -6,6 +7,7 @@ import {
   uploadSchema,
 } from "@event-organizer/core";
 import type { FastifyReply } from "fastify";
+import { z } from "zod";
 import { idParams, type Routes } from "../http/api";
 import { createFeed } from "./feed";
 import { createIntake } from "./intake";
@@ -21,7 +23,7 @@ export const doorRoutes: Routes = (api, context) => {
       schema: {
         params: idParams,
         querystring: feedQuerySchema,
-        response: { 200: feedSchema.or(rowFeedSchema) },
+        response: { 200: z.union([feedSchema, rowFeedSchema, bulletinSchema]) },
       },
     },
     async ({ params, userId, query }, reply) => {

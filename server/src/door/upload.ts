@@ -1,5 +1,6 @@
 import {
   DAY,
+  type DoorStatus,
   isMalformed,
   may,
   type ParsedUpload,
@@ -17,6 +18,7 @@ import { notMember } from "../team/access";
 import { noteContacts } from "./doors";
 import { readMark, recall, writeMark } from "./history";
 import { Ledger } from "./ledger";
+import { UploadNews } from "./upload-news";
 
 const FORMER_MEMBERS_GRACE_MS = 7 * DAY;
 
@@ -102,11 +104,10 @@ function enter(
   });
 }
 
-async function acknowledge(
+function noteSenders(
   { db, event, now }: Scene,
-  accepted: Map<number, Accepted>,
-  outcomeOf: (index: number) => Outcome | undefined
-): Promise<Map<number, Receipt>> {
+  accepted: Map<number, Accepted>
+): Promise<DoorStatus[]> {
   const contacts = [...accepted.values()]
     .filter(({ hasAccess }) => hasAccess)
     .map(({ upload: { deviceId, deviceName, pending } }) => ({
@@ -116,8 +117,14 @@ async function acknowledge(
       lastSeenAt: now,
       pending: pending ?? null,
     }));
-  await noteContacts(db, contacts);
+  return noteContacts(db, contacts);
+}
 
+async function acknowledge(
+  { db, event, now }: Scene,
+  accepted: Map<number, Accepted>,
+  outcomeOf: (index: number) => Outcome | undefined
+): Promise<Map<number, Receipt>> {
   const marks = [...accepted].map(([index, { upload }]) => ({
     index,
     isGiven: Boolean(upload.mark),
@@ -160,11 +167,9 @@ export async function receiveUploads(
   if (sent.every((one) => sizeOf(one) === 0)) {
     const { db, clock } = context;
     const heartbeat = { db, event: await readEventRow(db, eventId), now: toInstant(clock.now()) };
-    return acknowledge(
-      heartbeat,
-      await accept(db, heartbeat.event, sent, heartbeat.now),
-      () => undefined
-    );
+    const accepted = await accept(db, heartbeat.event, sent, heartbeat.now);
+    await noteSenders(heartbeat, accepted);
+    return acknowledge(heartbeat, accepted, () => undefined);
   }
   return writeEvent(context, eventId, async (write) => {
     const accepted = await accept(write.db, write.event, sent, write.now);
@@ -172,7 +177,9 @@ export async function receiveUploads(
     const outcomes = new Map(
       [...accepted].map(([index, one]) => [index, enter(ledger, write, one)])
     );
-    write.quiet = !(await ledger.save());
+    const settled = await ledger.save();
+    write.quiet = settled.tickets.length === 0;
+    write.note = new UploadNews(write, settled, await noteSenders(write, accepted));
     return acknowledge(write, accepted, (index) => outcomes.get(index)?.());
   });
 }

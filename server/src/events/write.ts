@@ -13,6 +13,8 @@ export interface EventWrite {
   now: string;
   /** Set it when nothing that the feed shows has changed, so that no door is woken. */
   quiet: boolean;
+  /** For the doors that this write wakes. */
+  note?: unknown;
   /** Further topics to wake after the commit. */
   wakes: Set<string>;
 }
@@ -53,20 +55,18 @@ export async function writeEvent<T>(
   eventId: string,
   work: (write: EventWrite) => Promise<T>
 ): Promise<T> {
-  const wakes = new Set<string>();
-  const result = await context.db.transaction().execute(async (db) => {
+  const { write, result } = await context.db.transaction().execute(async (db) => {
     const [event] = await raiseVersion(db, { id: eventId, token: newHistoryToken() });
     if (!event) throw notFound("event");
     await recordHistory(db, event);
 
-    const write = { db, event, now: toInstant(context.clock.now()), quiet: false, wakes };
-    const outcome = await work(write);
-    if (!write.quiet) {
-      await markShown(db, event);
-      wakes.add(feedTopic(eventId));
-    }
-    return outcome;
+    const now = toInstant(context.clock.now());
+    const open: EventWrite = { db, event, now, quiet: false, wakes: new Set() };
+    const outcome = await work(open);
+    if (!open.quiet) await markShown(db, event);
+    return { write: open, result: outcome };
   });
-  for (const topic of wakes) context.wakeups.wake(topic);
+  if (!write.quiet) context.wakeups.wake(feedTopic(eventId), write.note);
+  for (const topic of write.wakes) context.wakeups.wake(topic);
   return result;
 }

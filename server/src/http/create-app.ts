@@ -52,6 +52,8 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line at most, so it needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 2 * MINUTE,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,

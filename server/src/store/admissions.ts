@@ -12,6 +12,12 @@ export interface DoorTicket extends Pick<
   admissions: Admission[];
 }
 
+export interface Settled {
+  tickets: readonly DoorTicket[];
+  /** How far the event's count of arrivals moved. */
+  arrived: number;
+}
+
 const REPLACE_EARLIER = `on conflict ("ticketId") do update set
   version = excluded.version, status = excluded.status, admissions = excluded.admissions`;
 
@@ -37,7 +43,7 @@ export async function readDoorTickets(
 export async function saveAdmissions(
   write: EventWrite,
   tickets: readonly DoorTicket[]
-): Promise<void> {
+): Promise<Settled> {
   const { db, event } = write;
   const settled = tickets.map((ticket) => ({ ticket, status: settleTicket(ticket).status }));
   const rows = settled.map(({ ticket, status }) => ({
@@ -50,7 +56,7 @@ export async function saveAdmissions(
   }));
   rows.sort((a, b) => (a.ticketId < b.ticketId ? -1 : 1));
   await insertMany(db, "checkIns", rows, REPLACE_EARLIER);
-  await countChanges(
+  const { arrived } = await countChanges(
     write,
     settled.map(({ ticket, status }) => ({
       ticketTypeId: ticket.ticketTypeId,
@@ -58,4 +64,5 @@ export async function saveAdmissions(
       to: status,
     }))
   );
+  return { tickets, arrived };
 }

@@ -32,7 +32,7 @@ const addToType = prepared(
 export async function countChanges(
   { db, event }: EventWrite,
   changes: readonly StatusChange[]
-): Promise<void> {
+): Promise<Pick<Counters, "arrived">> {
   const byType = new Map<string, Counters>();
   for (const { ticketTypeId, from, to } of changes) {
     if (from === to) continue;
@@ -43,6 +43,7 @@ export async function countChanges(
     byType.set(ticketTypeId, sums);
   }
   for (const [id, sums] of byType) await addToType(db, { eventId: event.id, id, ...sums });
+  return { arrived: [...byType.values()].reduce((sum, { arrived }) => sum + arrived, 0) };
 }
 
 /** Takes the wave of each new ticket, or null where it counts toward none. */

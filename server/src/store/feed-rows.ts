@@ -20,8 +20,11 @@ function toFeedRow({ event }: EventWrite, ticket: GuestTicket): FeedRow {
   };
 }
 
-export function publishTickets(write: EventWrite, tickets: readonly GuestTicket[]): Promise<void> {
-  return insertMany(
+export async function publishTickets(
+  write: EventWrite,
+  tickets: readonly GuestTicket[]
+): Promise<void> {
+  await insertMany(
     write.db,
     "feed",
     tickets.map((ticket) => toFeedRow(write, ticket))
