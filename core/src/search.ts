@@ -21,9 +21,9 @@ const SPELLINGS: Record<string, string> = {
   "‘": "'",
   ʼ: "'",
 };
-const RESPELLED = new RegExp(`[${Object.keys(SPELLINGS).join("")}]`, "g");
+/** Control characters too, which become spaces. */
 // oxlint-disable-next-line no-control-regex
-const CONTROLS = /[\u0000-\u001f]/g;
+const RESPELLED = new RegExp(`[\u0000-\u001f${Object.keys(SPELLINGS).join("")}]`, "g");
 const PHONE_LIKE = /^[\d\s+().\-/\u2010-\u2015]+$/;
 /** iOS wraps a copied phone number in these. */
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
@@ -35,8 +35,7 @@ export function fold(text: string): string {
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")
-    .replace(CONTROLS, " ")
-    .replace(RESPELLED, (letter) => SPELLINGS[letter] ?? letter);
+    .replace(RESPELLED, (letter) => SPELLINGS[letter] ?? " ");
 }
 
 /** What a search looks through. It begins with the folded name, so it also sorts the list. */

@@ -128,4 +128,8 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (event_id, code, scan_id)
   );
   `,
+  `
+  -- data no longer begins with the id, the code and the guest's id, which have their own columns.
+  UPDATE tickets SET data = json_remove(data, '$[0]', '$[0]', '$[0]');
+  `,
 ];

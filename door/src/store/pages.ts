@@ -7,6 +7,7 @@ import {
   type TicketRow,
   unpackTicket,
 } from "@event-organizer/core";
+import type { SqlValue } from "../ports";
 import { overRows } from "./bulk";
 import type { Transaction } from "./database";
 import type { List } from "./lists";
@@ -19,8 +20,14 @@ async function lastKey(tx: Transaction): Promise<number> {
   return row?.key ?? 0;
 }
 
-/** Returns how many of them are new. */
-async function saveTickets(
+function toColumns(row: TicketRow, { eventId }: Copy): SqlValue[] {
+  const { id, code, guestId, guestName, guestEmail, guestPhone } = unpackTicket(row, eventId);
+  const search = searchText(guestName, guestEmail);
+  return [id, code, guestId, search, phoneDigits(guestPhone), JSON.stringify(row.slice(3, -1))];
+}
+
+/** Returns how many of them are new, and leaves the others as they were. */
+async function addTickets(
   tx: Transaction,
   copy: Copy,
   list: List,
@@ -28,23 +35,15 @@ async function saveTickets(
 ): Promise<number> {
   const part = Math.floor(list.total / PART_TICKETS);
   const before = await lastKey(tx);
+  // A failure takes back the whole transaction anyway. Without OR FAIL, and with a DO UPDATE,
+  // SQLite would keep a copy of each changed page to take back this statement alone.
   await overRows(
     tx,
-    (page) => `INSERT INTO tickets (list_id, part, id, code, guest_id, search, digits, data)
-      SELECT ?, ?, * FROM ${page} WHERE true
-      ON CONFLICT (list_id, id) DO UPDATE
-      SET search = excluded.search, digits = excluded.digits, data = excluded.data
-      WHERE data <> excluded.data`,
+    (page) => `INSERT OR FAIL INTO tickets (list_id, part, id, code, guest_id, search, digits, data)
+      SELECT ?, ?, * FROM ${page} WHERE true ON CONFLICT DO NOTHING`,
     [list.id, part],
     rows,
-    (row) => {
-      const { id, code, guestId, guestName, guestEmail, guestPhone } = unpackTicket(
-        row,
-        copy.eventId
-      );
-      const search = searchText(guestName, guestEmail);
-      return [id, code, guestId, search, phoneDigits(guestPhone), JSON.stringify(row.slice(0, -1))];
-    }
+    (row) => toColumns(row, copy)
   );
   const added = (await lastKey(tx)) - before;
   if (added > 0) {
@@ -56,6 +55,19 @@ async function saveTickets(
     ]);
   }
   return added;
+}
+
+function updateTickets(tx: Transaction, copy: Copy, list: List, rows: TicketRow[]): Promise<void> {
+  return overRows(
+    tx,
+    (page) => `UPDATE tickets SET search = column4, digits = column5, data = column6
+      FROM (SELECT ? AS id) AS list, ${page}
+      WHERE key = (SELECT key FROM tickets t WHERE t.list_id = list.id AND t.id = column1)
+        AND data <> column6`,
+    [list.id],
+    rows,
+    (row) => toColumns(row, copy)
+  );
 }
 
 type ServerState = Pick<Ticket, "id" | "status" | "admissions" | "closedAt" | "closedAfterUse">;
@@ -103,7 +115,8 @@ export async function storeRows(
   rows: TicketRow[]
 ): Promise<void> {
   if (rows.length === 0) return;
-  const areAllNew = (await saveTickets(tx, copy, list, rows)) === rows.length;
+  const areAllNew = (await addTickets(tx, copy, list, rows)) === rows.length;
+  if (!areAllNew) await updateTickets(tx, copy, list, rows);
   const unpack = (row: TicketRow): Ticket => unpackTicket(row, copy.eventId);
   const withState = areAllNew ? rows.filter((row) => !isUntouched(unpack(row))) : rows;
   await saveServerStates(tx, list, withState.map(unpack));

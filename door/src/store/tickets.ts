@@ -4,6 +4,7 @@ import {
   mergeAdmissions,
   settleTicket,
   type Ticket,
+  type TicketRow,
   type Undo,
   unpackTicket,
 } from "@event-organizer/core";
@@ -30,6 +31,9 @@ export interface StoredTicket {
 }
 
 interface Selected extends Pick<StoredTicket, "key" | "listId" | "status" | "conflict"> {
+  id: string;
+  code: string;
+  guestId: string;
   data: string;
   admissions: string;
   ownScans: string;
@@ -66,7 +70,8 @@ export async function selectTickets(
   params: SqlValue[]
 ): Promise<StoredTicket[]> {
   const rows = await sql.query<Selected>(
-    `SELECT t.key, l.id AS listId, t.data, ifnull(state.status, 'valid') AS status, state.conflict,
+    `SELECT t.key, l.id AS listId, t.id, t.code, t.guest_id AS guestId, t.data,
+      ifnull(state.status, 'valid') AS status, state.conflict,
       ifnull(state.admissions, '[]') AS admissions,
       (SELECT json_group_array(json_array(s.id, s.scanned_at, s.user_id, s.manual)) FROM scans s
         WHERE s.event_id = l.event_id AND s.code = t.code AND s.shown = 'ok'
@@ -79,10 +84,17 @@ export async function selectTickets(
     WHERE l.event_id = ? AND l.state <> 'dropped' AND ${where}`,
     [copy.eventId, ...params]
   );
-  return rows.map(({ key, listId, status, conflict, data, admissions, ownScans, ownUndos }) => {
-    const known = unpackTicket(JSON.parse(data).concat([JSON.parse(admissions)]), copy.eventId);
-    const own = (JSON.parse(ownScans) as OwnScan[]).map((scan) => ownAdmission(copy, scan));
-    const ticket = withAdmissions(known, own, JSON.parse(ownUndos));
+  return rows.map(({ key, listId, status, conflict, ...row }) => {
+    const packed = [
+      row.id,
+      row.code,
+      row.guestId,
+      ...JSON.parse(row.data),
+      JSON.parse(row.admissions),
+    ];
+    const known = unpackTicket(packed as TicketRow, copy.eventId);
+    const own = (JSON.parse(row.ownScans) as OwnScan[]).map((scan) => ownAdmission(copy, scan));
+    const ticket = withAdmissions(known, own, JSON.parse(row.ownUndos));
     return { key, listId, status, conflict, known, ticket };
   });
 }
