@@ -104,7 +104,11 @@ test("Undo is not offered after ten minutes, nor to door staff, who see no amoun
   await expect(door.button("Undo check-in")).toBeHidden();
 });
 
-test("a long list loads page after page as it scrolls", async ({ server, owner, newPhone }) => {
+test("a long list loads page after page as it scrolls, and a search starts at its top", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
   const event = await createEvent(owner, underWay());
   await buyTickets(server, event, [
     ...Array.from({ length: 150 }, (_, n) => ({ name: `Guest ${n}` })),
@@ -118,4 +122,14 @@ test("a long list loads page after page as it scrolls", async ({ server, owner, 
     await expect(phone.page.getByText("Zoe")).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
   expect(await phone.page.getByTestId("guest-row").count()).toBeLessThan(150);
+
+  const search = phone.page.getByLabel("Search guests");
+  const first = phone.page.getByTestId("guest-row").first();
+  await search.fill("guest");
+  await expect(first).toContainText("Guest 0");
+  await expect(first).toBeInViewport();
+  await search.fill("guest 77");
+  await first.filter({ hasText: "Guest 77" }).click();
+  await expect(phone.page.getByTestId("ticket-status")).toBeVisible();
+  await expect(phone.page.getByText("Guest 77").last()).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { type GuestFilter, LIMITS } from "@event-organizer/core";
 import type { LocalGuest } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { type ReactElement, useMemo, useState } from "react";
+import { type ListRenderItem, View } from "react-native";
 import {
   Button,
   Choice,
@@ -29,6 +29,10 @@ const FILTERS: { value: GuestFilter; label: string }[] = [
   { value: "notCheckedIn", label: "Not checked in" },
   { value: "refunded", label: "Refunded" },
 ];
+
+const renderGuest: ListRenderItem<LocalGuest> = ({ item }) => <GuestRow guest={item} />;
+/** So a keystroke changes the rows' text, and mounts no new ones. */
+const byPlace = (_: LocalGuest, index: number): string => String(index);
 
 function NoGuests({ isNarrowed }: { isNarrowed: boolean }): ReactElement {
   const isReady = useOpenEvent((open) => open.ready);
@@ -78,6 +82,11 @@ export function GuestsScreen(): ReactElement {
       return { items: guests, next };
     }
   );
+  // A keystroke's search starts only once this screen has rendered.
+  const filters = useMemo(
+    () => <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />,
+    [filter]
+  );
 
   return (
     <Page scroll={false}>
@@ -115,13 +124,14 @@ export function GuestsScreen(): ReactElement {
               onPress={() => navigation.navigate("IssueTicket", { eventId })}
             />
           </Row>
-          <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
+          {filters}
           <ListNotice />
         </View>
       </Pinned>
       <PagedList
         pages={pages}
-        renderItem={({ item }) => <GuestRow guest={item} />}
+        renderItem={renderGuest}
+        keyExtractor={byPlace}
         errorTitle="Could not read the guest list"
         empty={<NoGuests isNarrowed={query !== "" || filter !== "all"} />}
       />

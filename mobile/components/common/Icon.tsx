@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ComponentProps, ReactElement } from "react";
+import { type ComponentProps, memo, type ReactElement } from "react";
 import { type Tone, useColors } from "@/theme";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
@@ -14,7 +14,12 @@ interface IconProps {
   color?: string;
 }
 
-export function Icon({ name, size = 20, tone = "text", color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = "text",
+  color,
+}: IconProps): ReactElement {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
-}
+});

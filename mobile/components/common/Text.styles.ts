@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { typography } from "@/theme";
+import { themedStyles, typography } from "@/theme";
 
 export const styles = StyleSheet.create({
   ...typography,
@@ -8,3 +8,12 @@ export const styles = StyleSheet.create({
   leading: { textAlign: "left" },
   centered: { textAlign: "center" },
 });
+
+export const useTones = themedStyles((colors) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  success: { color: colors.success },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+}));

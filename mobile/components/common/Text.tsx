@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { textGrowth, type Tone, type typography, useColors } from "@/theme";
+import { textGrowth, type Tone, type typography } from "@/theme";
 import { useTextLimit } from "./Pinned";
-import { styles } from "./Text.styles";
+import { styles, useTones } from "./Text.styles";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -20,7 +20,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const color = useColors()[tone];
+  const tones = useTones();
   const limit = useTextLimit();
   return (
     <NativeText
@@ -28,7 +28,7 @@ export function Text({
       {...props}
       style={[
         styles[variant],
-        { color },
+        tones[tone],
         tabular && styles.tabular,
         centered ? styles.centered : styles.leading,
         style,
