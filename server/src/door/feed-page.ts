@@ -2,7 +2,6 @@ import { type RawBuilder, sql } from "kysely";
 import { bytesOf, jsonOf } from "../db/spellings";
 import { prepared, rowCount } from "../db/prepared";
 import type { Db, EventRow } from "../db/tables";
-import { ADMISSIONS } from "../store/ticket-view";
 import type { Pass, Place } from "./history";
 
 export interface PageRequest {
@@ -23,52 +22,51 @@ export interface Page {
 }
 
 type Range = Place & Pick<Pass, "since" | "until"> & { eventId: string; count: number };
+type Table = Pass["table"];
 type Query = RawBuilder<unknown>;
 
-const JOIN_THE_OTHER: Record<Pass["table"], Query> = {
-  feed: sql`left join "checkIns" on "checkIns"."ticketId" = entry."ticketId"`,
-  checkIns: sql`left join feed on (feed."eventId", feed.version, feed."ticketId")
-    = (entry."eventId", entry."ticketVersion", entry."ticketId")`,
-};
-
 /** A ticket that `feed` has in the same pass brings its admissions along. */
-function entries(table: Pass["table"], range: Range, join: Query = sql``): Query {
-  return sql`from ${sql.table(table)} as entry ${join}
-    where entry."eventId" = ${range.eventId}
-      and (entry.version, entry."ticketId") >= (${range.version}, ${range.id})
-      and entry.version <= ${range.until}
-      and ${table === "feed" ? sql`true` : sql`entry."ticketVersion" <= ${range.since}`}
-    order by entry.version, entry."ticketId"`;
+function entries(table: Table, range: Range): Query {
+  return sql`from ${sql.table(table)} as entry
+    where "eventId" = ${range.eventId}
+      and (version, "ticketId") >= (${range.version}, ${range.id}) and version <= ${range.until}
+      and ${table === "feed" ? sql`true` : sql`"ticketVersion" <= ${range.since}`}
+    order by version, "ticketId"`;
 }
 
-function selectJoined(items: (db: Db) => Query, isWhole: boolean) {
-  return prepared((db, range: Range, variant) => {
-    const table = variant as Pass["table"];
-    const from = entries(table, range, isWhole ? JOIN_THE_OTHER[table] : undefined);
-    return sql<{ json: Buffer | null; count: number }>`
+/** The items of a `TicketRow`. Given a join, PostgreSQL would read the whole other table. */
+function wholeTicket(table: Table, amounts: Query): Query {
+  const facts = sql`facts || ',' || ${amounts}`;
+  return table === "feed"
+    ? sql`${facts} || ',' || coalesce(
+        (select admissions from "checkIns" where "ticketId" = entry."ticketId"), '[]')`
+    : sql`(select ${facts} from feed where ("eventId", version, "ticketId")
+        = (entry."eventId", entry."ticketVersion", entry."ticketId")) || ',' || admissions`;
+}
+
+function selectAsJson(itemsOf: (table: Table, db: Db) => Query) {
+  return prepared(
+    (db, range: Range, table) => sql<{ json: Buffer | null; count: number }>`
       select ${bytesOf(db, sql`string_agg(packed, ',')`)} as json, count(*) as count from (
-        select '[' || ${items(db)} || ']' as packed ${from} limit ${rowCount(range.count)}
-      ) as page`;
-  });
+        select '[' || ${itemsOf(table as Table, db)} || ']' as packed
+        ${entries(table as Table, range)} limit ${rowCount(range.count)}
+      ) as page`
+  );
 }
 
-const selectWithAmounts = selectJoined(
-  () => sql`facts || ',' || amounts || ',' || ${ADMISSIONS}`,
-  true
-);
-const selectWithoutAmounts = selectJoined(() => sql`facts || ',null,null,' || ${ADMISSIONS}`, true);
-const selectCheckIns = selectJoined(
-  (db) => sql`${jsonOf(db, sql`"ticketId"`)} || ',' || admissions`,
-  false
+const selectWithAmounts = selectAsJson((table) => wholeTicket(table, sql`amounts`));
+const selectWithoutAmounts = selectAsJson((table) => wholeTicket(table, sql`'null,null'`));
+const selectCheckIns = selectAsJson(
+  (_, db) => sql`${jsonOf(db, sql`"ticketId"`)} || ',' || admissions`
 );
 
 const selectNext = prepared(
   (_, range: Range, table) => sql<Place>`
-    select version, "ticketId" as id ${entries(table as Pass["table"], range)}
+    select version, "ticketId" as id ${entries(table as Table, range)}
     limit 1 offset ${range.count}`
 );
 
-export function startPass(since: number, until: number, table: Pass["table"] = "feed"): Pass {
+export function startPass(since: number, until: number, table: Table = "feed"): Pass {
   return { since, until, table, next: { version: since + 1, id: "" } };
 }
 

@@ -3,9 +3,11 @@ import {
   type GuestPage,
   type GuestQuery,
   idField,
+  isClosed,
   type Role,
   searchTerms,
   type Ticket,
+  type TicketStatus,
 } from "@event-organizer/core";
 import { type RawBuilder, sql, type SqlBool } from "kysely";
 import { z } from "zod";
@@ -14,7 +16,7 @@ import type { Db } from "../db/tables";
 import { ApiError } from "../errors";
 import { decodeOpaque, encodeOpaque } from "../http/opaque";
 import { SORT_KEY_LENGTH, toGuest } from "../store/guests";
-import { selectTickets, STATUS, toTicket, withCheckIns } from "../store/ticket-view";
+import { selectTickets, toTicket } from "../store/ticket-view";
 
 const afterSchema = z.tuple([z.string().refine((sortKey) => !sortKey.includes("\0")), idField]);
 
@@ -45,6 +47,17 @@ function follows(after: string | undefined): RawBuilder<SqlBool> {
   return sql`("sortKey", id) > (${last[0]}, ${last[1]})`;
 }
 
+/** Spelled out, since neither database can plan for a condition on a ticket's derived status. */
+function holdsTicket(status: TicketStatus | null): RawBuilder<SqlBool> {
+  if (status === null) return sql`true`;
+  const isUsed = sql`exists (
+    select 1 from "checkIns" where "ticketId" = tickets.id and status = 'used')`;
+  const hasStatus = isClosed(status)
+    ? sql`"closedAs" = ${sql.lit(status)}`
+    : sql`"closedAs" is null and ${status === "used" ? isUsed : sql`not ${isUsed}`}`;
+  return sql`exists (select 1 from tickets where "guestId" = guests.id and ${hasStatus})`;
+}
+
 export async function ticketsByGuest(
   db: Db,
   guestIds: string[],
@@ -66,23 +79,13 @@ export async function searchGuests(
   role: Role,
   { q, filter, limit, after }: GuestQuery
 ): Promise<GuestPage> {
-  const status = FILTER_STATUS[filter];
   const rows = await db
     .selectFrom("guests")
     .selectAll()
     .where("eventId", "=", eventId)
     .where(follows(after))
     .where(matches(q))
-    .$if(status !== null, (query) =>
-      query.where(({ exists }) =>
-        exists(
-          withCheckIns(db)
-            .select("tickets.id")
-            .where("guestId", "=", sql.ref<string>("guests.id"))
-            .where(STATUS, "=", status)
-        )
-      )
-    )
+    .where(holdsTicket(FILTER_STATUS[filter]))
     .orderBy("sortKey")
     .orderBy("id")
     .limit(limit + 1)

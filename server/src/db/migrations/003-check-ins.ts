@@ -25,4 +25,10 @@ export const checkIns: Migrate = async (db, { text, inKeyOrder }) => {
   await db.schema.alterTable("tickets").addColumn("closedAs", text).execute();
   await sql`update tickets set "closedAs" = status where "closedAt" is not null`.execute(db);
   await db.schema.alterTable("tickets").dropColumn("status").execute();
+  await db.schema
+    .createIndex("closedTicketsByGuest")
+    .on("tickets")
+    .columns(["guestId", "closedAs"])
+    .where("closedAs", "is not", null)
+    .execute();
 };
