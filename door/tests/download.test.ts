@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
-import { buyTickets } from "../../server/tests/support/builders";
+import { buyTickets, scanOf } from "../../server/tests/support/builders";
 import { bodyOf } from "../../server/tests/support/caller";
+import { doorOf } from "../../server/tests/support/door";
 import { startNight } from "./support/night";
 import { LINKS, startPhone } from "./support/phone";
 
@@ -134,4 +135,17 @@ test("greens given while a large list is being written survive a killed app", as
   await a.sync(event);
   expect(await a.count()).toBe("20/20000");
   expect(await serverScans()).toHaveLength(20);
+});
+
+test("a download ends although another door scans before each of its pages", async () => {
+  const { server, owner, event, tickets } = await startNight({ buyers: 20 });
+  const a = await startPhone(server, owner);
+  let pages = 0;
+  a.link = async (config, send) => {
+    if (!config.params) return send(config);
+    await doorOf(owner, event).results(scanOf(tickets[pages++], server.clock.now()));
+    return send({ ...config, params: { ...config.params, limit: 8 } });
+  };
+  await a.open(event);
+  expect([pages, await a.count()]).toEqual([3, "3/20"]);
 });

@@ -9,8 +9,8 @@ export const feedQuerySchema = z.object({
   limit: clampedCount(1, LIMITS.feedPage).default(LIMITS.feedPage),
   wait: waitField,
   deviceId: idField.optional(),
-  /** `rows` sends each ticket as an array. */
-  format: z.enum(["objects", "rows"]).default("objects"),
+  /** `compact` asks for a `RowFeed`. */
+  format: z.enum(["objects", "compact"]).default("objects"),
   /** Lets a held poll end with a `Bulletin`. */
   brief: z.stringbool().optional(),
 });

@@ -1,5 +1,5 @@
 import { ERROR_STATUS, errorReplySchema, LIMITS, SECOND } from "@event-organizer/core";
-import axios, { Axios, type AxiosRequestConfig, type AxiosResponse } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
 import { ApiFailure } from "./failure";
 
@@ -25,11 +25,9 @@ const unreadable = (): ApiFailure =>
   new ApiFailure("unreadable", "The network answered, but not with the server's reply");
 
 export function createApiClient(options: ClientOptions): ApiClient {
-  // Of axios's defaults it takes only these three, since it merges all it has on every call.
-  const http = new Axios({
+  const http = axios.create({
+    // Otherwise it is chosen anew for every call.
     adapter: axios.getAdapter(axios.defaults.adapter),
-    transformRequest: axios.defaults.transformRequest,
-    transformResponse: axios.defaults.transformResponse,
     baseURL: `${options.serverUrl}/api`,
     headers: options.accessToken ? { Authorization: `Bearer ${options.accessToken}` } : {},
     validateStatus: null,

@@ -24,13 +24,13 @@ export function createDoorApi(client: ApiClient): DoorApi {
     readFeed: (eventId, request, signal) =>
       client.read(pageSchema, {
         url: `${eventPath(eventId)}/tickets`,
-        params: { ...request, format: "rows" },
+        params: { ...request, format: "compact" },
         signal,
       }),
     readNews: (eventId, request, signal) =>
       client.read(newsSchema, {
         url: `${eventPath(eventId)}/tickets`,
-        params: { ...request, format: "rows", brief: true },
+        params: { ...request, format: "compact", brief: true },
         signal,
       }),
     sendScans: (eventId, data, signal) =>

@@ -123,7 +123,7 @@ export async function storeRows(
   await restate(tx, copy, await ownCodes(tx, copy, rows));
 }
 
-/** Most are of open tickets that this phone never met, and those need not be read. */
+/** All are stored as if open and new to this phone. The few that are not are then read and mended. */
 export async function storeCheckIns(
   tx: Transaction,
   copy: Copy,

@@ -7,8 +7,8 @@ import { advanceList, type List, listsOf, startFreshList, sweepDroppedLists } fr
 import { storeCheckIns, storeRows } from "../store/pages";
 import { openQueue, requeueWaitingUndos } from "../store/queue";
 import { dropEvent } from "./event-list";
-import { Feed } from "./feed";
 import { PageSize } from "./page-size";
+import { PageSource } from "./page-source";
 
 interface Fetched {
   page: RowFeed;
@@ -32,13 +32,13 @@ function changesIn({ tickets, checkIns }: RowFeed): number {
 /** Keeps an event's ticket copy level with the server's feed. */
 export class Downloader {
   private readonly pageSize = new PageSize();
-  private readonly feed: Feed;
+  private readonly pages: PageSource;
 
   constructor(
     private readonly engine: Engine,
     private readonly listener: DownloadListener
   ) {
-    this.feed = new Feed(engine.clock);
+    this.pages = new PageSource(engine.clock);
   }
 
   /** With `wait`, a copy that is already level waits up to that many seconds for a change. */
@@ -121,7 +121,7 @@ export class Downloader {
     const sentAt = clock.now();
     const { deviceId } = phone.record;
     const request = { since: cursor ?? undefined, limit: this.pageSize.limit, wait, deviceId };
-    const page = await this.feed.read(connection, eventId, request);
+    const page = await this.pages.read(connection, eventId, request);
     const receivedAt = clock.now();
     this.listener.onPage();
     return { page, sentAt, receivedAt, due };

@@ -21,16 +21,28 @@ export interface Page {
   rest: Pass | null;
 }
 
-type Range = Place & Pick<Pass, "since" | "until"> & { eventId: string; count: number };
+/** `feed`'s rows from `covered` on are sent with their admissions, so `checkIns` leaves them out. */
+interface Stretch extends Pass {
+  covered: Place;
+}
+
+interface Range extends Place {
+  eventId: string;
+  until: number;
+  coveredVersion: number;
+  coveredId: string;
+  count: number;
+}
+
 type Table = Pass["table"];
 type Query = RawBuilder<unknown>;
 
-/** A ticket that `feed` has in the same pass brings its admissions along. */
 function entries(table: Table, range: Range): Query {
+  const isUncovered = sql`("ticketVersion", "ticketId") < (${range.coveredVersion}, ${range.coveredId})`;
   return sql`from ${sql.table(table)} as entry
     where "eventId" = ${range.eventId}
       and (version, "ticketId") >= (${range.version}, ${range.id}) and version <= ${range.until}
-      and ${table === "feed" ? sql`true` : sql`"ticketVersion" <= ${range.since}`}
+      and ${table === "feed" ? sql`true` : isUncovered}
     order by version, "ticketId"`;
 }
 
@@ -66,27 +78,49 @@ const selectNext = prepared(
     limit 1 offset ${range.count}`
 );
 
-export function startPass(since: number, until: number, table: Table = "feed"): Pass {
-  return { since, until, table, next: { version: since + 1, id: "" } };
+function after(version: number): Place {
+  return { version: version + 1, id: "" };
+}
+
+export function startPass(since: number, until: number): Pass {
+  return { since, until, table: "feed", next: after(since) };
+}
+
+function stretchesOf(pass: Pass, covered = after(pass.since)): Stretch[] {
+  // A pass from the very beginning has every ticket in `feed`.
+  const hasCheckInsLeft = pass.table === "feed" && pass.since > 0;
+  const checkIns: Stretch = { ...pass, table: "checkIns", next: after(pass.since), covered };
+  return hasCheckInsLeft ? [{ ...pass, covered }, checkIns] : [{ ...pass, covered }];
+}
+
+/** The rest of the pass, and then one up to the present: a busy night must have a last page too. */
+function stretchesFrom(pass: Pass, event: EventRow): Stretch[] {
+  if (event.shownVersion <= pass.until) return stretchesOf(pass);
+  const inThisPage = pass.table === "feed" ? pass.next : undefined;
+  return [...stretchesOf(pass), ...stretchesOf(startPass(pass.until, event.version), inThisPage)];
 }
 
 export async function readPage(db: Db, event: EventRow, request: PageRequest): Promise<Page> {
   const { from, limit, withAmounts, allWhole } = request;
-  const { since, until } = from;
-  const goesOn = from.table === "feed" && since > 0;
+  const selectWhole = withAmounts ? selectWithAmounts : selectWithoutAmounts;
   const ticketRows: Buffer[] = [];
   const checkIns: Buffer[] = [];
   let count = limit;
-  for (const pass of goesOn ? [from, startPass(since, until, "checkIns")] : [from]) {
-    const range = { ...pass.next, since, until, eventId: event.id, count };
+  for (const { covered, ...pass } of stretchesFrom(from, event)) {
+    const range = {
+      ...pass.next,
+      eventId: event.id,
+      until: pass.until,
+      coveredVersion: covered.version,
+      coveredId: covered.id,
+      count,
+    };
     const isWhole = allWhole || pass.table === "feed";
-    const selectWhole = withAmounts ? selectWithAmounts : selectWithoutAmounts;
     const [found] = await (isWhole ? selectWhole : selectCheckIns)(db, range, pass.table);
     if (found?.json) (isWhole ? ticketRows : checkIns).push(found.json);
     count -= found?.count ?? 0;
     const [next] = count === 0 ? await selectNext(db, range, pass.table) : [];
     if (next) return { ticketRows, checkIns, count: limit, rest: { ...pass, next } };
   }
-  const rest = event.shownVersion > until ? startPass(until, event.version) : null;
-  return { ticketRows, checkIns, count: limit - count, rest };
+  return { ticketRows, checkIns, count: limit - count, rest: null };
 }

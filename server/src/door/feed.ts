@@ -20,7 +20,7 @@ function listed(name: string, parts: Buffer[]): (string | Buffer)[] {
 /** Stored rows go out without being parsed. */
 function toJson({ ticketRows, checkIns, about }: Reading, format: FeedQuery["format"]): Buffer {
   const lists =
-    format === "rows"
+    format === "compact"
       ? [...listed("tickets", ticketRows), ...listed("checkIns", checkIns)]
       : listed(
           "tickets",

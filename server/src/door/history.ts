@@ -65,7 +65,8 @@ export function readCursor(cursor: string): Cursor | null {
   const parts = decodeOpaque(cursorSchema, cursor);
   if (!parts) return null;
   const [version, token, pass] = parts;
-  return { head: { version, token }, pass: pass && toPass(pass) };
+  const isInOrder = !pass || (pass[0] <= pass[1] && pass[1] <= version);
+  return isInOrder ? { head: { version, token }, pass: pass && toPass(pass) } : null;
 }
 
 const selectHeads = lookupInEvent("version", (db, isWanted) =>

@@ -17,7 +17,7 @@ async function stage() {
   const door = doorOf(owner, event);
   async function poll(query = "&brief=true", caller = owner) {
     const { cursor } = await door.read();
-    const path = `/events/${event.id}/tickets?format=rows&wait=12&since=${cursor}${query}`;
+    const path = `/events/${event.id}/tickets?format=compact&wait=12&since=${cursor}${query}`;
     return held(server, () => caller.get(path));
   }
   return { event, tickets, door, poll };

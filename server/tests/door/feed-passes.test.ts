@@ -19,13 +19,15 @@ function follower(event, format) {
     const query = new URLSearchParams({ since, limit, format });
     const reply = await bodyOf(owner.get(`/events/${event.id}/tickets?${query}`));
     const { tickets, checkIns } =
-      format === "rows"
+      format === "compact"
         ? rowFeedSchema.parse(reply)
         : { tickets: reply.tickets.map(packTicket), checkIns: [] };
     for (const row of tickets) copy.set(row[0], row);
     for (const [id, admissions] of checkIns) copy.get(id)![16] = admissions;
     const ids = [...tickets, ...checkIns].map(([id]) => id);
-    expect(ids.length).toBeLessThanOrEqual(limit);
+    // Otherwise a steady line of guests could keep a reader from ever reaching a last page.
+    if (reply.more) expect(ids.length).toBe(limit);
+    else expect(ids.length).toBeLessThanOrEqual(limit);
     expect(new Set(ids).size).toBe(ids.length);
     since = reply.cursor;
     return { ids, more: reply.more };
@@ -52,7 +54,7 @@ async function stage() {
     refund: ({ id }) => bodyOf(server.platform.post("/platform/refunds", { ticketId: id })),
   };
   return {
-    followers: [follower(event, "rows"), follower(event, "objects")],
+    followers: [follower(event, "compact"), follower(event, "objects")],
     change: ({ kind, pick }) => changes[kind](tickets[pick % tickets.length]),
     async truth() {
       const { guests } = await bodyOf(owner.get(`/events/${event.id}/guests`));
@@ -62,7 +64,7 @@ async function stage() {
   };
 }
 
-const limits = fc.integer({ min: 1, max: 3 });
+const limits = fc.integer({ min: 1, max: 6 });
 const changes = fc.array(
   fc.record({ kind: fc.constantFrom("sell", "admit", "admit", "undo", "refund"), pick: fc.nat(9) }),
   { maxLength: 5 }

@@ -43,7 +43,7 @@ test("rows, objects and the guest list tell the same", async () => {
   await bodyOf(server.platform.post("/platform/refunds", { ticketId: ticket!.id }));
   const { guests } = await bodyOf(owner.get(`/events/${event.id}/guests`));
   const rows = rowFeedSchema.parse(
-    await bodyOf(owner.get(`/events/${event.id}/tickets?format=rows`))
+    await bodyOf(owner.get(`/events/${event.id}/tickets?format=compact`))
   );
   expect(rows.tickets.map((row) => unpackTicket(row, event.id))).toEqual(guests[0].tickets);
   expect((await door.read()).tickets).toEqual(guests[0].tickets);
@@ -76,7 +76,8 @@ test("a reader misses nothing while others write", async () => {
 });
 
 test("a cursor that is not of this event's history starts the list afresh", async () => {
-  const [{ door }, other] = [await stage(2), await stage(2)];
+  const [{ door, since: own }, other] = [await stage(2), await stage(2)];
+  const [version, token] = JSON.parse(Buffer.from(own, "base64url").toString());
   const crafted = (parts: unknown) => Buffer.from(JSON.stringify(parts)).toString("base64url");
   for (const since of [
     other.since,
@@ -84,6 +85,7 @@ test("a cursor that is not of this event's history starts the list afresh", asyn
     crafted([2 ** 40, "a", null]),
     crafted([1, "a", [0, 1, "feed", 0, "\0"]]),
     crafted([1, "a", [0, 1, "users", 0, ""]]),
+    crafted([version, token, [2 ** 31 - 1, version, "feed", 0, ""]]),
   ]) {
     expect(await door.read({ since, wait: 12 })).toMatchObject({ reset: true, tickets: [{}, {}] });
   }

@@ -22,7 +22,7 @@ function toPage({ about }: Latest, { arrivedSince, senders, ...news }: Bulletin)
 }
 
 /** Fetches pages. A long poll may end with a bulletin, which is filled up from the page before. */
-export class Feed {
+export class PageSource {
   private latest: Latest | null = null;
 
   constructor(private readonly clock: Clock) {}
