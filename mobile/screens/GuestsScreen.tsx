@@ -31,8 +31,6 @@ const FILTERS: { value: GuestFilter; label: string }[] = [
 ];
 
 const renderGuest: ListRenderItem<LocalGuest> = ({ item }) => <GuestRow guest={item} />;
-/** So a keystroke changes the rows' text, and mounts no new ones. */
-const byPlace = (_: LocalGuest, index: number): string => String(index);
 
 function NoGuests({ isNarrowed }: { isNarrowed: boolean }): ReactElement {
   const isReady = useOpenEvent((open) => open.ready);
@@ -131,7 +129,6 @@ export function GuestsScreen(): ReactElement {
       <PagedList
         pages={pages}
         renderItem={renderGuest}
-        keyExtractor={byPlace}
         errorTitle="Could not read the guest list"
         empty={<NoGuests isNarrowed={query !== "" || filter !== "all"} />}
       />

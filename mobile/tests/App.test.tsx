@@ -55,6 +55,7 @@ function serveOnce() {
   const page = {
     event,
     tickets: [packTicket(ticket)],
+    checkIns: [],
     total: 1,
     cursor: "1",
     members: [],
@@ -64,6 +65,7 @@ function serveOnce() {
     listEvents: async () => [event],
     readFeed: async (_, { since }) =>
       since ? outOfReach() : { ...page, serverTime: toInstant(Date.now()) },
+    readNews: outOfReach,
     sendScans: outOfReach,
   });
 }

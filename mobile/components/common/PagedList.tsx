@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import type { LocalPages } from "@/hooks/use-local";
 import { Divider } from "./Card";
@@ -7,11 +7,23 @@ import { ErrorState, LoadingState } from "./States";
 
 interface PagedListProps<Item> extends Pick<
   FlatListProps<Item>,
-  "renderItem" | "ListHeaderComponent" | "extraData" | "keyExtractor"
+  "renderItem" | "ListHeaderComponent" | "extraData"
 > {
   pages: LocalPages<Item>;
   errorTitle: string;
   empty: ReactElement;
+}
+
+interface ListView {
+  source: string | undefined;
+  /**
+   * Keys by the place that an item first had. A new search then takes over the rows of the last,
+   * which is quicker than mounting them, while a change within one search moves each with its item.
+   */
+  places: Map<string, string>;
+  /** A scrolled list is mounted anew for the next search, to start at the top. */
+  mounts: number;
+  isScrolled?: true;
 }
 
 /** In screens. Most searches are replaced by the next keystroke before anyone scrolls them. */
@@ -23,24 +35,30 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ...list
 }: PagedListProps<Item>): ReactElement {
-  const [scrolled, setScrolled] = useState<{ source: typeof source } | null>(null);
-  const [mounts, setMounts] = useState(0);
-  // A new search starts at the top. A list that is there already keeps its rows, which is quicker.
-  if (scrolled && scrolled.source !== source) {
-    setScrolled(null);
-    setMounts(mounts + 1);
+  const [view, setView] = useState<ListView>({ source: undefined, places: new Map(), mounts: 0 });
+  if (items && source !== view.source) {
+    setView({
+      source,
+      places: new Map(items.map(({ id }, place) => [id, `place ${place}`])),
+      mounts: view.mounts + (view.isScrolled ? 1 : 0),
+    });
   }
+  const keyOf = useCallback(({ id }: Item) => view.places.get(id) ?? id, [view.places]);
+
   if (error) return <ErrorState title={errorTitle} error={error} onRetry={retry} />;
   if (!items) return <LoadingState />;
   return (
     <FlatList
-      key={mounts}
+      key={view.mounts}
       {...list}
       data={items}
+      keyExtractor={keyOf}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
-      windowSize={scrolled ? DRAWN.scrolled : DRAWN.atTop}
-      onScroll={scrolled ? undefined : () => setScrolled({ source })}
+      windowSize={view.isScrolled ? DRAWN.scrolled : DRAWN.atTop}
+      onScroll={
+        view.isScrolled ? undefined : () => setView((shown) => ({ ...shown, isScrolled: true }))
+      }
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
