@@ -100,7 +100,7 @@ export class Network {
   }
 
   private async serve({ radio, request }: Exchange): Promise<Reply> {
-    const isUpload = request.method === "post";
+    const isUpload = request.method === "POST";
     const { since, deviceId, format } = request.params ?? {};
     // Short pages, so that a small list still comes in several.
     const limit = String(this.chance.between(10, 60));

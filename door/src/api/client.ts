@@ -1,7 +1,8 @@
 import { ERROR_STATUS, errorReplySchema, LIMITS, SECOND } from "@event-organizer/core";
-import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import type { AxiosRequestConfig } from "axios";
 import type { z } from "zod";
 import { ApiFailure } from "./failure";
+import { type Call, createHttp, type Reply } from "./http";
 
 export interface ClientOptions {
   /** The server's address, without `/api`. */
@@ -11,8 +12,6 @@ export interface ClientOptions {
   onUnauthorized?: () => void;
   transport?: AxiosRequestConfig;
 }
-
-export type Call = Omit<AxiosRequestConfig, "signal"> & { signal?: AbortSignal };
 
 export interface ApiClient {
   /** A call whose reply has a body, which must fit the schema. */
@@ -25,25 +24,17 @@ const unreadable = (): ApiFailure =>
   new ApiFailure("unreadable", "The network answered, but not with the server's reply");
 
 export function createApiClient(options: ClientOptions): ApiClient {
-  const http = axios.create({
-    // Otherwise it is chosen anew for every call.
-    adapter: axios.getAdapter(axios.defaults.adapter),
-    baseURL: `${options.serverUrl}/api`,
-    headers: options.accessToken ? { Authorization: `Bearer ${options.accessToken}` } : {},
-    validateStatus: null,
-    maxRedirects: 0,
-    ...options.transport,
-  });
+  const http = createHttp(`${options.serverUrl}/api`, options.accessToken, options.transport);
 
   // axios's own time-out measures only idle time on some platforms.
-  async function exchange({ signal, ...call }: Call): Promise<AxiosResponse<unknown>> {
+  async function exchange({ signal, ...call }: Call): Promise<Reply> {
     const deadline = new AbortController();
     const abort = (): void => deadline.abort();
     const timer = setTimeout(abort, LIMITS.callTimeoutMs);
     signal?.addEventListener("abort", abort);
     if (signal?.aborted) abort();
     try {
-      return await http.request({ ...call, signal: deadline.signal });
+      return await http({ ...call, signal: deadline.signal });
     } catch {
       throw deadline.signal.aborted && !signal?.aborted
         ? new ApiFailure(
@@ -57,7 +48,7 @@ export function createApiClient(options: ClientOptions): ApiClient {
     }
   }
 
-  async function succeed(call: Call): Promise<AxiosResponse<unknown>> {
+  async function succeed(call: Call): Promise<Reply> {
     const response = await exchange(call);
     if (response.status < 300) return response;
     const refusal = errorReplySchema.safeParse(response.data).data?.error;

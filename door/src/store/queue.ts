@@ -37,7 +37,11 @@ export async function parkQueue(
 }
 
 /** Undos count only for their author, who alone can send them. */
-export function readQueues(sql: Sql, userId: string | null): Promise<StoredQueue[]> {
+export function readQueues(
+  sql: Sql,
+  userId: string | null,
+  onlyEventId: string | null = null
+): Promise<StoredQueue[]> {
   return sql.query<StoredQueue>(
     `SELECT event_id AS eventId, title, mark, parked,
       (SELECT count(*) FROM scans s WHERE s.event_id = q.event_id AND s.delivery = 'pending') +
@@ -48,8 +52,8 @@ export function readQueues(sql: Sql, userId: string | null): Promise<StoredQueue
           ORDER BY position DESC LIMIT 1), ''),
         ifnull((SELECT max(undone_at) FROM undos u WHERE u.event_id = q.event_id), '')
       ) AS lastUsedAt
-    FROM queues q ORDER BY event_id`,
-    [userId]
+    FROM queues q WHERE event_id = ifnull(?, event_id) ORDER BY event_id`,
+    [userId, onlyEventId]
   );
 }
 

@@ -2,7 +2,6 @@ import { DAY, LIMITS } from "@event-organizer/core";
 import PQueue from "p-queue";
 import { ApiFailure, failedWith } from "../api/failure";
 import { type Connection, copyOf, type Engine } from "../engine";
-import type { Sql } from "../ports";
 import { PRIORITY } from "../store/database";
 import { nextBatch, parkQueue, readQueues, type StoredQueue, storeReceipt } from "../store/queue";
 import { restate } from "../store/tickets";
@@ -73,10 +72,8 @@ export class Uploader {
   private async sendBatch({ api, signal, userId }: Connection, eventId: string): Promise<boolean> {
     const { database, events, phone, clock } = this.engine;
     const sender = { userId, isMember: events.get(eventId) !== null };
-    const readQueue = async (sql: Sql): Promise<StoredQueue | undefined> =>
-      (await readQueues(sql, userId)).find((queue) => queue.eventId === eventId);
     const { queue, batch } = await database.alone(PRIORITY.sync, async (sql) => ({
-      queue: await readQueue(sql),
+      queue: (await readQueues(sql, userId, eventId))[0],
       batch: await nextBatch(sql, eventId, sender, this.batchSize),
     }));
     if (!queue) return false;

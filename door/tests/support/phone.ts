@@ -17,7 +17,8 @@ export const LINKS = {
   down: () => Promise.reject(new Error("no signal")),
   hanging: ({ signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
   losingReplies: (config, send) => send(config).then(LINKS.down),
-  answering: (status, data) => async (config) => reply(config, status, data),
+  answering: (status, body) => async (config) =>
+    reply(config, status, typeof body === "string" ? body : JSON.stringify(body)),
 };
 
 /** The real engine on a SQLite file, reaching the real server over a link that tests can break. */
