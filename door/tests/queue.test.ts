@@ -58,7 +58,7 @@ test("a scan that the receipt does not name stays queued", async () => {
   a.link = async (config, send) => {
     const response = await send(config);
     const receipt = JSON.parse(response.data);
-    return { ...response, data: { ...receipt, scans: receipt.scans.slice(1) } };
+    return { ...response, data: JSON.stringify({ ...receipt, scans: receipt.scans.slice(1) }) };
   };
   await expect(a.door.upload()).rejects.toThrow("leaves out");
   expect(await a.pending()).toBe(1);
@@ -176,6 +176,24 @@ describe("when access ends", () => {
     await a.door.undo(ticket, conflicts[0].admission);
     await a.sync(event);
     expect([await a.count(), await a.conflicts(event)]).toEqual(["0/5", []]);
+  });
+
+  test("another's scans go once the user joins their event, also while leaving another", async () => {
+    const { server, owner, event, tickets, phone } = await startNight();
+    const other = await createEvent(owner);
+    const staff = await addMember(server, owner, other, "door", "staff@example.com");
+    const a = await phone();
+    await a.verdict(event, tickets[0]);
+    a.door.follow(null);
+    await a.signIn(staff);
+    await a.door.refreshEvents();
+    a.door.start();
+    await expect.poll(async () => (await a.state()).queues[0].parked).toBe("not_member");
+
+    await bodyOf(owner.delete(`/events/${other.id}/memberships/${staff.membershipId}`));
+    await addMember(server, owner, event, "door", "staff@example.com");
+    await a.door.refreshEvents();
+    await expect.poll(a.pending).toBe(0);
   });
 
   test("a former member who signs in leaves another's scans for a member to send", async () => {
