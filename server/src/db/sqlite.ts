@@ -42,7 +42,7 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma("cache_size = -32000");
   // Otherwise a statement that writes many rows copies each page that it changes to a file.
   database.pragma("temp_store = MEMORY");
-  // Scans touch pages all over the file; fewer, larger checkpoints write each of them less often.
+  // Codes land all over their indexes; fewer, larger checkpoints write each page less often.
   database.pragma("wal_autocheckpoint = 10000");
   keepStatements(database);
   return new TransactionalDialect({ database });
