@@ -7,7 +7,6 @@ const LOCAL_DIGITS = new RegExp(
 
 /** A phone's number pad types the digits of its language. */
 export function latinDigits(text: string): string {
-  if (text.search(LOCAL_DIGITS) < 0) return text;
   return text.replace(LOCAL_DIGITS, (digit) => {
     const point = digit.charCodeAt(0);
     return String(point - Math.max(...ZEROS.filter((zero) => zero <= point)));

@@ -1,6 +1,7 @@
 import type { Event, Receipt, ScanResult, Undo, UploadedScan } from "@event-organizer/core";
 import type { Sql } from "../ports";
 import type { Queue } from "../types";
+import { overRows } from "./bulk";
 import type { Transaction } from "./database";
 import { BY_CODE } from "./tickets";
 
@@ -15,7 +16,6 @@ export interface Batch {
   undos: (Undo & { code: string; delivery: "pending" | "waiting" })[];
 }
 
-type ScanAnswer = Receipt["scans"][number];
 type QueuedScan = [number, string, string, string, ScanResult, 0 | 1];
 
 /** Called with each page of the feed, which also proves that the user may send to the event. */
@@ -162,30 +162,20 @@ export async function storeReceipt(
   const rejectedCodes: string[] = [];
 
   const scanAnswers = new Map(receipt.scans.map((answer) => [answer.id, answer]));
-  const alike = new Map<string | null, { answer: ScanAnswer; positions: number[] }>();
-  let answered = 0;
-  for (const { position, scan } of batch.scans) {
+  const scans = batch.scans.flatMap(({ position, scan }) => {
     const answer = scanAnswers.get(scan.id);
-    if (!answer) continue;
-    answered++;
-    if (answer.rejected) rejectedCodes.push(scan.ticketCode);
-    const kind = answer.rejected ?? answer.result;
-    const group = alike.get(kind) ?? { answer, positions: [] };
-    alike.set(kind, group);
-    group.positions.push(position);
-  }
-  for (const { answer, positions } of alike.values()) {
-    await tx.query(
-      `UPDATE scans SET result = ?, rejection = ?, delivery = ?
-      WHERE position IN (SELECT value FROM json_each(?))`,
-      [
-        answer.result,
-        answer.rejected,
-        answer.rejected ? "rejected" : "sent",
-        JSON.stringify(positions),
-      ]
-    );
-  }
+    if (answer?.rejected) rejectedCodes.push(scan.ticketCode);
+    return answer ? { position, answer } : [];
+  });
+  await overRows(
+    tx,
+    (answers) => `UPDATE scans SET result = column2, rejection = column3,
+        delivery = iif(column3 IS NULL, 'sent', 'rejected')
+      FROM ${answers} WHERE position = column1`,
+    [],
+    scans,
+    ({ position, answer }) => [position, answer.result, answer.rejected]
+  );
 
   const undoAnswers = new Map(receipt.undos.map(({ scanId, rejected }) => [scanId, rejected]));
   const undos = batch.undos.flatMap(({ scanId, code }) => {
@@ -211,6 +201,6 @@ export async function storeReceipt(
     receipt.mark,
     eventId,
   ]);
-  const unanswered = batch.scans.length + batch.undos.length - answered - undos.length;
+  const unanswered = batch.scans.length + batch.undos.length - scans.length - undos.length;
   return { unanswered, rejectedCodes };
 }

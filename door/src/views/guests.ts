@@ -56,10 +56,10 @@ export async function searchGuests(
         SELECT DISTINCT search, guest_id FROM tickets t INDEXED BY tickets_by_name
         WHERE t.list_id = p.list_id AND t.part = p.part
           AND (search, guest_id) > (?, ?) AND ${where}
-        ORDER BY search, guest_id LIMIT ?
+        ORDER BY search, guest_id LIMIT ? + 0
       )
     )) AS guest
-    WHERE p.list_id = ${ANSWERING_LIST} ORDER BY 1, 2 LIMIT ?`,
+    WHERE p.list_id = ${ANSWERING_LIST} ORDER BY 1, 2 LIMIT ? + 0`,
     [...after, ...params, limit + 1, eventId, limit + 1]
   );
   const guestIds = found.slice(0, limit).map(({ guestId }) => guestId);

@@ -31,7 +31,7 @@ export async function readHistory(
 ): Promise<HistoryEntry[]> {
   const rows = await sql.query<ScanRow>(
     `SELECT id, position, code, scanned_at AS scannedAt, manual, shown, result, delivery, rejection
-    FROM scans WHERE event_id = ? AND position < ? ORDER BY position DESC LIMIT ?`,
+    FROM scans WHERE event_id = ? AND position < ? ORDER BY position DESC LIMIT ? + 0`,
     [eventId, before, limit]
   );
   return (await withTickets(engine, sql, eventId, rows)).map((row) => {

@@ -4,7 +4,7 @@ import type { Db } from "./tables";
 const PLACEHOLDER = "\0";
 
 /** A query builder, or a statement in `sql`. */
-export interface Statement<Row> {
+interface Statement<Row> {
   compile(db: Db): CompiledQuery<Row>;
 }
 

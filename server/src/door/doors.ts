@@ -12,8 +12,8 @@ const NOTE_CONTACT_AFTER_MS = 10 * SECOND;
 const KEEP_WHAT_IS_NOT_SAID = `on conflict ("eventId", "deviceId") do update set
   "lastSeenAt" = excluded."lastSeenAt",
   name = coalesce(excluded.name, doors.name),
-  pending = coalesce(excluded.pending, doors.pending)
-  returning "deviceId", name, "lastSeenAt", coalesce(pending, 0) as pending`;
+  pending = coalesce(excluded.pending, doors.pending)`;
+const RETURN_DOORS = `returning "deviceId", name, "lastSeenAt", coalesce(pending, 0) as pending`;
 
 /** Takes one event's contacts, oldest first, and returns those doors as they now stand. */
 export function noteContacts(db: Db, contacts: readonly DoorRow[]): Promise<DoorStatus[]> {
@@ -28,7 +28,7 @@ export function noteContacts(db: Db, contacts: readonly DoorRow[]): Promise<Door
   }
   // In one order for all writers, or two of them could deadlock.
   const rows = [...latest.values()].sort((a, b) => (a.deviceId < b.deviceId ? -1 : 1));
-  return insertMany(db, "doors", rows, KEEP_WHAT_IS_NOT_SAID);
+  return insertMany(db, "doors", rows, `${KEEP_WHAT_IS_NOT_SAID} ${RETURN_DOORS}`);
 }
 
 /** Doors that still hold scans are the last to be dropped. */

@@ -54,6 +54,7 @@ export async function saveAdmissions(
     status,
     admissions: JSON.stringify(ticket.admissions),
   }));
+  // In the key's order, so that each row is appended.
   rows.sort((a, b) => (a.ticketId < b.ticketId ? -1 : 1));
   await insertMany(db, "checkIns", rows, REPLACE_EARLIER);
   const { arrived } = await countChanges(
