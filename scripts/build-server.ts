@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { copyFileSync, readFileSync } from "node:fs";
 import { build } from "esbuild";
 
 // The package depends only on the native modules, which cannot be bundled.
@@ -18,3 +18,4 @@ await build({
     js: 'const require = process.getBuiltinModule("node:module").createRequire(import.meta.url);',
   },
 });
+copyFileSync("server/src/db/read-thread.mjs", "server/dist/read-thread.mjs");

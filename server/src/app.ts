@@ -1,6 +1,6 @@
 import { SECOND } from "@event-organizer/core";
 import type { Clock, Context } from "./context";
-import { openDatabase } from "./db/open";
+import { closeDatabase, openDatabase } from "./db/open";
 import { DEMO_FEATURES, FEATURES } from "./features";
 import type { Api, Routes, Worker } from "./http/api";
 import { createApp } from "./http/create-app";
@@ -42,18 +42,18 @@ export async function serve(
   { clock = Date, logStream }: ServerOptions = {}
 ): Promise<RunningServer> {
   const app = await createApp(settings, logStream);
-  const { db, wakeups } = await openDatabase(settings.database, app.log);
+  const store = await openDatabase(settings.database, app.log);
   const outside = connectOutside(settings, app.log);
-  const context: Context = { settings, db, wakeups, clock, outside, log: app.log };
+  const context: Context = { ...store, settings, clock, outside, log: app.log };
   const workers: Worker[] = [];
   const add = (scope: Api, features: Routes[]): void => {
     workers.push(...features.flatMap((feature) => feature(scope, context) ?? []));
   };
 
   const close = async (): Promise<void> => {
-    await Promise.all([stopListening(app), wakeups.close()]);
+    await Promise.all([stopListening(app), store.wakeups.close()]);
     await Promise.all(workers.map((worker) => worker.stop()));
-    await db.destroy();
+    await closeDatabase(store);
   };
 
   try {

@@ -1,6 +1,5 @@
 import type { FastifyBaseLogger } from "fastify";
-import type { Db } from "./db/tables";
-import type { Wakeups } from "./db/wakeups";
+import type { Store } from "./db/open";
 import type { Outside } from "./outside";
 import type { Settings } from "./settings";
 
@@ -10,11 +9,9 @@ export interface Clock {
 }
 
 /** What every service works with. */
-export interface Context {
+export interface Context extends Store {
   settings: Settings;
-  db: Db;
   clock: Clock;
-  wakeups: Wakeups;
   outside: Outside;
   log: FastifyBaseLogger;
 }

@@ -21,7 +21,7 @@ export const guestRoutes: Routes = (api, context) => {
         response: { 200: guestPageSchema },
       },
     },
-    ({ params, role, query }) => searchGuests(context.db, params.id, role, query)
+    ({ params, role, query }) => searchGuests(context.reader, params.id, role, query)
   );
 
   api.get(
