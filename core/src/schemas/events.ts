@@ -16,6 +16,10 @@ import {
 
 export const roleSchema = z.enum(ROLES);
 
+/** Once in all, or once on each of the ticket's days. */
+export const admitsSchema = z.enum(["once", "daily"], "Choose how often this ticket admits");
+export type Admits = z.infer<typeof admitsSchema>;
+
 export const waveInputSchema = z.object({
   id: idField.nullish(),
   priceMinor: amountField,
@@ -32,6 +36,10 @@ export const ticketTypeInputSchema = z.object({
     .array(dateField)
     .max(LIMITS.eventDays + 1)
     .nullish(),
+  // Left out of an edit, each of these three keeps its value.
+  admits: admitsSchema.nullish(),
+  reentry: z.boolean().nullish(),
+  soldAtDoor: z.boolean().nullish(),
   waves: z
     .array(waveInputSchema)
     .min(1, "Add a price")
@@ -124,6 +132,9 @@ export const ticketTypeSchema = z.object({
   name: z.string(),
   capacity: z.number(),
   validDates: z.array(z.string()),
+  admits: admitsSchema,
+  reentry: z.boolean(),
+  soldAtDoor: z.boolean(),
   sold: z.number(),
   waves: z.array(waveSchema),
   currentWave: waveSchema.nullable(),

@@ -1,5 +1,6 @@
 import {
   addDays,
+  type Admits,
   calendar,
   type Event,
   priceText,
@@ -24,6 +25,10 @@ export interface TicketTypeValues {
   name: string;
   capacity: string;
   validDates: string[];
+  /** Null until it is chosen, like `soldAtDoor`. */
+  admits: Admits | null;
+  reentry: boolean;
+  soldAtDoor: boolean | null;
   waves: WaveValues[];
 }
 
@@ -49,7 +54,16 @@ export function blankWave(): WaveValues {
 }
 
 export function blankTicketType(): TicketTypeValues {
-  return { id: randomUUID(), name: "", capacity: "", validDates: [], waves: [blankWave()] };
+  return {
+    id: randomUUID(),
+    name: "",
+    capacity: "",
+    validDates: [],
+    admits: null,
+    reentry: false,
+    soldAtDoor: null,
+    waves: [blankWave()],
+  };
 }
 
 /** This evening, or this hour once the evening has begun. */
@@ -92,6 +106,9 @@ export function valuesOf(event: Event): EventValues {
       name: type.name,
       capacity: String(type.capacity),
       validDates: type.validDates,
+      admits: type.admits,
+      reentry: type.reentry,
+      soldAtDoor: type.soldAtDoor,
       waves: type.waves.map((wave) => ({
         id: wave.id,
         price: priceText(wave.priceMinor, wave.currency),

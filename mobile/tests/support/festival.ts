@@ -11,7 +11,8 @@ export function ticketType(name: string, changes: Partial<TicketType> = {}): Tic
     quantityLimit: null,
   };
   const stock = { capacity: 100, sold: 0, waves: [wave], currentWave: wave };
-  return { id: name, eventId: "festival", name, validDates: [], ...stock, ...changes };
+  const rules = { validDates: [], admits: "once" as const, reentry: false, soldAtDoor: true };
+  return { id: name, eventId: "festival", name, ...rules, ...stock, ...changes };
 }
 
 /** Friday 14:00 to Monday 02:00 in Berlin. */

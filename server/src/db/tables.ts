@@ -1,4 +1,4 @@
-import type { Role, ScanResult, TicketSource, TicketStatus } from "@event-organizer/core";
+import type { Admits, Role, ScanResult, TicketSource, TicketStatus } from "@event-organizer/core";
 import type { Kysely } from "kysely";
 import type { SalesTables } from "./sales-tables";
 
@@ -48,6 +48,9 @@ export interface TicketTypeRow {
   capacity: number;
   /** JSON of `string[]`. */
   validDates: string;
+  admits: Admits;
+  reentry: Flag;
+  soldAtDoor: Flag;
   sold: number;
   arrived: number;
   /** Tickets of every status. */

@@ -6,6 +6,18 @@ import type { StockedType } from "./view";
 
 type TypeInput = EventInput["ticketTypes"][number];
 
+type DoorRules = Pick<TicketTypeRow, "admits" | "reentry" | "soldAtDoor">;
+
+function doorRules(input: TypeInput, before: DoorRules | undefined): DoorRules {
+  // Door staff could otherwise give a free type away.
+  const isPaid = input.waves.some((wave) => wave.priceMinor > 0);
+  return {
+    admits: input.admits ?? before?.admits ?? "once",
+    reentry: (input.reentry ?? before?.reentry) ? 1 : 0,
+    soldAtDoor: (input.soldAtDoor ?? before?.soldAtDoor ?? isPaid) ? 1 : 0,
+  };
+}
+
 /** Replaces the event's types and waves. Those that `stock` has under the same id keep their counts. */
 export async function saveTicketTypes(
   db: Db,
@@ -36,6 +48,7 @@ export async function saveTicketTypes(
       name: input.name,
       capacity: input.capacity,
       validDates: JSON.stringify([...new Set(input.validDates)].sort()),
+      ...doorRules(input, before),
       sold: before?.sold ?? 0,
       arrived: before?.arrived ?? 0,
       total: before?.total ?? 0,

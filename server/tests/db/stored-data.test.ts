@@ -11,6 +11,7 @@ test("the database of release 0.1.0 opens whole", async () => {
   const { event, tickets, doors } = await read("/tickets");
   expect(owner.user.pushDeviceIds).toEqual(["device"]);
   expect(event).toMatchObject({ title: "Club night", sold: 4, arrived: 1, posterAspect: 2 });
+  expect(event.ticketTypes).toMatchObject([{ admits: "once", reentry: false, soldAtDoor: true }]);
   expect((await fetch(server.url + event.posterUrl)).status).toBe(200);
   expect(doors.map(({ name }) => name)).toContain("North gate");
   expect(tickets.map((each) => [each.guestName, each.status, each.admissions.length])).toEqual([

@@ -108,6 +108,29 @@ test("an edit matches types and waves by id and keeps their counts", async () =>
   ]);
 });
 
+test("a type's door rules have defaults, and an edit that leaves them out keeps them", async () => {
+  const plain = (id: string, ...prices: number[]) => ({
+    id,
+    name: id,
+    capacity: 5,
+    waves: prices.map((price) => wave(price)),
+  });
+  const chosen = { admits: "daily", reentry: true, soldAtDoor: false } as const;
+  const ticketTypes = [plain("paid", 0, 100), plain("free", 0), plain("pass", 100)];
+  const event = await createEvent(owner, {
+    ticketTypes: ticketTypes.map((type) => (type.id === "pass" ? { ...type, ...chosen } : type)),
+  });
+  const rules = [
+    { admits: "once", reentry: false, soldAtDoor: true },
+    { admits: "once", reentry: false, soldAtDoor: false },
+    chosen,
+  ];
+  expect(event.ticketTypes).toMatchObject(rules);
+  expect((await bodyOf(patch(event, { ticketTypes }))).ticketTypes).toMatchObject(rules);
+  const undone = { ticketTypes: [{ ...plain("pass", 100), ...rules[0] }] };
+  expect((await bodyOf(patch(event, undone))).ticketTypes).toMatchObject([rules[0]!]);
+});
+
 test("new dates move the days, unless they strand a type's days", async () => {
   const dates = { startsAt: "2027-07-16T14:00:00+02:00", endsAt: "2027-07-17T23:00:00+02:00" };
   const moved = await bodyOf(patch(await createEvent(owner), dates));

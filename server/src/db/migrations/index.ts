@@ -3,12 +3,14 @@ import type { Db } from "../tables";
 import { eventsAndDoor } from "./001-events-and-door";
 import { sales } from "./002-sales";
 import { checkIns } from "./003-check-ins";
+import { eventEditing } from "./005-event-editing";
 import type { ColumnTypes, Migrate } from "./columns";
 
 const MIGRATIONS: Record<string, Migrate> = {
   "001-events-and-door": eventsAndDoor,
   "002-sales": sales,
   "003-check-ins": checkIns,
+  "005-event-editing": eventEditing,
 };
 
 /** Kysely holds an advisory lock on PostgreSQL, so processes that start together migrate once. */
