@@ -9,6 +9,7 @@ import { queryClient } from "@/api/query-client";
 import { Button, EmptyState, LoadingState } from "@/components/common";
 import { ConfirmHost } from "@/components/common/ConfirmHost";
 import { CrashGuard } from "@/components/common/CrashGuard";
+import { OutcomeHost } from "@/components/common/OutcomeHost";
 import { ToastHost } from "@/components/common/ToastHost";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { startOnce, useStartupStore } from "@/services/startup";
@@ -46,6 +47,7 @@ export function App(): ReactElement {
               <CrashGuard>
                 <Startup />
               </CrashGuard>
+              <OutcomeHost />
             </KeyboardAvoidingView>
             <ConfirmHost />
             <ToastHost />

@@ -1,6 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
-import { showError } from "@/stores/toast";
+import { OutcomeUnknown } from "@/api/outcome";
+import { showToast } from "@/stores/toast";
+import { useIsMounted } from "./use-is-mounted";
 
 export interface Action<Input> {
   run(input: Input): void;
@@ -11,15 +13,31 @@ export interface Action<Input> {
   clearError(): void;
 }
 
+interface Options {
+  /** The screen shows `error` itself. Once that screen is gone, a toast does. */
+  errorInline?: boolean;
+  /** Opens the toast of a refusal whose screen is gone, such as "No ticket was issued". */
+  notDone?: string;
+}
+
 /** Work behind a button. A second tap while it runs is ignored, even before the next render. */
 export function useAction<Input = void>(
   work: (input: Input) => Promise<unknown>,
-  { errorInline = false } = {}
+  { errorInline = false, notDone }: Options = {}
 ): Action<Input> {
   const isRunning = useRef(false);
+  const isMounted = useIsMounted();
+
+  function report(failure: Error): void {
+    const { message } = failure;
+    if (errorInline && isMounted()) return;
+    if (failure instanceof OutcomeUnknown) return showToast(message, "accent");
+    showToast(notDone && !isMounted() ? `${notDone}. ${message}` : message, "danger");
+  }
+
   const { mutate, isPending, variables, error, reset } = useMutation<unknown, Error, Input>({
     mutationFn: work,
-    onError: errorInline ? undefined : showError,
+    onError: report,
     onSettled: () => {
       isRunning.current = false;
     },

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
-import { Platform } from "react-native";
+import { useRef } from "react";
 import { confirm } from "@/stores/confirm";
+import { useUnloadWarning } from "./use-unload-warning";
 
 /** Asks before a screen with unsaved input is left. Call the result to leave without asking. */
 export function useLeaveGuard(
@@ -18,12 +18,7 @@ export function useLeaveGuard(
     }
   });
 
-  useEffect(() => {
-    if (!isUnsaved || Platform.OS !== "web") return;
-    const ask = (unload: BeforeUnloadEvent): void => unload.preventDefault();
-    addEventListener("beforeunload", ask);
-    return () => removeEventListener("beforeunload", ask);
-  }, [isUnsaved]);
+  useUnloadWarning(isUnsaved);
 
   return () => {
     isReleased.current = true;

@@ -23,6 +23,8 @@ export function IssueFooter(props: IssueFooterProps): ReactElement {
   const isCash = terms.mode === "cash";
 
   function notice(): ReactElement | null {
+    // The call under way may be what took the last place, or moved the price on.
+    if (action.isBusy) return null;
     if (!isOnline) {
       const advice = isCash ? " Take no cash until it is back." : "";
       return <OfflineNotice message={`Issuing a ticket needs the server.${advice}`} />;

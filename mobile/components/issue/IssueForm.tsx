@@ -72,8 +72,9 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
   const priceChange = usePriceChange(types, type);
   const action = useIssue(event, onIssued);
   const { unanswered } = action;
+  // Leaving during the call discards nothing: it goes on, and a toast tells its outcome.
   useLeaveGuard(
-    form.formState.isDirty || unanswered !== null,
+    !action.isBusy && (form.formState.isDirty || unanswered !== null),
     unanswered
       ? UNANSWERED_WARNING
       : { title: "Discard this ticket?", message: "It has not been issued." }
@@ -93,6 +94,14 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
     })();
   }
 
+  /** An error is about the choices that were sent, so another choice ends it. */
+  function choosing<Value>(set: (value: Value) => void): (value: Value) => void {
+    return (value) => {
+      action.clearError();
+      set(value);
+    };
+  }
+
   function replace(ticket: Ticket): void {
     setReplaced(ticket);
     setTypeId(ticket.ticketTypeId);
@@ -102,7 +111,6 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
     return (
       <Page>
         <Unanswered
-          cause={action.error?.message}
           isRetrying={action.isBusy}
           onRetry={() => action.run(unanswered)}
           onGiveUp={onGiveUp}
@@ -126,23 +134,33 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
     <FormProvider {...form}>
       <Page footer={footer}>
         {modes.length > 1 ? (
-          <Choice label="Kind of ticket" options={modes} value={mode} onChange={setMode} />
+          <Choice
+            label="Kind of ticket"
+            options={modes}
+            value={mode}
+            onChange={choosing(setMode)}
+          />
         ) : null}
         {isExchange && replaced ? (
           <ExchangeFields
             event={event}
             replaced={replaced}
             keepsGuest={sameGuest}
-            onKeepsGuest={setSameGuest}
+            onKeepsGuest={choosing(setSameGuest)}
             onClear={() => setReplaced(null)}
           />
         ) : null}
         {isSearching ? (
-          <TicketSearch event={event} onChoose={replace} />
+          <TicketSearch event={event} onChoose={choosing(replace)} />
         ) : (
           <>
             <Labelled label="Ticket type">
-              <TypeChoice types={types} value={type.id} showsPrice={isCash} onChange={setTypeId} />
+              <TypeChoice
+                types={types}
+                value={type.id}
+                showsPrice={isCash}
+                onChange={choosing(setTypeId)}
+              />
             </Labelled>
             {isCash ? <CashField terms={terms} /> : null}
             {terms.keepsGuest ? null : <GuestFields />}

@@ -16,14 +16,12 @@ import { TelegramLink } from "@/components/tickets/TelegramLink";
 import { TicketRecord } from "@/components/tickets/TicketRecord";
 import { useGuestRecord } from "@/components/tickets/use-guest-record";
 import { typeName } from "@/utils/door-words";
-import type { Completed } from "./use-issue";
+import { type Completed, DONE } from "./use-issue";
 
 const CODES = [
   { value: "ticket", label: "Ticket" },
   { value: "telegram", label: "Telegram link" },
 ] as const;
-
-const DONE = { cash: "Ticket sold", invitation: "Invitation issued", exchange: "Ticket exchanged" };
 
 interface IssuedTicketProps {
   event: Event;

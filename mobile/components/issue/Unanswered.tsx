@@ -8,19 +8,13 @@ export const UNANSWERED_WARNING = {
 };
 
 interface UnansweredProps {
-  cause: string | undefined;
   isRetrying: boolean;
   onRetry: () => void;
   onGiveUp: () => void;
 }
 
 /** Takes the form's place, since a retry with other details would bring back the first ticket. */
-export function Unanswered({
-  cause,
-  isRetrying,
-  onRetry,
-  onGiveUp,
-}: UnansweredProps): ReactElement {
+export function Unanswered({ isRetrying, onRetry, onGiveUp }: UnansweredProps): ReactElement {
   async function giveUp(): Promise<void> {
     if (await confirm({ ...UNANSWERED_WARNING, confirmLabel: "Give up", destructive: true })) {
       onGiveUp();
@@ -31,7 +25,7 @@ export function Unanswered({
     <EmptyState
       icon="cloud-offline-outline"
       title="The ticket is not confirmed"
-      message={`${cause ?? "Asking the server"}. Trying again is safe: it is never issued twice.`}
+      message="It may have been issued. Trying again finds out, and never issues it twice."
     >
       <Button label="Try again" icon="refresh-outline" busy={isRetrying} onPress={onRetry} />
       <Button label="Give up" weight="plain" disabled={isRetrying} onPress={giveUp} />

@@ -1,14 +1,16 @@
-import { type Event, type Issue, type Issued, may } from "@event-organizer/core";
+import { type Event, formatMoney, type Issue, type Issued, may } from "@event-organizer/core";
 import { failedWith, type ScanOutcome } from "@event-organizer/door";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { readEvent } from "@/api/events";
-import { mayHaveSucceeded } from "@/api/outcome";
+import { findOut, mayHaveSucceeded } from "@/api/outcome";
 import { issueTicket } from "@/api/tickets";
 import { type Action, useAction } from "@/hooks/use-action";
+import { useIsMounted } from "@/hooks/use-is-mounted";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
-import { showError } from "@/stores/toast";
+import { showError, showToast } from "@/stores/toast";
+import { joinParts } from "@/utils/words";
 
 export interface Order {
   issue: Issue;
@@ -21,6 +23,12 @@ export interface Completed extends Issued {
   outcome: ScanOutcome | null;
 }
 
+export const DONE = {
+  cash: "Ticket sold",
+  invitation: "Invitation issued",
+  exchange: "Ticket exchanged",
+};
+
 function confirmOverCapacity(): Promise<boolean> {
   return confirm({
     title: "This ticket type is sold out",
@@ -31,12 +39,13 @@ function confirmOverCapacity(): Promise<boolean> {
 
 /** Null when the owner declines to go over capacity. */
 async function send(event: Event, issue: Issue): Promise<Issued | null> {
+  const what = issue.guest ? `the ticket for ${issue.guest.name}` : "the new ticket";
   try {
-    return await issueTicket(issue);
+    return await findOut(what, () => issueTicket(issue));
   } catch (error) {
     const mayExceed = issue.mode === "invitation" && may(event.role, "exceedCapacity");
-    if (mayExceed && failedWith(error, "sold_out")) {
-      return (await confirmOverCapacity()) ? issueTicket({ ...issue, overCapacity: true }) : null;
+    if (mayExceed && !issue.overCapacity && failedWith(error, "sold_out")) {
+      return (await confirmOverCapacity()) ? send(event, { ...issue, overCapacity: true }) : null;
     }
     if (failedWith(error, "conflict", "sold_out", "no_price")) {
       // The screen showed an old price or stock.
@@ -46,6 +55,11 @@ async function send(event: Event, issue: Issue): Promise<Issued | null> {
   }
 }
 
+function announce({ issue, guest, ticket, changeMinor }: Completed): void {
+  const change = changeMinor ? `${formatMoney(changeMinor, ticket.currency)} change` : null;
+  showToast(joinParts(`${DONE[issue.mode]}: ${guest.name}`, change));
+}
+
 /** Issues one ticket, however often it is run. */
 export function useIssue(
   event: Event,
@@ -53,6 +67,7 @@ export function useIssue(
 ): Action<Order> & { unanswered: Order | null } {
   const [id] = useState(randomUUID);
   const [unanswered, setUnanswered] = useState<Order | null>(null);
+  const isMounted = useIsMounted();
 
   async function place(order: Order): Promise<void> {
     const { issue, checkIn } = order;
@@ -67,8 +82,9 @@ export function useIssue(
     const outcome = checkIn
       ? await door.scan(event.id, issued.ticket.code, { manual: true })
       : null;
-    onIssued({ ...issued, issue, outcome });
+    (isMounted() ? onIssued : announce)({ ...issued, issue, outcome });
   }
 
-  return { ...useAction(place, { errorInline: true }), unanswered };
+  const action = useAction(place, { errorInline: true, notDone: "No ticket was issued" });
+  return { ...action, unanswered };
 }

@@ -1,5 +1,6 @@
 import { formatMoney, type Ticket } from "@event-organizer/core";
 import { failedWith } from "@event-organizer/door";
+import { findOut } from "@/api/outcome";
 import { refundTicket } from "@/api/tickets";
 import { type Action, useAction } from "@/hooks/use-action";
 import { confirm } from "@/stores/confirm";
@@ -31,7 +32,9 @@ function confirmUsed(ticket: Ticket): Promise<boolean> {
 async function refund(ticket: Ticket, isUsed: boolean): Promise<Ticket | null> {
   if (isUsed && !(await confirmUsed(ticket))) return null;
   try {
-    return await refundTicket(ticket.id, isUsed);
+    return await findOut(`the refund for ${ticket.guestName}`, () =>
+      refundTicket(ticket.id, isUsed)
+    );
   } catch (error) {
     // Another door has admitted the ticket since this phone last heard of it.
     if (!isUsed && failedWith(error, "confirm_used")) return refund(ticket, true);
