@@ -26,6 +26,7 @@ export const SOURCE_NAMES: Record<TicketSource, string> = {
   invitation: "Invitation",
   exchange: "Exchange",
   cash: "Cash sale",
+  import: "Imported",
 };
 
 /** The tickets that speak for a guest: the live ones, else the refunded, else the replaced. */

@@ -158,6 +158,8 @@ export const eventSchema = z.object({
   copiedFromId: z.string().nullable(),
   createdAt: z.string(),
   currency: z.string(),
+  /** Some tickets carry another seller's code, which need not be printed as a QR code. */
+  hasSellerCodes: z.boolean(),
   role: roleSchema,
   sold: z.number(),
   arrived: z.number(),

@@ -28,6 +28,8 @@ export const guestSchema = z.object({
   phone: z.string().nullable(),
   telegramHandle: z.string().nullable(),
   telegramChatId: z.string().nullable(),
+  /** Shown at the door. */
+  note: z.string().nullable(),
 });
 export type Guest = z.infer<typeof guestSchema>;
 

@@ -6,7 +6,7 @@ export type ScanResult = z.infer<typeof scanResultSchema>;
 export const ticketStatusSchema = z.enum(["valid", "used", "refunded", "void"]);
 export type TicketStatus = z.infer<typeof ticketStatusSchema>;
 
-export const ticketSourceSchema = z.enum(["online", "invitation", "exchange", "cash"]);
+export const ticketSourceSchema = z.enum(["online", "invitation", "exchange", "cash", "import"]);
 export type TicketSource = z.infer<typeof ticketSourceSchema>;
 
 /** A scan to which a door answered `ok`. */

@@ -33,6 +33,7 @@ export interface EventRow {
   posterAspect: number | null;
   copiedFromId: string | null;
   createdAt: string;
+  hasSellerCodes: Flag;
   /** Counts the event's writes. With `token` it is the head of the event's history. */
   version: number;
   token: string;
@@ -87,6 +88,7 @@ export interface GuestRow {
   telegramHandle: string | null;
   telegramLinkToken: string | null;
   telegramChatId: string | null;
+  note: string | null;
   searchText: string;
   /** The start of `searchText`, short enough for an index entry. */
   sortKey: string;

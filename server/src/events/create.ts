@@ -64,7 +64,7 @@ export function createEvent(
   return context.db.transaction().execute(async (db) => {
     const inserted = await db
       .insertInto("events")
-      .values({ ...row, shownVersion: head.version })
+      .values({ ...row, shownVersion: head.version, hasSellerCodes: 0 })
       .onConflict((conflict) => conflict.doNothing())
       .returning("id")
       .executeTakeFirst();

@@ -106,6 +106,7 @@ export function toEvent(row: EventRow, stock: StockedType[], role: Role, now: nu
     copiedFromId: row.copiedFromId,
     createdAt: row.createdAt,
     currency: row.currency,
+    hasSellerCodes: !!row.hasSellerCodes,
     role,
     sold: sumOf(stock, "sold"),
     arrived: sumOf(stock, "arrived"),

@@ -8,7 +8,7 @@ import { republish } from "./feed-rows";
 export const SORT_KEY_LENGTH = 200;
 const SORTED_CHARACTERS = new RegExp(`^.{0,${SORT_KEY_LENGTH}}`, "su");
 
-export type NewGuest = GuestInput & { id?: string };
+export type NewGuest = GuestInput & { id?: string; note?: string | null };
 
 export async function insertGuests(
   { db, event }: EventWrite,
@@ -25,6 +25,7 @@ export async function insertGuests(
       telegramHandle: guest.telegramHandle,
       telegramLinkToken: null,
       telegramChatId: null,
+      note: guest.note ?? null,
       searchText: searched,
       sortKey: SORTED_CHARACTERS.exec(searched)?.[0] ?? "",
       phoneDigits: phoneDigits(guest.phone),
@@ -49,6 +50,6 @@ export async function linkTelegram(
 }
 
 export function toGuest(row: GuestRow): Guest {
-  const { id, eventId, name, email, phone, telegramHandle, telegramChatId } = row;
-  return { id, eventId, name, email, phone, telegramHandle, telegramChatId };
+  const { id, eventId, name, email, phone, telegramHandle, telegramChatId, note } = row;
+  return { id, eventId, name, email, phone, telegramHandle, telegramChatId, note };
 }

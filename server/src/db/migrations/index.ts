@@ -4,6 +4,7 @@ import { eventsAndDoor } from "./001-events-and-door";
 import { sales } from "./002-sales";
 import { checkIns } from "./003-check-ins";
 import { eventEditing } from "./005-event-editing";
+import { imports } from "./010-imports";
 import type { ColumnTypes, Migrate } from "./columns";
 
 const MIGRATIONS: Record<string, Migrate> = {
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migrate> = {
   "002-sales": sales,
   "003-check-ins": checkIns,
   "005-event-editing": eventEditing,
+  "010-imports": imports,
 };
 
 /** Kysely holds an advisory lock on PostgreSQL, so processes that start together migrate once. */
