@@ -13,6 +13,10 @@ export function writeCached(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(PREFIX + key, JSON.stringify(value));
 }
 
+export function removeCached(key: string): Promise<void> {
+  return AsyncStorage.removeItem(PREFIX + key);
+}
+
 /** Everything, or the keys that `isDue` picks. */
 export async function wipeUserCache(isDue: (key: string) => boolean = () => true): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
