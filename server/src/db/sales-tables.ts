@@ -40,11 +40,24 @@ export interface DeliveryRow {
   claim: string | null;
 }
 
+/** A ticket's latest refund: pending while it has a `retryAt`, then paid or declined. */
+export interface RefundRow {
+  ticketId: string;
+  eventId: string;
+  /** Null when the web platform reported it. */
+  askedBy: string | null;
+  usedWhenAsked: 0 | 1;
+  /** To the payment service. */
+  calls: number;
+  /** Set while a call is under way. */
+  callEndsAt: string | null;
+  retryAt: string | null;
+}
+
 export interface SalesTables {
   orders: { eventId: string; id: string; guestId: string; orderedAt: string };
   pageVisits: { eventId: string; date: string; visits: number };
-  /** A call to the payment service that is under way. */
-  refundCalls: { ticketId: string; eventId: string; expiresAt: string };
+  refunds: RefundRow;
   /** One row: the position of the newest notification. */
   notificationHead: { position: number };
   notifications: { position: number; eventId: string; ticketId: string; amountMinor: number };

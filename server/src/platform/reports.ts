@@ -5,7 +5,7 @@ import { ApiError } from "../errors";
 import { readEventRow } from "../events/view";
 import { writeEvent } from "../events/write";
 import { STATUS, withCheckIns } from "../store/ticket-view";
-import { closeTicket } from "../store/tickets";
+import { closeAsRefunded } from "../tickets/close-refunded";
 import { readTicket } from "../tickets/read";
 
 /** The money went back at the platform, so whichever ticket now stands for the sale is closed. */
@@ -25,7 +25,7 @@ export async function recordRefund(context: Context, ticketId: string): Promise<
       )
       .executeTakeFirst();
     write.quiet = !open;
-    if (open) await closeTicket(write, open, "refunded");
+    if (open) await closeAsRefunded(write, open, null);
   });
 }
 

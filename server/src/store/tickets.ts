@@ -133,14 +133,16 @@ export async function insertTickets(
 export async function closeTicket(
   write: EventWrite,
   { id, ticketTypeId, status: from }: Pick<GuestTicket, "id" | "ticketTypeId" | "status">,
-  to: "refunded" | "void"
+  to: "refunded" | "void",
+  /** Whether it was known as used when its closing was asked for. */
+  afterUse: boolean = from === "used"
 ): Promise<void> {
   await write.db
     .updateTable("tickets")
     .set({
       closedAs: to,
       closedAt: write.now,
-      closedAfterUse: from === "used" ? 1 : 0,
+      closedAfterUse: afterUse ? 1 : 0,
       refundPending: 0,
     })
     .where("id", "=", id)

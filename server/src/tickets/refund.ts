@@ -1,26 +1,44 @@
-import { SECOND, type Ticket, toInstant } from "@event-organizer/core";
+import { MINUTE, SECOND, type Ticket, toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
-import type { Db } from "../db/tables";
+import type { RefundRow } from "../db/sales-tables";
 import { ApiError } from "../errors";
 import { type EventWrite, writeEvent } from "../events/write";
 import { PAYMENT_TIMEOUT_MS, type RefundOutcome, type RefundRequest } from "../outside/payments";
-import { toTicket } from "../store/ticket-view";
-import { closeTicket } from "../store/tickets";
+import { type GuestTicket, toTicket } from "../store/ticket-view";
 import { requireAccess } from "../team/access";
+import { closeAsRefunded, findRefund, refundOf, saveRefund } from "./close-refunded";
 import { readTicket } from "./read";
 
 const CALL_LASTS_MS = PAYMENT_TIMEOUT_MS + SECOND;
+const FIRST_RETRY_MS = 2 * SECOND;
+export const LONGEST_RETRY_MS = 5 * MINUTE;
+
+/** Who asks for a refund. Null is the server, following up a pending one. */
+type Asker = { userId: string; confirmUsed: boolean } | null;
+
+type Refunded = Pick<RefundRow, "ticketId" | "eventId">;
 
 const callTopic = (ticketId: string): string => `refund:${ticketId}`;
 
 /** When the call that is under way will be over at the latest. A crash leaves an expired one. */
-async function callExpiry(db: Db, ticketId: string): Promise<number> {
-  const call = await db
-    .selectFrom("refundCalls")
-    .select("expiresAt")
-    .where("ticketId", "=", ticketId)
-    .executeTakeFirst();
-  return call ? Date.parse(call.expiresAt) : 0;
+export function callExpiry(refund: RefundRow | undefined): number {
+  const expiry = refund?.callEndsAt ? Date.parse(refund.callEndsAt) : 0;
+  // Any later, and it was written before the clock was set back.
+  return expiry <= Date.now() + 2 * CALL_LASTS_MS ? expiry : 0;
+}
+
+function requireRefundable(ticket: GuestTicket, confirmUsed: boolean): string {
+  if (ticket.status === "void") {
+    throw new ApiError("not_refundable", "A newer ticket replaced this one");
+  }
+  if (ticket.soldTicketId === null) {
+    throw new ApiError("not_refundable", "Only tickets sold online or for cash can be refunded");
+  }
+  // A pending refund may have been paid already, so there is nothing left to decide.
+  if (ticket.status === "used" && !confirmUsed && !ticket.refundPending) {
+    throw new ApiError("confirm_used", "This ticket has been used. Confirm to refund it anyway");
+  }
+  return ticket.soldTicketId;
 }
 
 /** Settles what needs no payment, and otherwise records the refund as pending. */
@@ -28,36 +46,34 @@ async function begin(
   { outside: { payments } }: Context,
   write: EventWrite,
   id: string,
-  confirmUsed: boolean
+  asker: Asker
 ): Promise<{ pay?: () => Promise<RefundOutcome>; otherCallEnds?: number }> {
   const { db } = write;
   const ticket = await readTicket(db, id);
-  const { status, soldTicketId, paymentRef, amountPaidMinor: amountMinor, currency } = ticket;
+  const { paymentRef, amountPaidMinor: amountMinor, currency } = ticket;
   write.quiet = true;
-  if (status === "refunded") return {};
-  if (status === "void") throw new ApiError("not_refundable", "A newer ticket replaced this one");
-  if (soldTicketId === null) {
-    throw new ApiError("not_refundable", "Only tickets sold online or for cash can be refunded");
-  }
-  if (status === "used" && !confirmUsed) {
-    throw new ApiError("confirm_used", "This ticket has been used. Confirm to refund it anyway");
-  }
+  if (ticket.status === "refunded" || (!asker && !ticket.refundPending)) return {};
+  const soldTicketId = requireRefundable(ticket, asker?.confirmUsed ?? false);
+  const askedBy = asker?.userId ?? null;
   if (paymentRef === null || amountMinor === 0) {
-    write.quiet = false;
-    await closeTicket(write, ticket, "refunded");
+    await closeAsRefunded(write, ticket, askedBy);
     return {};
   }
-  if (!payments)
+  if (!payments) {
     throw new ApiError("not_configured", "No payment service is set up on this server");
+  }
 
-  const otherCallEnds = await callExpiry(db, id);
+  const refund = await refundOf(write, ticket, askedBy);
+  const otherCallEnds = callExpiry(refund);
   if (otherCallEnds > Date.now()) return { otherCallEnds };
-  const expiresAt = toInstant(Date.now() + CALL_LASTS_MS);
-  await db
-    .insertInto("refundCalls")
-    .values({ ticketId: id, eventId: ticket.eventId, expiresAt })
-    .onConflict((conflict) => conflict.column("ticketId").doUpdateSet({ expiresAt }))
-    .execute();
+  // The next try is booked before this one, whose answer may never be stored.
+  const wait = Math.min(FIRST_RETRY_MS * 2 ** refund.calls, LONGEST_RETRY_MS);
+  await saveRefund(db, {
+    ...refund,
+    calls: refund.calls + 1,
+    callEndsAt: toInstant(Date.now() + CALL_LASTS_MS),
+    retryAt: toInstant(Date.parse(write.now) + wait),
+  });
   await db.updateTable("tickets").set("refundPending", 1).where("id", "=", id).execute();
   const request: RefundRequest = { ticketId: soldTicketId, paymentRef, amountMinor, currency };
   return { pay: () => payments.refund(request) };
@@ -65,55 +81,60 @@ async function begin(
 
 async function finish(write: EventWrite, id: string, outcome: RefundOutcome): Promise<void> {
   const { db } = write;
-  await db.deleteFrom("refundCalls").where("ticketId", "=", id).execute();
-  write.wakes.add(callTopic(id));
-  const ticket = await readTicket(db, id);
-  write.quiet = outcome !== "confirmed" || ticket.closedAt !== null;
-  if (!write.quiet) await closeTicket(write, ticket, "refunded");
-  if (outcome === "declined") {
+  const isDeclined = outcome === "declined";
+  await db
+    .updateTable("refunds")
+    .set({ callEndsAt: null, ...(isDeclined && { retryAt: null }) })
+    .where("ticketId", "=", id)
+    .execute();
+  if (isDeclined) {
     await db.updateTable("tickets").set("refundPending", 0).where("id", "=", id).execute();
   }
+  write.wakes.add(callTopic(id));
+  write.quiet = true;
+  const ticket = await readTicket(db, id);
+  if (outcome === "confirmed" && !ticket.closedAt) await closeAsRefunded(write, ticket, null);
 }
 
 /** Whoever asks while a call is under way shares its outcome, so the service is asked once. */
-async function settle(
+export async function pursueRefund(
   context: Context,
-  { id, eventId }: { id: string; eventId: string },
-  confirmUsed: boolean
+  { ticketId, eventId }: Refunded,
+  asker: Asker
 ): Promise<void> {
   const { pay, otherCallEnds } = await writeEvent(context, eventId, (write) =>
-    begin(context, write, id, confirmUsed)
+    begin(context, write, ticketId, asker)
   );
   if (pay) {
     const outcome = await pay();
-    await writeEvent(context, eventId, (write) => finish(write, id, outcome));
+    await writeEvent(context, eventId, (write) => finish(write, ticketId, outcome));
   }
-  if (otherCallEnds) {
+  if (otherCallEnds && asker) {
     const expiry = await context.wakeups.hold(
-      { topic: callTopic(id), seconds: (otherCallEnds - Date.now()) / SECOND + 0.1 },
-      () => callExpiry(context.db, id),
+      { topic: callTopic(ticketId), seconds: (otherCallEnds - Date.now()) / SECOND + 0.1 },
+      async () => callExpiry(await findRefund(context.db, ticketId)),
       (latest) => latest !== otherCallEnds
     );
     const callerDied = expiry === otherCallEnds && expiry <= Date.now();
-    if (callerDied) await settle(context, { id, eventId }, confirmUsed);
+    if (callerDied) await pursueRefund(context, { ticketId, eventId }, asker);
   }
 }
 
 export async function refundTicket(
   context: Context,
   userId: string,
-  id: string,
+  ticketId: string,
   confirmUsed: boolean
 ): Promise<Ticket> {
-  const { eventId } = await readTicket(context.db, id);
+  const { eventId } = await readTicket(context.db, ticketId);
   const role = await requireAccess(context.db, eventId, userId, "refund");
-  await settle(context, { id, eventId }, confirmUsed);
-  const ticket = await readTicket(context.db, id);
+  await pursueRefund(context, { ticketId, eventId }, { userId, confirmUsed });
+  const ticket = await readTicket(context.db, ticketId);
   if (ticket.status === "refunded") return toTicket(ticket, role);
   throw new ApiError(
     "payment_failed",
     ticket.refundPending
-      ? "The payment service has not confirmed the refund. Try again: it will not pay twice"
+      ? "The payment service has not confirmed the refund. The server keeps asking, and never pays twice"
       : "The payment service declined the refund. The ticket is unchanged"
   );
 }

@@ -8,6 +8,7 @@ import {
 import { idParams, noContent, type Routes } from "../http/api";
 import { issueTicket } from "./issue";
 import { refundTicket } from "./refund";
+import { refundWorker } from "./refund-worker";
 import { resendTicket } from "./resend";
 
 export const ticketRoutes: Routes = (api, context) => {
@@ -57,4 +58,6 @@ export const ticketRoutes: Routes = (api, context) => {
       reply.code(204);
     }
   );
+
+  return refundWorker(context);
 };

@@ -42,7 +42,10 @@ const exchange: Agree = async (write, issue, type) => {
     throw new ApiError("conflict", `That ticket is ${old.status}, so it cannot be exchanged`);
   }
   if (old.refundPending) {
-    throw new ApiError("conflict", "That ticket has a refund pending. Try the refund again first");
+    throw new ApiError(
+      "conflict",
+      "That ticket has a refund pending. Wait for the payment service"
+    );
   }
   if (old.ticketTypeId !== type.id) requirePlace(type);
   await closeTicket(write, old, "void");

@@ -1,4 +1,4 @@
-import { SECOND, toInstant } from "@event-organizer/core";
+import { conflictsOf, HOUR, MINUTE, SECOND, toInstant } from "@event-organizer/core";
 import { expect, test } from "vitest";
 import { openBoxOffice } from "../support/box-office";
 import { addMember, buyTickets } from "../support/builders";
@@ -61,16 +61,49 @@ test.each(["payThenDrop", 500, 307, 429] as const)(
 );
 
 test("a retry takes over the call of a process that died", async () => {
-  const { server, event, sold, payments, refund } = await withOnlineTicket();
-  const abandoned = {
-    ticketId: sold.id,
-    eventId: event.id,
-    expiresAt: toInstant(Date.now() + SECOND / 2),
-  };
-  await server.context.db.insertInto("refundCalls").values(abandoned).execute();
+  const { server, sold, payments, refund } = await withOnlineTicket();
+  payments.answerNext(500);
+  await refund(sold);
+  const callEndsAt = toInstant(Date.now() + SECOND / 2);
+  await server.context.db.updateTable("refunds").set({ callEndsAt }).execute();
   expect(await outcomeOf(refund(sold))).toBe(200);
-  expect(payments.calls).toHaveLength(1);
+  expect(payments.calls).toHaveLength(2);
 });
+
+test.each([
+  ["a minute on", MINUTE],
+  ["set back an hour", -HOUR],
+])("with the clock %s, the server settles a pending refund by itself", async (_, step) => {
+  const { server, sold, payments, refund, ticket, scan } = await withOnlineTicket({ file: true });
+  payments.answerNext("payThenDrop");
+  expect(await outcomeOf(refund(sold))).toBe("payment_failed");
+  await server.restart(() => server.clock.advance(step));
+  await expect.poll(() => ticket(sold)).toMatchObject({ status: "refunded", refundPending: false });
+  expect(payments.calls.map(({ idempotencyKey }) => idempotencyKey)).toEqual([sold.id, sold.id]);
+  expect(await scan(sold)).toBe("refunded");
+});
+
+test.each(["the payment service", "a retry", "the shop"])(
+  "a ticket admitted while its refund is pending is a conflict once %s confirms",
+  async (confirmer) => {
+    const { server, sold, payments, refund, ticket, scan } = await withOnlineTicket();
+    if (confirmer !== "the payment service") payments.answerNext("payThenDrop");
+    const release = payments.hold();
+    const refunding = refund(sold);
+    await expect.poll(() => payments.calls).toHaveLength(1);
+    expect(await scan(sold)).toBe("ok");
+    server.clock.advance(SECOND);
+    release();
+    await refunding;
+    if (confirmer === "a retry") await bodyOf(refund(sold));
+    if (confirmer === "the shop") {
+      await server.platform.post("/platform/refunds", { ticketId: sold.id });
+    }
+    const closed = await ticket(sold);
+    expect(closed).toMatchObject({ status: "refunded", closedAfterUse: false });
+    expect(conflictsOf(closed)).toMatchObject([{ kind: "admittedButRefunded" }]);
+  }
+);
 
 test("a declined refund leaves the ticket as it was", async () => {
   const { sold, payments, refund, ticket, exchange } = await withOnlineTicket();

@@ -4,6 +4,7 @@ import { eventsAndDoor } from "./001-events-and-door";
 import { sales } from "./002-sales";
 import { checkIns } from "./003-check-ins";
 import { eventEditing } from "./005-event-editing";
+import { refunds } from "./007-refunds";
 import { imports } from "./010-imports";
 import type { ColumnTypes, Migrate } from "./columns";
 
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migrate> = {
   "002-sales": sales,
   "003-check-ins": checkIns,
   "005-event-editing": eventEditing,
+  "007-refunds": refunds,
   "010-imports": imports,
 };
 

@@ -1,0 +1,29 @@
+import { sql } from "kysely";
+import { key, type Migrate, ofEvent, required } from "./columns";
+
+export const refunds: Migrate = async (db, { text }) => {
+  const { schema } = db;
+  await schema
+    .createTable("refunds")
+    .addColumn("ticketId", text, key)
+    .addColumn("eventId", text, ofEvent)
+    .addColumn("askedBy", text)
+    .addColumn("usedWhenAsked", "integer", required)
+    .addColumn("calls", "integer", required)
+    .addColumn("callEndsAt", text)
+    .addColumn("retryAt", text)
+    .execute();
+  await schema.createIndex("refundsByEvent").on("refunds").column("eventId").execute();
+  await schema
+    .createIndex("pendingRefunds")
+    .on("refunds")
+    .column("retryAt")
+    .where("retryAt", "is not", null)
+    .execute();
+
+  // Nothing recorded whether these were used when asked for, so an admission counts as a conflict.
+  await sql`
+    insert into refunds ("ticketId", "eventId", "usedWhenAsked", calls, "retryAt")
+    select id, "eventId", 0, 1, "issuedAt" from tickets where "refundPending" = 1`.execute(db);
+  await schema.dropTable("refundCalls").execute();
+};
