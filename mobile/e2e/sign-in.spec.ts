@@ -32,6 +32,9 @@ test("a cancelled or unreachable sign-in shows a toast, and Apple's then brings 
   await expect(toast).toContainText("The server cannot be reached");
 
   await phone.page.unrouteAll();
+  await phone.button("Continue with Apple").click();
+  await phone.page.waitForURL(/scope=name%20email/);
+  await phone.page.goBack();
   await signInWith(phone, "Apple", null);
   await expect(toast).toContainText("Apple did not sign you in");
 
@@ -39,6 +42,8 @@ test("a cancelled or unreachable sign-in shows a toast, and Apple's then brings 
   await phone.button("Account").click();
   await expect(phone.page.getByText("Demo Editor")).toBeVisible();
   await expect(phone.page.getByText("editor@example.com")).toBeVisible();
+  expect(phone.context.pages()).toHaveLength(1);
+  expect(phone.page.url()).not.toContain("#");
 });
 
 test("a 401 leads to Sign-in, and the queue is sent after it", async ({

@@ -13,6 +13,27 @@ test("over plain HTTP the page says what it needs", async ({ server, page }) => 
   await page.unrouteAll({ behavior: "ignoreErrors" });
 });
 
+test("Safari's tabs: a private one is named, and a normal one is offered the Home Screen", async ({
+  owner,
+  newPhone,
+}) => {
+  const { page } = await newPhone({ as: owner });
+  await page.addInitScript(() => {
+    const kind = new URLSearchParams(location.search).get("as");
+    Object.assign(navigator, { standalone: kind === "installed" });
+    navigator.storage.persist = async () => false;
+    if (kind === "private") navigator.storage.getDirectory = () => Promise.reject(new Error());
+  });
+  const offer = page.getByText("Add this app to your Home Screen");
+  await page.goto("/?as=private");
+  await expect(page.getByText("A private tab has no storage")).toBeVisible();
+  await page.goto("/?as=tab");
+  await expect(offer).toBeVisible();
+  await page.goto("/?as=installed");
+  await expect(page.getByText("No events yet")).toBeVisible();
+  await expect(offer).toBeHidden();
+});
+
 const withOwnBuild = test.extend({
   // oxlint-disable-next-line no-empty-pattern
   async serverOptions({}, provide, { outputDir }) {

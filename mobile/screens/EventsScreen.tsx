@@ -13,6 +13,7 @@ import {
   Text,
 } from "@/components/common";
 import { EventRow } from "@/components/events/EventRow";
+import { HomeScreenNotice } from "@/components/events/HomeScreenNotice";
 import { SyncNotices } from "@/components/events/SyncNotices";
 import { useNow } from "@/hooks/use-now";
 import { getDoor, useDoorState } from "@/stores/door";
@@ -54,6 +55,7 @@ function EventList({ onCreate }: { onCreate: () => void }): ReactElement {
       stickySectionHeadersEnabled={false}
       windowSize={7}
       ListHeaderComponent={<SyncNotices onRetry={retry} />}
+      ListFooterComponent={<HomeScreenNotice />}
       ListEmptyComponent={
         <EmptyState
           icon="calendar-outline"

@@ -1,38 +1,24 @@
-import type { Provider, SignInOptions } from "@event-organizer/core";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { createSession, readSignInOptions } from "@/api/accounts";
+import { PrivacyLink } from "@/components/account/PrivacyLink";
 import { Button, Column, DemoMark, Notice, Page, Text } from "@/components/common";
-import { PROVIDER_NAMES, proveIdentity } from "@/services/identity";
-import { beginSession, rememberDemo } from "@/services/session";
+import { signIn, signInOptionsQuery } from "@/services/sign-in";
+import { PROVIDER_NAMES } from "@/services/sign-in/attempt";
 import { usePendingTotal } from "@/stores/door";
-import { showError } from "@/stores/toast";
+import { useSessionStore } from "@/stores/session";
 import { countOf } from "@/utils/words";
 import { styles } from "./SignInScreen.styles";
 
 const PROVIDERS = ["apple", "google"] as const;
 
-async function loadOptions(): Promise<SignInOptions> {
-  const options = await readSignInOptions();
-  await rememberDemo(options.demo);
-  return options;
-}
-
 export function SignInScreen(): ReactElement {
   const { top } = useSafeAreaInsets();
   const pending = usePendingTotal();
-  // Loaded ahead, because a browser blocks a window that opens long after the tap.
-  const { data: options } = useQuery({ queryKey: ["sign-in-options"], queryFn: loadOptions });
-  const signIn = useMutation({
-    async mutationFn(provider: Provider) {
-      const proof = await proveIdentity(options ?? (await loadOptions()), provider);
-      if (proof) await beginSession(await createSession(proof));
-    },
-    onError: showError,
-  });
+  const busyWith = useSessionStore((state) => state.signingInWith);
+  const { data: options } = useQuery(signInOptionsQuery);
   const offered = PROVIDERS.filter(
     (provider) => options?.providers.some((offer) => offer.provider === provider) ?? true
   );
@@ -64,14 +50,15 @@ export function SignInScreen(): ReactElement {
             icon={`logo-${provider}`}
             tone="text"
             weight={provider === "apple" ? "filled" : "outlined"}
-            busy={signIn.isPending && signIn.variables === provider}
-            disabled={signIn.isPending && signIn.variables !== provider}
-            onPress={() => signIn.mutate(provider)}
+            busy={busyWith === provider}
+            disabled={busyWith !== null && busyWith !== provider}
+            onPress={() => signIn(provider)}
           />
         ))}
         <Text variant="caption" tone="muted" centered>
           Use the same account as on the ticketing website.
         </Text>
+        <PrivacyLink />
       </Column>
     </Page>
   );

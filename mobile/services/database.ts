@@ -7,6 +7,8 @@ export async function openDatabase(): Promise<Sql> {
   const database = await openDatabaseAsync("door.db");
   // A browser has no shared memory for a write-ahead log. With this lock SQLite needs none.
   if (Platform.OS === "web") await database.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+  // A plain fsync there leaves a commit in the drive's cache, where a dying battery loses it.
+  if (Platform.OS === "ios") await database.execAsync("PRAGMA fullfsync = ON");
 
   const prepared = new Map<string, SQLiteStatement>();
   return {

@@ -1,5 +1,5 @@
-import { SECOND, SIGNED_IN_PATH } from "@event-organizer/core";
-import { maybeCompleteAuthSession } from "expo-web-browser";
+import { SECOND } from "@event-organizer/core";
+import { askToKeepStorage, hasFileStorage } from "./browser-storage";
 import type { Obstacle } from "./host";
 
 /** A reload waits this long for the page before it to let go. */
@@ -14,9 +14,10 @@ const OTHER_TAB: Obstacle = {
   title: "Already open in another tab",
   message: "The app runs in one tab at a time. Use the other tab, or close it to carry on here.",
 };
-const SIGN_IN_WINDOW: Obstacle = {
-  title: "Back to the app",
-  message: "You can close this window.",
+const NO_STORAGE: Obstacle = {
+  title: "Open this page in a normal tab",
+  message:
+    "A private tab has no storage for tickets and scans. If this tab is not private, update the browser and allow it to keep this site's data.",
 };
 
 const forever = (): Promise<never> => new Promise(() => {});
@@ -49,14 +50,13 @@ export async function claimHost(report: (obstacle: Obstacle) => void): Promise<v
     report(NOT_SECURE);
     return forever();
   }
-  if (location.pathname === `/${SIGNED_IN_PATH}`) {
-    maybeCompleteAuthSession();
-    report(SIGN_IN_WINDOW);
+  if (!(await hasFileStorage())) {
+    report(NO_STORAGE);
     return forever();
   }
   const timer = setTimeout(() => report(OTHER_TAB), PATIENCE_MS);
   await becomeOnlyTab();
   clearTimeout(timer);
-  void navigator.storage.persist();
+  void askToKeepStorage();
   await keepOfflineCopy();
 }

@@ -10,6 +10,7 @@ import { attachDoor } from "@/stores/door";
 import { openDatabase } from "./database";
 import { claimHost, type Obstacle } from "./host";
 import { restoreSession } from "./session";
+import { resumeSignIn } from "./sign-in";
 import { dropFiguresWithAccess } from "./stored-figures";
 
 interface StartupState {
@@ -31,6 +32,7 @@ async function start(): Promise<void> {
   await restoreSession();
   dropFiguresWithAccess(door);
   door.start();
+  resumeSignIn();
 
   let lastNetwork = "";
   addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {

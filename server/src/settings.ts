@@ -28,6 +28,9 @@ export interface Settings {
   logLevel: string;
   database: DatabaseSettings;
   providers: ProviderSettings[];
+  /** Lets the server revoke a deleted account's sign-in with Apple. */
+  appleKey: { teamId: string; keyId: string; file: string } | null;
+  privacyUrl: string | null;
   mail: { url: string; from: string } | null;
   mailDailyLimit: number;
   telegram: { token: string; apiRoot: string } | null;
@@ -75,6 +78,10 @@ const environmentSchema = z.object({
   APPLE_CLIENT_IDS: listOf(z.string()),
   GOOGLE_ISSUER: httpUrl.default(GOOGLE_ISSUER),
   APPLE_ISSUER: httpUrl.default("https://appleid.apple.com"),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_KEY_FILE: z.string().optional(),
+  PRIVACY_URL: httpUrl.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be smtp://… or smtps://…" }).optional(),
   MAIL_FROM: z.string().includes("@", "must hold an email address").optional(),
   MAIL_DAILY_LIMIT: wholeNumber(1_000_000_000).default(2000),
@@ -97,6 +104,9 @@ const REAL_SERVICES = [
 ] as const;
 
 const COMPANIONS = [
+  ["APPLE_TEAM_ID", "APPLE_KEY_ID"],
+  ["APPLE_KEY_ID", "APPLE_KEY_FILE"],
+  ["APPLE_KEY_FILE", "APPLE_TEAM_ID"],
   ["SMTP_URL", "MAIL_FROM"],
   ["PAYMENT_REFUND_URL", "PAYMENT_REFUND_KEY"],
 ] as const;
@@ -159,6 +169,7 @@ export function readSettings(environment: Environment): Settings {
 
   const { SMTP_URL: url, MAIL_FROM: from, TELEGRAM_BOT_TOKEN: token } = values;
   const { PAYMENT_REFUND_URL: refundUrl, PAYMENT_REFUND_KEY: refundKey } = values;
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_KEY_FILE: file } = values;
   return {
     demo,
     port: values.PORT,
@@ -170,6 +181,8 @@ export function readSettings(environment: Environment): Settings {
     logLevel: values.LOG_LEVEL,
     database: databaseOf(values, demo),
     providers,
+    appleKey: teamId && keyId && file ? { teamId, keyId, file } : null,
+    privacyUrl: values.PRIVACY_URL ?? null,
     mail: url && from ? { url, from } : null,
     mailDailyLimit: values.MAIL_DAILY_LIMIT,
     telegram: token ? { token, apiRoot: values.TELEGRAM_API_ROOT.replace(/\/+$/, "") } : null,

@@ -18,6 +18,8 @@ export const signInSchema = z.object({
   idToken: z.string().min(1).max(16_384),
   nonce: z.string().min(1).max(512),
   displayName: optionalText(text(120)),
+  /** Apple's, with which the server can revoke the sign-in when the account is deleted. */
+  authorizationCode: z.string().max(2048).optional(),
 });
 export type SignIn = z.input<typeof signInSchema>;
 
@@ -27,6 +29,7 @@ export type Session = z.infer<typeof sessionSchema>;
 /** What the app needs to start a sign-in, so that one build works against any server. */
 export const signInOptionsSchema = z.object({
   demo: z.boolean(),
+  privacyUrl: z.string().nullish(),
   providers: z.array(
     z.object({
       provider: providerSchema,

@@ -99,16 +99,18 @@ export async function startPhone(browser: Browser, server: TestServer, options: 
   return phone;
 }
 
-/** Goes through the provider's own window. With no address the user cancels there. */
+/** Goes through the provider's own page. With no address the user cancels there. */
 export async function signInWith(
   { page, button }: Phone,
   provider: "Apple" | "Google",
   email: string | null
 ) {
-  const opening = page.waitForEvent("popup");
   await button(`Continue with ${provider}`).click();
-  const popup = await opening;
-  if (email === null) return popup.getByRole("button", { name: "Cancel" }).click();
-  await popup.getByRole("textbox").fill(email);
-  await popup.getByRole("textbox").press("Enter");
+  await page.waitForURL(/authorize/);
+  if (email === null) await button("Cancel").click();
+  else {
+    await page.getByRole("textbox").fill(email);
+    await page.getByRole("textbox").press("Enter");
+  }
+  await page.waitForURL(({ pathname }) => !/authorize|signed-in/.test(pathname));
 }

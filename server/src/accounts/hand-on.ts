@@ -6,6 +6,7 @@ import type { Settings } from "../settings";
 export const providerReplySchema = z.object({
   state: z.string("The provider sent none").max(2048),
   id_token: z.string().max(8192).optional(),
+  code: z.string().max(2048).optional(),
   error: z.string().max(256).optional(),
   user: z.string().max(2048).optional(),
 });

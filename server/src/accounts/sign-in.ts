@@ -27,7 +27,7 @@ export async function signIn(
 
 /** A provider that cannot be reached is left out, so that the other still works. */
 export async function signInOptions(
-  { settings: { demo } }: Context,
+  { settings: { demo, privacyUrl } }: Context,
   providers: IdentityProvider[],
   origin: string
 ): Promise<SignInOptions> {
@@ -47,5 +47,5 @@ export async function signInOptions(
     outcome.status === "fulfilled" ? outcome.value : []
   );
   if (options.length === 0 && outcomes[0]?.status === "rejected") throw outcomes[0].reason;
-  return { demo, providers: options };
+  return { demo, privacyUrl, providers: options };
 }

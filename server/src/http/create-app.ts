@@ -76,8 +76,6 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
   // Fastify's own plugin would build this anew for every request.
   const setSafeHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    // It would cut the app off from its sign-in popup.
-    crossOriginOpenerPolicy: false,
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
     // These four speak to Internet Explorer, Flash or links to other sites, and cost every call.

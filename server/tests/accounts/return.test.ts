@@ -36,7 +36,7 @@ async function authorize(
     scope: provider === "apple" ? "name email" : "openid email profile",
     state,
     nonce: sha256(nonce),
-  })}`;
+  })}`.replaceAll("+", "%20");
   expect(await (await fetch(page)).text()).toContain("Demo Owner");
 
   const form = await (await postForm(page, choice)).text();

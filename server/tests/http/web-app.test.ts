@@ -46,12 +46,12 @@ test("large replies are compressed", async () => {
   ]);
 });
 
-test("the headers are safe, yet leave the sign-in popup, wasm and plain HTTP working", async () => {
+test("the headers are safe, yet leave wasm and plain HTTP working", async () => {
   const { headers } = await get("/");
   expect(headers.get("content-security-policy")).toContain("script-src 'self' 'wasm-unsafe-eval';");
   expect(headers.get("content-security-policy")).not.toContain("upgrade-insecure-requests");
   expect(headers.get("x-content-type-options")).toBe("nosniff");
-  expect(headers.get("cross-origin-opener-policy")).toBeNull();
+  expect(headers.get("cross-origin-opener-policy")).toBe("same-origin");
 });
 
 test("only the named origins may call from a browser", async () => {

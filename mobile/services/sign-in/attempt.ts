@@ -8,10 +8,22 @@ import {
 } from "@event-organizer/core";
 import { AuthRequest, makeRedirectUri } from "expo-auth-session";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
-import { openAuthSessionAsync } from "expo-web-browser";
 import { z } from "zod";
 
 export const PROVIDER_NAMES: Record<Provider, string> = { apple: "Apple", google: "Google" };
+
+/** What the app keeps to itself while the provider's page is open. */
+export interface Attempt {
+  provider: Provider;
+  nonce: string;
+  state: string;
+}
+
+export interface Visit {
+  attempt: Attempt;
+  /** The app's own address, with the provider's reply in its fragment. */
+  url: string;
+}
 
 const REQUESTS = {
   apple: { responseType: "code id_token", scopes: ["name", "email"], extra: {} },
@@ -37,40 +49,46 @@ function nameFromApple(user = ""): string | undefined {
   }
 }
 
-/** Runs the provider's own sign-in page. Null when the user closes it. */
-export async function proveIdentity(
+/** A new attempt, and the address of the provider's page for it. */
+export async function startAttempt(
   options: SignInOptions,
   provider: Provider
-): Promise<SignIn | null> {
-  const name = PROVIDER_NAMES[provider];
+): Promise<{ attempt: Attempt; url: string }> {
   const offer = options.providers.find((candidate) => candidate.provider === provider);
-  if (!offer) throw new Error(`This server has no ${name} sign-in`);
+  if (!offer) throw new Error(`This server has no ${PROVIDER_NAMES[provider]} sign-in`);
 
   const { responseType, scopes, extra } = REQUESTS[provider];
   const nonce = randomUUID();
   const returnAddress = makeRedirectUri({ scheme: APP_SCHEME, path: SIGNED_IN_PATH });
-  const request = new AuthRequest({
+  const state = signInState(randomUUID(), returnAddress);
+  const url = await new AuthRequest({
     clientId: offer.clientId,
     redirectUri: offer.redirectUri,
     responseType,
     scopes,
     usePKCE: false,
-    state: signInState(randomUUID(), returnAddress),
+    state,
     extraParams: {
       ...extra,
       response_mode: "form_post",
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     },
-  });
+  }).makeAuthUrlAsync(offer);
+  // Apple drops the name and the address when a "+" stands between the scopes.
+  return { attempt: { provider, nonce, state }, url: url.replaceAll("+", "%20") };
+}
 
-  // `promptAsync` would wait for the provider's redirect address, which here is the backend's.
-  const visit = await openAuthSessionAsync(await request.makeAuthUrlAsync(offer), returnAddress);
-  if (visit.type !== "success") return null;
-
-  const reply = request.parseReturnUrl(visit.url);
-  if (reply.type !== "success" || !reply.params.id_token) {
-    throw new Error(`${name} did not sign you in. Try again`);
+/** What the server needs, from the address at which the provider's page ended. */
+export function readProof({ attempt: { provider, nonce, state }, url }: Visit): SignIn {
+  const reply = Object.fromEntries(new URLSearchParams(url.split("#")[1]));
+  if (reply.state !== state || !reply.id_token) {
+    throw new Error(`${PROVIDER_NAMES[provider]} did not sign you in. Try again`);
   }
-  const { id_token: idToken, user } = reply.params;
-  return { provider, idToken, nonce, displayName: nameFromApple(user) };
+  return {
+    provider,
+    nonce,
+    idToken: reply.id_token,
+    authorizationCode: reply.code,
+    displayName: nameFromApple(reply.user),
+  };
 }
