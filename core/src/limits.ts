@@ -21,6 +21,9 @@ export const LIMITS = {
   waves: 20,
   /** Fits a 32-bit column. */
   quantity: 10_000_000,
-  amountMinor: 2_000_000_000,
+  /** Leaves room for sums, which are exact up to 9 × 10¹⁵. */
+  amountMinor: 1_000_000_000_000,
+  /** Fits a 32-bit column. */
+  pageVisits: 2_000_000_000,
   searchLength: 200,
 } as const;

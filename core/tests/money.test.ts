@@ -46,7 +46,7 @@ test.each([
 });
 
 test("a price survives being shown and saved again", () => {
-  const amounts = fc.oneof(fc.nat(LIMITS.amountMinor), fc.nat(2_000_000));
+  const amounts = fc.oneof(fc.integer({ min: 0, max: LIMITS.amountMinor }), fc.nat(2_000_000));
   fc.assert(
     fc.property(amounts, fc.constantFrom("JPY", "EUR", "KWD", "CLF"), (minor, currency) => {
       expect(parsePrice(priceText(minor, currency), currency)).toEqual({ minor });

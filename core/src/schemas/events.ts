@@ -57,6 +57,8 @@ const detailFields = z.object({
 const eventFields = detailFields.extend({
   id: idField.nullish(),
   copiedFromId: idField.nullish(),
+  /** Goes without the poster that the event has, or that a copy would take. */
+  removePoster: z.boolean().nullish(),
   status: z.enum(["draft", "published", "cancelled"]),
   ticketTypes: z
     .array(ticketTypeInputSchema)
@@ -112,7 +114,10 @@ export const eventInputSchema = eventFields.superRefine(checkLength).superRefine
 export type EventInput = z.output<typeof eventInputSchema>;
 
 /** The patched event as a whole must then pass `eventInputSchema`. */
-export const eventPatchSchema = eventFields.partial();
+export const eventPatchSchema = eventFields.partial().extend({
+  /** The revision that the edit was made to. It is refused if the event has another by now. */
+  revision: z.int().nullish(),
+});
 export type EventPatch = z.output<typeof eventPatchSchema>;
 
 export const waveSchema = z.object({
@@ -136,8 +141,11 @@ export const ticketTypeSchema = z.object({
   reentry: z.boolean(),
   soldAtDoor: z.boolean(),
   sold: z.number(),
+  /** Refunded and replaced tickets too. A type that has any cannot be removed. */
+  issued: z.number(),
   waves: z.array(waveSchema),
-  currentWave: waveSchema.nullable(),
+  /** `left`: the places left at this price, or null where the wave has no limit. */
+  currentWave: waveSchema.extend({ left: z.number().nullable() }).nullable(),
 });
 export type TicketType = z.infer<typeof ticketTypeSchema>;
 
@@ -157,6 +165,8 @@ export const eventSchema = z.object({
   posterAspect: z.number().nullable(),
   copiedFromId: z.string().nullable(),
   createdAt: z.string(),
+  /** Raised by each edit, and by nothing else. */
+  revision: z.number(),
   currency: z.string(),
   /** Some tickets carry another seller's code, which need not be printed as a QR code. */
   hasSellerCodes: z.boolean(),
@@ -168,5 +178,7 @@ export const eventSchema = z.object({
   ticketTypes: z.array(ticketTypeSchema),
 });
 export type Event = z.infer<typeof eventSchema>;
+
+export const deletionSchema = z.object({ allowed: z.boolean() });
 
 export const eventListSchema = z.object({ events: z.array(eventSchema) });

@@ -64,5 +64,5 @@ export const platformRefundSchema = z.object({ ticketId: idField });
 export const visitsSchema = z.object({
   eventId: idField,
   date: dateField,
-  pageVisits: z.int().min(0).max(LIMITS.amountMinor),
+  pageVisits: z.int().min(0).max(LIMITS.pageVisits),
 });

@@ -10,7 +10,13 @@ export function ticketType(name: string, changes: Partial<TicketType> = {}): Tic
     endsAt: null,
     quantityLimit: null,
   };
-  const stock = { capacity: 100, sold: 0, waves: [wave], currentWave: wave };
+  const stock = {
+    capacity: 100,
+    sold: 0,
+    issued: 0,
+    waves: [wave],
+    currentWave: { ...wave, left: null },
+  };
   const rules = { validDates: [], admits: "once" as const, reentry: false, soldAtDoor: true };
   return { id: name, eventId: "festival", name, ...rules, ...stock, ...changes };
 }
@@ -31,6 +37,7 @@ export function festival(changes: Partial<Event> = {}): Event {
     posterAspect: null,
     copiedFromId: null,
     createdAt: "2027-01-01T00:00:00.000Z",
+    revision: 1,
     currency: "EUR",
     role: "owner",
     sold: 0,

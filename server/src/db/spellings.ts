@@ -3,7 +3,7 @@ import type { Db } from "./tables";
 
 // What the two databases spell differently in a query.
 
-function isSqlite(db: Db): boolean {
+export function isSqlite(db: Pick<Db, "getExecutor">): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }
 

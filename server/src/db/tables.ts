@@ -34,6 +34,8 @@ export interface EventRow {
   copiedFromId: string | null;
   createdAt: string;
   hasSellerCodes: Flag;
+  /** Counts the event's edits. */
+  revision: number;
   /** Counts the event's writes. With `token` it is the head of the event's history. */
   version: number;
   token: string;
@@ -176,7 +178,8 @@ export interface Tables extends SalesTables {
   pushDevices: { deviceId: string; userId: string; registeredAt: string };
   events: EventRow;
   history: { eventId: string; version: number; token: string };
-  posters: { id: string; eventId: string; image: Buffer; thumbnail: Buffer };
+  /** An event's copies share its poster. */
+  posters: { id: string; image: Buffer; thumbnail: Buffer };
   ticketTypes: TicketTypeRow;
   waves: WaveRow;
   memberships: MembershipRow;

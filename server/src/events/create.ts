@@ -4,9 +4,9 @@ import type { Db, EventRow } from "../db/tables";
 import { ApiError } from "../errors";
 import { newId } from "../ids";
 import { requireAccess } from "../team/access";
-import { type Poster, posterOf, savePoster } from "./posters";
+import { type Poster, sharePoster, storePoster } from "./posters";
 import { saveTicketTypes } from "./ticket-types";
-import { readEvent, readEventRow } from "./view";
+import { readEvent } from "./view";
 import { newHistoryToken, recordHistory } from "./write";
 
 type Details = Pick<
@@ -37,9 +37,16 @@ async function addOwner(db: Db, eventId: string, userId: string): Promise<void> 
     .execute();
 }
 
-async function sourcePoster(db: Db, sourceId: string, userId: string): Promise<Poster | null> {
-  await requireAccess(db, sourceId, userId, "editEvent");
-  return posterOf(db, await readEventRow(db, sourceId));
+async function addPoster(
+  db: Db,
+  eventId: string,
+  sourceId: string | null,
+  poster: Poster | null
+): Promise<void> {
+  const stored = poster
+    ? await storePoster(db, poster)
+    : sourceId && (await sharePoster(db, sourceId));
+  if (stored) await db.updateTable("events").set(stored).where("id", "=", eventId).execute();
 }
 
 export function createEvent(
@@ -58,6 +65,7 @@ export function createEvent(
     ...detailsOf(input),
     copiedFromId,
     createdAt: toInstant(now),
+    revision: 1,
     ...head,
   };
 
@@ -69,13 +77,11 @@ export function createEvent(
       .returning("id")
       .executeTakeFirst();
     if (inserted) {
-      const inherited =
-        copiedFromId === null ? null : await sourcePoster(db, copiedFromId, ownerId);
+      if (copiedFromId !== null) await requireAccess(db, copiedFromId, ownerId, "editEvent");
       await recordHistory(db, row);
       await addOwner(db, id, ownerId);
       await saveTicketTypes(db, id, input.ticketTypes, []);
-      const chosen = poster ?? inherited;
-      if (chosen) await savePoster(db, id, chosen);
+      await addPoster(db, id, input.removePoster ? null : copiedFromId, poster);
     }
     const event = await readEvent(db, id, "owner", now);
     if (event.ownerId !== ownerId) throw new ApiError("conflict", "Another event has that id");

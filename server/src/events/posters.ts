@@ -1,4 +1,5 @@
 import { LIMITS } from "@event-organizer/core";
+import { sql } from "kysely";
 import sharp from "sharp";
 import type { Db, EventRow } from "../db/tables";
 import { ApiError, notFound } from "../errors";
@@ -48,26 +49,36 @@ export async function preparePoster(bytes: Buffer): Promise<Poster> {
   return { image, thumbnail: await shrink(image, THUMBNAIL_EDGE), aspect: width / height };
 }
 
+type StoredPoster = Pick<EventRow, "posterId" | "posterAspect">;
+
+export const NO_POSTER: StoredPoster = { posterId: null, posterAspect: null };
+
 /** A new poster gets a new address, so that the old one can be cached for good. */
-export async function savePoster(db: Db, eventId: string, poster: Poster): Promise<void> {
+export async function storePoster(db: Db, poster: Poster): Promise<StoredPoster> {
   const { image, thumbnail, aspect: posterAspect } = poster;
   const posterId = newSecret();
-  await db.deleteFrom("posters").where("eventId", "=", eventId).execute();
-  await db.insertInto("posters").values({ id: posterId, eventId, image, thumbnail }).execute();
-  await db
-    .updateTable("events")
-    .set({ posterId, posterAspect })
-    .where("id", "=", eventId)
-    .execute();
+  await db.insertInto("posters").values({ id: posterId, image, thumbnail }).execute();
+  return { posterId, posterAspect };
 }
 
-export async function posterOf(db: Db, event: EventRow): Promise<Poster | null> {
-  const stored = await db
-    .selectFrom("posters")
-    .select(["image", "thumbnail"])
-    .where("eventId", "=", event.id)
+/** The update changes nothing. It locks the source, which so keeps its poster until the commit. */
+export async function sharePoster(db: Db, sourceId: string): Promise<StoredPoster> {
+  const source = await db
+    .updateTable("events")
+    .set((eb) => ({ posterId: eb.ref("posterId") }))
+    .where("id", "=", sourceId)
+    .returning(["posterId", "posterAspect"])
     .executeTakeFirst();
-  return stored && event.posterAspect ? { ...stored, aspect: event.posterAspect } : null;
+  return source ?? NO_POSTER;
+}
+
+/** Call it once an event has given up its poster, or is deleted. */
+export async function dropUnusedPosters(db: Db): Promise<void> {
+  const users = db.selectFrom("events").select("posterId");
+  await db
+    .deleteFrom("posters")
+    .where((eb) => eb.not(eb.exists(users.where("posterId", "=", sql.ref<string>("posters.id")))))
+    .execute();
 }
 
 export async function readPosterFile(

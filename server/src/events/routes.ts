@@ -1,4 +1,5 @@
 import {
+  deletionSchema,
   eventInputSchema,
   eventListSchema,
   eventPatchSchema,
@@ -11,7 +12,7 @@ import { type Api, idParams, noContent, type Routes } from "../http/api";
 import { createEvent } from "./create";
 import { acceptPosters } from "./multipart";
 import { preparePoster, readPosterFile } from "./posters";
-import { deleteEvent, updateEvent } from "./update";
+import { deleteEvent, isDeletable, updateEvent } from "./update";
 import { listEvents, readEvent } from "./view";
 
 const description = "Send JSON, or multipart with the parts `event` (this JSON) and `poster`.";
@@ -67,6 +68,15 @@ export const eventRoutes: Routes = (api, context) => {
     },
     ({ params, role }) =>
       readSnapshot(db, (snapshot) => readEvent(snapshot, params.id, role, clock.now()))
+  );
+
+  api.get(
+    "/events/:id/deletion",
+    {
+      config: { action: "deleteEvent" },
+      schema: { params: idParams, response: { 200: deletionSchema } },
+    },
+    async ({ params }) => ({ allowed: await isDeletable(db, params.id) })
   );
 
   api.delete(

@@ -5,12 +5,12 @@ import {
   type EventPatch,
   type Role,
 } from "@event-organizer/core";
+import { sql } from "kysely";
 import type { Context } from "../context";
-import type { EventRow } from "../db/tables";
+import type { Db, EventRow } from "../db/tables";
 import { ApiError } from "../errors";
-import { STATUS, withCheckIns } from "../store/ticket-view";
 import { detailsOf } from "./create";
-import { type Poster, savePoster } from "./posters";
+import { dropUnusedPosters, NO_POSTER, type Poster, storePoster } from "./posters";
 import { saveTicketTypes } from "./ticket-types";
 import { readEvent, readStock, type StockedType, sumOf, toEvent } from "./view";
 import { writeEvent } from "./write";
@@ -43,32 +43,49 @@ export function updateEvent(
   poster: Poster | null
 ): Promise<Event> {
   return writeEvent(context, eventId, async ({ db, event, now }) => {
+    if ((patch.revision ?? event.revision) !== event.revision) {
+      refuse("Someone else has changed this event meanwhile. Read it again, and redo your change");
+    }
     const stock = await readStock(db, eventId);
     const current = { ...toEvent(event, stock, role, Date.parse(now)), status: event.status };
     const input = eventInputSchema.parse({ ...current, ...patch });
     protectTickets(event, stock, input);
-    await db.updateTable("events").set(detailsOf(input)).where("id", "=", eventId).execute();
+    const newPoster = poster
+      ? await storePoster(db, poster)
+      : patch.removePoster
+        ? NO_POSTER
+        : null;
+    await db
+      .updateTable("events")
+      .set({ ...detailsOf(input), ...newPoster, revision: event.revision + 1 })
+      .where("id", "=", eventId)
+      .execute();
     if (patch.ticketTypes) await saveTicketTypes(db, eventId, input.ticketTypes, stock);
-    if (poster) await savePoster(db, eventId, poster);
+    if (newPoster) await dropUnusedPosters(db);
     return readEvent(db, eventId, role, Date.parse(now));
   });
 }
 
+/** Money that was paid and guests who came in stay on record. */
+export async function isDeletable(db: Db, eventId: string): Promise<boolean> {
+  if (sumOf(await readStock(db, eventId), "arrived") > 0) return false;
+  const onRecord = await db
+    .selectFrom("tickets")
+    .select("eventId")
+    .where("eventId", "=", eventId)
+    // Spelled as in the index `ticketsOnRecord`, which a bound value would not match.
+    .where(sql<boolean>`("amountPaidMinor" > 0 or "closedAfterUse" = 1)`)
+    .limit(1)
+    .executeTakeFirst();
+  return !onRecord;
+}
+
 export function deleteEvent(context: Context, eventId: string): Promise<void> {
   return writeEvent(context, eventId, async ({ db }) => {
-    const onRecord = await withCheckIns(db)
-      .select("id")
-      .where("tickets.eventId", "=", eventId)
-      .where((eb) =>
-        eb.or([
-          eb("amountPaidMinor", ">", 0),
-          eb(STATUS, "=", "used"),
-          eb("closedAfterUse", "=", 1),
-        ])
-      )
-      .limit(1)
-      .executeTakeFirst();
-    if (onRecord) refuse("An event with paid tickets or check-ins cannot be deleted. Cancel it");
+    if (!(await isDeletable(db, eventId))) {
+      refuse("An event with paid tickets or check-ins cannot be deleted. Cancel it");
+    }
     await db.deleteFrom("events").where("id", "=", eventId).execute();
+    await dropUnusedPosters(db);
   });
 }

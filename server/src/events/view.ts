@@ -64,6 +64,11 @@ export function sumOf(
   return stock.reduce((sum, type) => sum + type[counter], 0);
 }
 
+function placesLeft(type: StockedType, wave: WaveRow): number | null {
+  if (wave.quantityLimit === null) return null;
+  return Math.max(0, Math.min(wave.quantityLimit - wave.sold, type.capacity - type.sold));
+}
+
 function toTicketType(type: StockedType, currency: string, now: number): TicketType {
   const toWave = (wave: WaveRow): Wave => ({
     id: wave.id,
@@ -85,8 +90,9 @@ function toTicketType(type: StockedType, currency: string, now: number): TicketT
     reentry: type.reentry === 1,
     soldAtDoor: type.soldAtDoor === 1,
     sold: type.sold,
+    issued: type.total,
     waves: type.waves.map(toWave),
-    currentWave: current && toWave(current),
+    currentWave: current && { ...toWave(current), left: placesLeft(type, current) },
   };
 }
 
@@ -105,6 +111,7 @@ export function toEvent(row: EventRow, stock: StockedType[], role: Role, now: nu
     posterAspect: row.posterAspect,
     copiedFromId: row.copiedFromId,
     createdAt: row.createdAt,
+    revision: row.revision,
     currency: row.currency,
     hasSellerCodes: !!row.hasSellerCodes,
     role,

@@ -1,6 +1,6 @@
 import { type Event, eventListSchema, eventSchema } from "@event-organizer/core";
 import { afterAll, beforeEach, expect, test } from "vitest";
-import { buyTickets, CLUB, createEvent, FEST, scanOf } from "../support/builders";
+import { addMember, buyTickets, CLUB, createEvent, FEST, scanOf } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
 import { doorOf } from "../support/door";
 import { startServer } from "../support/server";
@@ -131,6 +131,20 @@ test("a type's door rules have defaults, and an edit that leaves them out keeps 
   expect((await bodyOf(patch(event, undone))).ticketTypes).toMatchObject([rules[0]!]);
 });
 
+test("of two edits to one revision the second is refused, and only edits raise it", async () => {
+  const event = await createEvent(owner);
+  const [ticket] = await buyTickets(server, event, 1);
+  await doorOf(owner, event).results(scanOf(ticket!, server.clock.now()));
+  await addMember(server, owner, event, "editor");
+  const { revision } = event;
+  const edits = ["One", "Two"].map((title) => patch(event, { title, revision }));
+  const [kept, refused] = (await Promise.all(edits)).sort((a, b) => a.status - b.status);
+  expect(refused!.body.error.code).toBe("conflict");
+  expect(kept!.body.revision).toBe(revision + 1);
+  expect(await bodyOf(owner.get(`/events/${event.id}`))).toEqual(kept!.body);
+  expect((await bodyOf(patch(event, { venue: "Any revision" }))).revision).toBe(revision + 2);
+});
+
 test("new dates move the days, unless they strand a type's days", async () => {
   const dates = { startsAt: "2027-07-16T14:00:00+02:00", endsAt: "2027-07-17T23:00:00+02:00" };
   const moved = await bodyOf(patch(await createEvent(owner), dates));
@@ -168,6 +182,10 @@ test("an event can be deleted until it has a paid ticket or a check-in", async (
   await doorOf(owner, entered!).results(
     scanOf((await invite(entered!)).ticket, server.clock.now())
   );
+  const asked = [invited, paid, entered].map((event) =>
+    bodyOf(owner.get(`/events/${event!.id}/deletion`))
+  );
+  expect((await Promise.all(asked)).map(({ allowed }) => allowed)).toEqual([true, false, false]);
   const outcomes = [invited, paid, entered].map((event) =>
     outcomeOf(owner.delete(`/events/${event!.id}`))
   );

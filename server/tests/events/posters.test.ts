@@ -39,7 +39,7 @@ test("a phone's rotated photo is turned upright, measured and stripped of its me
   });
 });
 
-test("a new poster replaces the old one, and a copy keeps its own", async () => {
+test("copies share a poster, which lasts until the last of them gives it up", async () => {
   const asFile = new Blob([JSON.stringify(CLUB)], { type: "application/json" });
   const source = await bodyOf(
     owner.post("/events", form(await picture(200, 100).png().toBuffer(), asFile))
@@ -51,9 +51,29 @@ test("a new poster replaces the old one, and a copy keeps its own", async () => 
     owner.patch(`/events/${source.id}`, form(await picture(90, 90).webp().toBuffer(), null))
   );
   expect(changed).toMatchObject({ title: CLUB.title, posterAspect: 1 });
-  expect((await fetch(server.url + source.posterUrl)).status).toBe(404);
   await bodyOf(owner.delete(`/events/${source.id}`));
-  expect([copy.posterAspect, await download(copy.posterUrl!)]).toEqual([2, original]);
+  expect((await fetch(server.url + changed.posterUrl)).status).toBe(404);
+  expect(copy).toMatchObject({ posterUrl: source.posterUrl, posterAspect: 2 });
+  expect(await download(copy.posterUrl!)).toEqual(original);
+
+  const none = { posterUrl: null, posterThumbnailUrl: null, posterAspect: null };
+  const removePoster = true;
+  expect(await createEvent(owner, { copiedFromId: copy.id, removePoster })).toMatchObject(none);
+  expect(await bodyOf(owner.patch(`/events/${copy.id}`, { removePoster }))).toMatchObject(none);
+  expect((await fetch(server.url + copy.posterUrl)).status).toBe(404);
+});
+
+test("a copy that is made while its source is deleted has a poster that loads, or none", async () => {
+  const file = await picture(20, 10).png().toBuffer();
+  for (let round = 0; round < 10; round++) {
+    const source = await bodyOf(owner.post("/events", form(file)));
+    const [copy] = await Promise.all([
+      owner.post("/events", { ...CLUB, copiedFromId: source.id }),
+      owner.delete(`/events/${source.id}`),
+    ]);
+    const { status } = await fetch(server.url + source.posterUrl);
+    expect(status).toBe(copy.body.posterUrl ? 200 : 404);
+  }
 });
 
 test("a file that cannot be a poster is refused with the reason, and makes no event", async () => {

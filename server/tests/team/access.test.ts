@@ -61,6 +61,7 @@ const ROUTES: [route: string, allowed: string[], body?: (stage: Stage) => unknow
   ["GET /events/{id}", TEAM],
   ["PATCH /events/{id}", ORGANIZERS, () => ({ title: "New" })],
   ["DELETE /events/{id}", OWNER],
+  ["GET /events/{id}/deletion", OWNER],
   ["GET /events/{id}/stats", ORGANIZERS],
   ["GET /events/{id}/memberships", ORGANIZERS],
   ["POST /events/{id}/memberships", OWNER, () => ({ email: "new@example.com", role: "door" })],

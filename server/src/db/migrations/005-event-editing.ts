@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { isSqlite } from "../spellings";
 import type { Migrate } from "./columns";
 
 const addDoorRules: Migrate = async (db, { text }) => {
@@ -13,6 +14,40 @@ const addDoorRules: Migrate = async (db, { text }) => {
   `.execute(db);
 };
 
+const MONEY_COLUMNS = [
+  ["waves", "priceMinor"],
+  ["tickets", "amountPaidMinor"],
+  ["tickets", "cashReceivedMinor"],
+  ["notifications", "amountMinor"],
+] as const;
+
+/** SQLite's integers have 64 bits already. */
+const widenMoney: Migrate = async (db) => {
+  if (isSqlite(db)) return;
+  for (const [table, name] of MONEY_COLUMNS) {
+    await db.schema
+      .alterTable(table)
+      .alterColumn(name, (column) => column.setDataType("bigint"))
+      .execute();
+  }
+};
+
+const sharePosters: Migrate = async ({ schema }) => {
+  await schema.dropIndex("postersByEvent").execute();
+  await schema.alterTable("posters").dropColumn("eventId").execute();
+  await schema.createIndex("eventsByPoster").on("events").column("posterId").execute();
+};
+
 export const eventEditing: Migrate = async (db, types) => {
   await addDoorRules(db, types);
+  await widenMoney(db, types);
+  await sharePosters(db, types);
+  await db.schema
+    .alterTable("events")
+    .addColumn("revision", "integer", (column) => column.notNull().defaultTo(1))
+    .execute();
+  await sql`
+    create index "ticketsOnRecord" on tickets ("eventId")
+    where "amountPaidMinor" > 0 or "closedAfterUse" = 1
+  `.execute(db);
 };
