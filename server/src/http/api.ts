@@ -20,8 +20,9 @@ declare module "fastify" {
 
   interface FastifyRequest {
     userId: string;
-    /** Set on routes that name an `action`. */
+    /** Both are set on routes that name an `action`. */
     role: Role;
+    membershipId: string;
   }
 }
 

@@ -4,7 +4,7 @@ import { userOfSession } from "../accounts/sessions";
 import type { Context } from "../context";
 import { ApiError } from "../errors";
 import { sha256 } from "../ids";
-import { requireAccess } from "../team/access";
+import { requireStanding } from "../team/access";
 import type { Api } from "./api";
 import { rateLimit } from "./rate-limit";
 
@@ -29,6 +29,7 @@ export function guardRoutes(api: Api, context: Context): void {
   });
   api.decorateRequest("userId", "");
   api.decorateRequest("role");
+  api.decorateRequest("membershipId", "");
   api.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
     const { caller, action } = request.routeOptions.config;
@@ -39,7 +40,7 @@ export function guardRoutes(api: Api, context: Context): void {
     await countCall(request);
     if (action) {
       const { id } = request.params as { id: string };
-      request.role = await requireAccess(context.db, id, request.userId, action);
+      Object.assign(request, await requireStanding(context.db, id, request.userId, action));
     }
   });
 }

@@ -12,24 +12,33 @@ export function requireRole(role: Role, action: Action): void {
   }
 }
 
-/** The user's role in the event, if it allows the action. */
-export async function requireAccess(
+export interface Standing {
+  role: Role;
+  membershipId: string;
+}
+
+/** The user's place in the event's team, if it allows the action. */
+export async function requireStanding(
   db: Db,
   eventId: string,
   userId: string,
   action: Action
-): Promise<Role> {
+): Promise<Standing> {
   if (!idField.safeParse(eventId).success) throw notFound("event");
   const found = await db
     .selectFrom("events")
     .leftJoin("memberships", (join) =>
       join.onRef("memberships.eventId", "=", "events.id").on("memberships.userId", "=", userId)
     )
-    .select(["memberships.role", "memberships.status"])
+    .select(["memberships.id", "memberships.role", "memberships.status"])
     .where("events.id", "=", eventId)
     .executeTakeFirst();
   if (!found) throw notFound("event");
-  if (!found.role || found.status !== "active") throw notMember();
+  if (!found.id || !found.role || found.status !== "active") throw notMember();
   requireRole(found.role, action);
-  return found.role;
+  return { role: found.role, membershipId: found.id };
+}
+
+export async function requireAccess(...ask: Parameters<typeof requireStanding>): Promise<Role> {
+  return (await requireStanding(...ask)).role;
 }

@@ -6,6 +6,7 @@ import {
   roleChangeSchema,
 } from "@event-organizer/core";
 import { idParams, noContent, type Routes } from "../http/api";
+import { requireRole } from "./access";
 import { changeRole, inviteMember, listMemberships, removeMember } from "./memberships";
 
 const memberParams = idParams.extend({ membershipId: idField });
@@ -41,8 +42,10 @@ export const teamRoutes: Routes = (api, context) => {
 
   api.delete(
     "/events/:id/memberships/:membershipId",
-    { config: { action: "manageTeam" }, schema: { params: memberParams, response: noContent } },
-    async ({ params }, reply) => {
+    { config: { action: "viewEvent" }, schema: { params: memberParams, response: noContent } },
+    async ({ params, role, membershipId }, reply) => {
+      const isLeaving = params.membershipId === membershipId;
+      if (!isLeaving) requireRole(role, "manageTeam");
       await removeMember(context, params.id, params.membershipId);
       return reply.code(204).send();
     }
