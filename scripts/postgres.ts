@@ -1,12 +1,14 @@
 import { execFileSync, spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
 
 export interface Cluster {
   url: string;
+  /** Suspends its processes, and returns the function that resumes them. Linux only. */
+  freeze(): () => void;
   stop(): void;
 }
 
@@ -47,6 +49,14 @@ export async function startPostgres(): Promise<Cluster | null> {
   run("pg_ctl", "--log=postgres.log", "--options", options, "start");
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    freeze() {
+      const main = parseInt(readFileSync(join(folder, "data/postmaster.pid"), "utf8"));
+      process.kill(main, "SIGSTOP");
+      const children =
+        readFileSync(`/proc/${main}/task/${main}/children`, "utf8").match(/\d+/g) ?? [];
+      for (const pid of children) process.kill(Number(pid), "SIGSTOP");
+      return () => [...children, main].forEach((pid) => process.kill(Number(pid), "SIGCONT"));
+    },
     stop() {
       run("pg_ctl", "--mode=immediate", "stop");
       rmSync(folder, { recursive: true });

@@ -1,6 +1,7 @@
 import { SECOND } from "@event-organizer/core";
 import type { Clock, Context } from "./context";
 import { closeDatabase, openDatabase } from "./db/open";
+import { Turns } from "./db/turns";
 import { DEMO_FEATURES, FEATURES } from "./features";
 import type { Api, Routes, Worker } from "./http/api";
 import { createApp } from "./http/create-app";
@@ -44,7 +45,7 @@ export async function serve(
   const app = await createApp(settings, logStream);
   const store = await openDatabase(settings.database, app.log);
   const outside = connectOutside(settings, app.log);
-  const context: Context = { ...store, settings, clock, outside, log: app.log };
+  const context: Context = { ...store, settings, clock, turns: new Turns(), outside, log: app.log };
   const workers: Worker[] = [];
   const add = (scope: Api, features: Routes[]): void => {
     workers.push(...features.flatMap((feature) => feature(scope, context) ?? []));

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from "fastify";
 import type { Store } from "./db/open";
+import type { Turns } from "./db/turns";
 import type { Outside } from "./outside";
 import type { Settings } from "./settings";
 
@@ -12,6 +13,7 @@ export interface Clock {
 export interface Context extends Store {
   settings: Settings;
   clock: Clock;
+  turns: Turns;
   outside: Outside;
   log: FastifyBaseLogger;
 }

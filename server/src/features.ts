@@ -6,6 +6,7 @@ import { doorRoutes } from "./door/routes";
 import { eventRoutes } from "./events/routes";
 import { guestRoutes } from "./guests/routes";
 import type { Routes } from "./http/api";
+import { healthRoutes } from "./http/health";
 import { serviceRoutes } from "./http/service-routes";
 import { messageRoutes } from "./messages/routes";
 import { platformRoutes } from "./platform/routes";
@@ -16,6 +17,7 @@ import { ticketRoutes } from "./tickets/routes";
 /** Under `/api`, behind the guard. */
 export const FEATURES: Routes[] = [
   serviceRoutes,
+  healthRoutes,
   accountRoutes,
   eventRoutes,
   teamRoutes,

@@ -32,7 +32,7 @@ const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
   db.selectFrom("sessions").select(["userId", "lastUsedAt"]).where("tokenHash", "=", tokenHash)
 );
 
-export async function userOfSession({ db, clock }: Context, token: string): Promise<string> {
+export async function userOfSession({ db, clock, log }: Context, token: string): Promise<string> {
   const tokenHash = sha256(token);
   const [session] = await selectSession(db, { tokenHash });
   const now = clock.now();
@@ -45,7 +45,9 @@ export async function userOfSession({ db, clock }: Context, token: string): Prom
       .updateTable("sessions")
       .set("lastUsedAt", toInstant(now))
       .where("tokenHash", "=", tokenHash)
-      .execute();
+      .execute()
+      // Reads must go on when the disk is full.
+      .catch((err: unknown) => log.warn({ err }, "A session's use was not noted"));
   }
   return session.userId;
 }

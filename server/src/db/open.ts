@@ -3,7 +3,7 @@ import { type Dialect, Kysely } from "kysely";
 import { type DatabaseSettings, IN_MEMORY } from "../settings";
 import { migrate } from "./migrations";
 import { COLUMN_TYPES } from "./migrations/columns";
-import { postgresDialect } from "./postgres";
+import { POOLS, postgresDialect } from "./postgres";
 import { readThreadsDialect } from "./read-threads";
 import { SharedWakeups } from "./shared-wakeups";
 import { sqliteDialect } from "./sqlite";
@@ -20,37 +20,33 @@ export interface Store {
   wakeups: Wakeups;
 }
 
-const CONNECTIONS = 10;
-const READERS = 3;
+const READ_THREADS = 3;
 
-function connect(settings: DatabaseSettings, log: FastifyBaseLogger): Omit<Store, "wakeups"> {
-  const open = (dialect: Dialect): Db => new Kysely<Tables>({ dialect });
-  if (settings.kind === "postgres") {
-    return {
-      db: open(postgresDialect(settings.url, CONNECTIONS, log)),
-      reader: open(postgresDialect(settings.url, READERS, log)),
-    };
-  }
-  const db = open(sqliteDialect(settings.file));
-  if (settings.file === IN_MEMORY) return { db, reader: db };
-  return { db, reader: open(readThreadsDialect(settings.file, READERS)) };
-}
+const open = (dialect: Dialect): Db => new Kysely<Tables>({ dialect });
 
-export async function openDatabase(
-  settings: DatabaseSettings,
-  log: FastifyBaseLogger
-): Promise<Store> {
-  const { db, reader } = connect(settings, log);
+async function openSqlite(file: string): Promise<Store> {
+  const db = open(sqliteDialect(file));
   try {
-    await migrate(db, COLUMN_TYPES[settings.kind]);
+    await migrate(db, COLUMN_TYPES.sqlite);
   } catch (error) {
     await db.destroy();
     throw error;
   }
-  if (settings.kind === "sqlite") return { db, reader, wakeups: new Wakeups() };
-  const wakeups = new SharedWakeups(db, settings.url, log);
+  const reader = file === IN_MEMORY ? db : open(readThreadsDialect(file, READ_THREADS));
+  return { db, reader, wakeups: new Wakeups() };
+}
+
+async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Store> {
+  const migrator = open(postgresDialect(url, POOLS.migrations, log));
+  await migrate(migrator, COLUMN_TYPES.postgres).finally(() => migrator.destroy());
+  const db = open(postgresDialect(url, POOLS.main, log));
+  const wakeups = new SharedWakeups(db, url, log);
   await wakeups.connect();
-  return { db, reader, wakeups };
+  return { db, reader: open(postgresDialect(url, POOLS.reader, log)), wakeups };
+}
+
+export function openDatabase(settings: DatabaseSettings, log: FastifyBaseLogger): Promise<Store> {
+  return settings.kind === "sqlite" ? openSqlite(settings.file) : openPostgres(settings.url, log);
 }
 
 /** The writer goes last: only it can fold SQLite's log back into the file. */

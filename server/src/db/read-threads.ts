@@ -6,10 +6,8 @@ import {
   type Dialect,
   type Driver,
   type QueryResult,
-  SqliteAdapter,
-  SqliteIntrospector,
-  SqliteQueryCompiler,
 } from "kysely";
+import { SQLITE_GRAMMAR } from "./sqlite";
 
 type Answer<Row> = { rows: Row[] } | { failure: string };
 
@@ -87,10 +85,5 @@ class ReadThreads implements Driver {
 }
 
 export function readThreadsDialect(file: string, size: number): Dialect {
-  return {
-    createDriver: () => new ReadThreads(file, size),
-    createAdapter: () => new SqliteAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-    createIntrospector: (db) => new SqliteIntrospector(db),
-  };
+  return { ...SQLITE_GRAMMAR, createDriver: () => new ReadThreads(file, size) };
 }

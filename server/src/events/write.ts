@@ -55,7 +55,7 @@ export async function writeEvent<T>(
   eventId: string,
   work: (write: EventWrite) => Promise<T>
 ): Promise<T> {
-  const { write, result } = await context.db.transaction().execute(async (db) => {
+  const transact = async (db: Db): Promise<{ write: EventWrite; result: T }> => {
     const [event] = await raiseVersion(db, { id: eventId, token: newHistoryToken() });
     if (!event) throw notFound("event");
     await recordHistory(db, event);
@@ -65,7 +65,10 @@ export async function writeEvent<T>(
     const outcome = await work(open);
     if (!open.quiet) await markShown(db, event);
     return { write: open, result: outcome };
-  });
+  };
+  const { write, result } = await context.turns.take(eventId, () =>
+    context.db.transaction().execute(transact)
+  );
   if (!write.quiet) context.wakeups.wake(feedTopic(eventId), write.note);
   for (const topic of write.wakes) context.wakeups.wake(topic);
   return result;

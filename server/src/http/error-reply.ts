@@ -2,6 +2,7 @@ import { describeIssues, ERROR_STATUS, type ErrorReply } from "@event-organizer/
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseError } from "pg";
 import { ZodError } from "zod";
+import { causeOfFailure } from "../db/failures";
 import { ApiError } from "../errors";
 
 /** On PostgreSQL, writes to two events can both find a client-made id free. The later one fails. */
@@ -19,7 +20,7 @@ function toApiError(error: Error & Partial<FastifyError>, request: FastifyReques
   }
   if (statusCode === 404) return new ApiError("not_found", message);
   if (statusCode < 500) return new ApiError("invalid", message);
-  return new ApiError("internal", "The server failed. Try again");
+  return new ApiError("internal", `${causeOfFailure(error) ?? "The server failed"}. Try again`);
 }
 
 /** The one place where an error becomes a reply. */

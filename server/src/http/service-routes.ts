@@ -1,7 +1,6 @@
 import { errorReplySchema } from "@event-organizer/core";
 import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { z } from "zod";
 import type { Api, Routes } from "./api";
 
 /** Call it before the routes that it should describe are added. */
@@ -30,8 +29,5 @@ export async function describeRoutes(api: Api): Promise<void> {
 }
 
 export const serviceRoutes: Routes = (api) => {
-  const config = { caller: "anyone" } as const;
-  const healthSchema = z.object({ ok: z.boolean() });
-  api.get("/health", { config, schema: { response: { 200: healthSchema } } }, () => ({ ok: true }));
-  api.get("/openapi.json", { config }, () => api.swagger());
+  api.get("/openapi.json", { config: { caller: "anyone" } }, () => api.swagger());
 };

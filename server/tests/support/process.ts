@@ -30,6 +30,7 @@ export async function spawnServer(env: Environment, cwd = tmpdir()) {
   });
   return {
     url,
+    pid: child.pid!,
     platform: callerOf(url, env.PLATFORM_API_KEY),
     output: () => output,
     /** Resolves to the exit code. */
