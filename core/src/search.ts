@@ -1,67 +1,150 @@
-import { latinDigits } from "./digits";
+import { isTicketCode, readCode } from "./code";
+import { fold, spellOut } from "./fold";
 import { LIMITS } from "./limits";
+import { phoneDigits, phonePatterns } from "./phone-numbers";
 import type { GuestFilter } from "./schemas/guests";
 import type { TicketStatus } from "./schemas/tickets";
 
-const PLAIN_ASCII = /^[ -~]*$/;
-const ACCENTS = /[\u0300-\u036f]/g;
-/** Letters that Unicode does not decompose, and the marks that phone keyboards swap in. */
-const SPELLINGS: Record<string, string> = {
-  ø: "o",
-  ł: "l",
-  ß: "ss",
-  ı: "i",
-  đ: "d",
-  ð: "d",
-  þ: "th",
-  æ: "ae",
-  œ: "oe",
-  ς: "σ",
-  "’": "'",
-  "‘": "'",
-  ʼ: "'",
-};
-/** Control characters too, which become spaces. */
-// oxlint-disable-next-line no-control-regex
-const RESPELLED = new RegExp(`[\u0000-\u001f${Object.keys(SPELLINGS).join("")}]`, "g");
-const PHONE_LIKE = /^[\d\s+().\-/\u2010-\u2015]+$/;
-/** iOS wraps a copied phone number in these. */
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
-const SHORTEST_NATIONAL_NUMBER = 7;
+// The server and the phones store `searchText` and `phoneDigits`. A change to either, or to the
+// folding, needs a migration on both sides that computes them again.
 
-export function fold(text: string): string {
-  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
-  return latinDigits(text)
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(ACCENTS, "")
-    .replace(RESPELLED, (letter) => SPELLINGS[letter] ?? " ");
+/** Han, kana and Hangul, in which a name is written with or without a space. */
+const UNSPACED = "[\u1100-\u11ff\u3005\u3040-\u30ff\u3400-\u9fff]";
+const SPACE_IN_UNSPACED = new RegExp(`(${UNSPACED}) +(?=${UNSPACED})`, "g");
+const JOINERS = /['`-]/g;
+const BETWEEN_WORDS = /[\s,\u060c\u3001\u30fb\uff0c\u2010-\u2015-]+/;
+/** Between the groups in which people type a long code. */
+const GROUPING = /[\s-]/g;
+const START_OF_CODE = /^[0-9a-f]{8,32}$/;
+
+/** Shorter words are one slip away from too many names, and longer ones are not names. */
+const NEAR_LETTERS = { least: 4, most: 24 };
+const MOST_NEAR_WORDS = 4;
+const SHORTEST_WITH_OTHER_VOWELS = 6;
+
+function searchable(text: string): string {
+  return fold(text).replace(JOINERS, "").replace(SPACE_IN_UNSPACED, "$1");
 }
 
 /** What a search looks through. It begins with the folded name, so it also sorts the list. */
 export function searchText(name: string, email: string | null): string {
-  return `${fold(name)}\t${fold(email ?? "")}`;
+  const spelled = spellOut(name);
+  return `${searchable(name)}\t${searchable(email ?? "")}${spelled ? ` ${searchable(spelled)}` : ""}`;
 }
 
-export function phoneDigits(phone: string | null): string {
-  return phone ? latinDigits(phone).replace(/\D/g, "") : "";
+/** Each word of a query, as the spellings of it that a `searchText` may hold. */
+function queryWords(query: string): string[][] {
+  return [...new Set(query.split(BETWEEN_WORDS))]
+    .map((word) => [word, spellOut(word) ?? ""].map(searchable).filter(Boolean))
+    .filter((spellings) => spellings.length > 0);
 }
 
-/** A guest matches when `searchText` has every word, or `phoneDigits` has the digits. */
-export interface SearchTerms {
-  words: string[];
-  digits: string | null;
+export function searchTerms(query: string): { words: string[]; digits: string | null } {
+  const words = queryWords(query.slice(0, LIMITS.searchLength)).map(([word = ""]) => word);
+  const digits = phonePatterns(fold(query)).length > 0 ? phoneDigits(query) : "";
+  return { words, digits: (digits.length > 7 ? digits.replace(/^0+/, "") : digits) || null };
 }
 
-export function searchTerms(query: string): SearchTerms {
-  const folded = fold(query.slice(0, LIMITS.searchLength).replace(DIRECTION_MARKS, ""));
-  const words = [...new Set(folded.split(/[\s,]+/).filter(Boolean))];
-  const digits = PHONE_LIKE.test(folded) ? phoneDigits(folded) : "";
-  const national = digits.replace(/^0+/, "");
-  return {
-    words,
-    digits: (national.length >= SHORTEST_NATIONAL_NUMBER ? national : digits) || null,
-  };
+/** How a database spells the parts of a condition on a guest. */
+export interface ConditionWriter<Condition> {
+  /** `searchText LIKE pattern ESCAPE '!'` */
+  textLike(pattern: string): Condition;
+  /** `phoneDigits LIKE pattern` */
+  phoneLike(pattern: string): Condition;
+  /** True of an empty list. */
+  all(conditions: Condition[]): Condition;
+  /** False of an empty list. */
+  any(conditions: Condition[]): Condition;
+}
+
+function literal(text: string): string {
+  return text.replace(/[!%_]/g, "!$&");
+}
+
+/** LIKE patterns for the word with one letter wrong, missing, added, or swapped with the next. */
+function slips(letters: string[]): string[] {
+  const patterns = letters.flatMap((letter, at) => {
+    const [before, after] = [letters.slice(0, at), letters.slice(at + 1)];
+    const [next = "", ...rest] = after;
+    return [
+      [...before, "_", ...after],
+      [...before, "_", letter, ...after],
+      [...before, ...after],
+      [...before, next, letter, ...rest],
+    ];
+  });
+  return [...new Set(patterns.map((pattern) => pattern.join("")))];
+}
+
+/**
+ * A word of the text begins with nearly this word. One slip leaves whole either the letters before
+ * the middle one or those after it, so looking for these two first spares most rows the many
+ * patterns. A long word may also have any vowels, as Mohammed has for Muhammad.
+ */
+function nearWord<C>({ textLike, all, any }: ConditionWriter<C>, word: string): C {
+  const letters = Array.from(word, literal);
+  const has = (part: string[]): C => textLike(`%${part.join("")}%`);
+  if (letters.length < NEAR_LETTERS.least || letters.length > NEAR_LETTERS.most)
+    return has(letters);
+
+  const beginsWord = (pattern: string): C => any([`${pattern}%`, `% ${pattern}%`].map(textLike));
+  const middle = Math.floor(letters.length / 2);
+  const hasHalf = any([has(letters.slice(0, middle)), has(letters.slice(middle + 1))]);
+  const ways = [all([hasHalf, any([has(letters), ...slips(letters).map(beginsWord)])])];
+  const otherVowels = literal(word).replace(/(?!^)[aeiouy]/g, "_");
+  if (letters.length >= SHORTEST_WITH_OTHER_VOWELS && otherVowels !== literal(word)) {
+    ways.push(beginsWord(otherVowels));
+  }
+  return any(ways);
+}
+
+/**
+ * The guests who have every word of the query in their name or email address, or its digits in their
+ * phone number. With `near`, those whose names are a slip away, for when that finds no one.
+ */
+export function guestCondition<C>(
+  { query, near = false }: { query: string; near?: boolean },
+  writer: ConditionWriter<C>
+): C {
+  const { textLike, phoneLike, all, any } = writer;
+  const typed = query.slice(0, LIMITS.searchLength);
+  const hasWords = queryWords(typed).map((spellings, index) => {
+    const [word = ""] = spellings;
+    const isName = index < MOST_NEAR_WORDS && !/\d/.test(word);
+    const hasWord = spellings.map((spelling) => textLike(`%${literal(spelling)}%`));
+    return any(near && isName ? [nearWord(writer, word), ...hasWord.slice(1)] : hasWord);
+  });
+  return any([all(hasWords), ...phonePatterns(fold(typed)).map(phoneLike)]);
+}
+
+/** Whether each word of the query begins a word of the name, as `ann` does Anna but not Joanna. */
+export function beginsName(query: string, name: string): boolean {
+  const parts = queryWords(name).flat();
+  return queryWords(query).every((spellings) =>
+    spellings.some((word) => parts.some((part) => part.startsWith(word)))
+  );
+}
+
+/** One of this product's codes, however it was grouped as it was typed. */
+export function ungroupedCode(text: string): string | null {
+  const code = readCode(text.replace(GROUPING, ""));
+  return isTicketCode(code) ? code : null;
+}
+
+/** The start of a code that more tickets share is too short to find one. */
+export const MOST_CODE_MATCHES = 100;
+
+/** Both ends are included. */
+export type CodeRange = [from: string, to: string];
+
+/** The codes that a query may mean: a whole one, in either case, or the start of a hexadecimal one. */
+export function codeRanges(query: string): CodeRange[] {
+  const code = readCode(query);
+  const ungrouped = code.replace(GROUPING, "");
+  const whole = [code, ungrouped].flatMap((text) => [text, text.toUpperCase(), text.toLowerCase()]);
+  const ranges = [...new Set(whole)].filter(Boolean).map((each): CodeRange => [each, each]);
+  const start = ungrouped.toLowerCase();
+  return START_OF_CODE.test(start) ? [...ranges, [start, `${start}g`]] : ranges;
 }
 
 /** A guest appears under each filter that one of their tickets meets. */

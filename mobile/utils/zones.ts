@@ -1,4 +1,4 @@
-import { fold, isTimeZone, searchTerms } from "@event-organizer/core";
+import { fold, isTimeZone } from "@event-organizer/core";
 import { rawTimeZones } from "@vvo/tzdb";
 
 export interface Zone {
@@ -21,7 +21,9 @@ export function phoneZone(): string {
 
 /** By zone, city or country. Hermes cannot list its zones, so the list is the library's. */
 export function searchZones(query: string): Zone[] {
-  const { words } = searchTerms(wordsOf(query));
+  const words = wordsOf(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   if (words.length === 0) return [];
   const hasEveryWord = (texts: string[]): boolean => {
     const text = wordsOf(texts.join(" "));

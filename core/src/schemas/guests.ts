@@ -35,6 +35,7 @@ export type Guest = z.infer<typeof guestSchema>;
 
 export const guestQuerySchema = z.object({
   q: text(LIMITS.searchLength).default(""),
+  near: z.stringbool().default(false).describe("Also names that are a slip of the finger away"),
   filter: guestFilterSchema.default("all"),
   limit: clampedCount(1, 1000).default(100),
   after: z.string().max(4096).optional(),

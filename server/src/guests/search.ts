@@ -1,11 +1,14 @@
 import {
+  codeRanges,
+  type ConditionWriter,
   FILTER_STATUS,
+  guestCondition,
   type GuestPage,
   type GuestQuery,
   idField,
   isClosed,
+  MOST_CODE_MATCHES,
   type Role,
-  searchTerms,
   type Ticket,
   type TicketStatus,
 } from "@event-organizer/core";
@@ -20,27 +23,43 @@ import { selectTickets, toTicket } from "../store/ticket-view";
 
 const afterSchema = z.tuple([z.string().refine((sortKey) => !sortKey.includes("\0")), idField]);
 
-function contains(
-  column: "sortKey" | "searchText" | "phoneDigits",
-  part: string
-): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+type Condition = RawBuilder<SqlBool>;
+
+function writerFor(column: "sortKey" | "searchText"): ConditionWriter<Condition> {
+  return {
+    textLike: (pattern) => sql`${sql.ref(column)} like ${pattern} escape '!'`,
+    phoneLike: (pattern) => sql`"phoneDigits" like ${pattern}`,
+    all: (parts) => (parts.length > 0 ? sql`(${sql.join(parts, sql` and `)})` : sql`true`),
+    any: (parts) => (parts.length > 0 ? sql`(${sql.join(parts, sql` or `)})` : sql`false`),
+  };
+}
+
+async function holdersOfCode(db: Db, eventId: string, query: string): Promise<string[]> {
+  const holders = await Promise.all(
+    codeRanges(query).map(([from, to]) =>
+      db
+        .selectFrom("tickets")
+        .select("guestId")
+        .where("eventId", "=", eventId)
+        .where("code", ">=", from)
+        .where("code", "<=", to)
+        .orderBy("code")
+        .limit(MOST_CODE_MATCHES)
+        .execute()
+    )
+  );
+  return holders.flat().map(({ guestId }) => guestId);
 }
 
 /** `sortKey` is in the index, and is all of `searchText` for nearly every guest. */
-function hasWord(word: string): RawBuilder<SqlBool> {
-  return sql`(${contains("sortKey", word)}
-    or length("sortKey") = ${sql.lit(SORT_KEY_LENGTH)} and ${contains("searchText", word)})`;
+function matches(search: { query: string; near: boolean }, holders: string[]): Condition {
+  return sql`(${guestCondition(search, writerFor("sortKey"))}
+    or length("sortKey") = ${sql.lit(SORT_KEY_LENGTH)}
+      and ${guestCondition(search, writerFor("searchText"))}
+    or ${isAmong("id", holders)})`;
 }
 
-function matches(query: string): RawBuilder<SqlBool> {
-  const { words, digits } = searchTerms(query);
-  if (words.length === 0) return sql`true`;
-  const byWords = sql.join(words.map(hasWord), sql` and `);
-  return sql`(${byWords} or ${digits === null ? sql`false` : contains("phoneDigits", digits)})`;
-}
-
-function follows(after: string | undefined): RawBuilder<SqlBool> {
+function follows(after: string | undefined): Condition {
   if (!after) return sql`true`;
   const last = decodeOpaque(afterSchema, after);
   if (!last) throw new ApiError("invalid", "after: Use the `next` of the page before");
@@ -48,7 +67,7 @@ function follows(after: string | undefined): RawBuilder<SqlBool> {
 }
 
 /** Spelled out, since neither database can plan for a condition on a ticket's derived status. */
-function holdsTicket(status: TicketStatus | null): RawBuilder<SqlBool> {
+function holdsTicket(status: TicketStatus | null): Condition {
   if (status === null) return sql`true`;
   const isUsed = sql`exists (
     select 1 from "checkIns" where "ticketId" = tickets.id and status = 'used')`;
@@ -77,14 +96,14 @@ export async function searchGuests(
   db: Db,
   eventId: string,
   role: Role,
-  { q, filter, limit, after }: GuestQuery
+  { q, near, filter, limit, after }: GuestQuery
 ): Promise<GuestPage> {
   const rows = await db
     .selectFrom("guests")
     .selectAll()
     .where("eventId", "=", eventId)
     .where(follows(after))
-    .where(matches(q))
+    .where(matches({ query: q, near }, await holdersOfCode(db, eventId, q)))
     .where(holdsTicket(FILTER_STATUS[filter]))
     .orderBy("sortKey")
     .orderBy("id")

@@ -21,7 +21,9 @@ test("the database of release 0.1.0 opens whole", async () => {
     ["Cash guest", "valid", 0],
     ["Özge Müller", "used", 2],
   ]);
-  expect((await read("/guests?q=ozge")).guests).toMatchObject([{ email: "guest1@example.com" }]);
+  for (const q of ["ozge", "mueller"]) {
+    expect((await read(`/guests?q=${q}`)).guests).toMatchObject([{ email: "guest1@example.com" }]);
+  }
   expect(await read("/stats?days=7")).toMatchObject({ revenueMinor: 8000, conversion: 0.1 });
   expect((await read("/messages")).messages).toMatchObject([{ status: "done", sentCount: 4 }]);
   expect(

@@ -18,7 +18,7 @@ const names = async (event: Event, query: Record<string, string>) =>
   (await page(event, query)).guests.map(({ name }) => name);
 
 const party = await createEvent(owner);
-await buyTickets(server, party, [
+const [, ivan] = await buyTickets(server, party, [
   { name: "Özge Müller", email: "first_last@example.com" },
   { name: "Иван Петров" },
   { name: "Ana de la Vega", phone: "+44 7700 900-123" },
@@ -27,6 +27,9 @@ await buyTickets(server, party, [
 test.each([
   ["ozge", ["Özge Müller"]],
   ["MÜLLER", ["Özge Müller"]],
+  ["mueller", ["Özge Müller"]],
+  ["07700 9", ["Ana de la Vega"]],
+  ["vegas", []],
   ["иван", ["Иван Петров"]],
   ["vega ana", ["Ana de la Vega"]],
   ["900123", ["Ana de la Vega"]],
@@ -38,6 +41,18 @@ test.each([
   ["\\", []],
 ])("%s finds %j", async (q, found) => {
   expect(await names(party, { q })).toEqual(found);
+});
+
+test("a ticket's code, or its start, finds its guest within the event alone", async () => {
+  for (const q of [ivan!.code.toUpperCase().replace(/.{4}/g, "$& "), ivan!.code.slice(0, 12)]) {
+    expect(await names(party, { q })).toEqual(["Иван Петров"]);
+  }
+  expect(await names(await createEvent(owner), { q: ivan!.code })).toEqual([]);
+});
+
+test("near matches come when they are asked for", async () => {
+  expect(await names(party, { q: "ana vegas", near: "true" })).toEqual(["Ana de la Vega"]);
+  expect(await names(party, { q: "zzzz!%", near: "true" })).toEqual([]);
 });
 
 test("pages follow the folded name, and lose no namesake", async () => {

@@ -5,6 +5,7 @@ import { sales } from "./002-sales";
 import { checkIns } from "./003-check-ins";
 import { eventEditing } from "./005-event-editing";
 import { refunds } from "./007-refunds";
+import { refoldGuests } from "./009-refold-guests";
 import { imports } from "./010-imports";
 import type { ColumnTypes, Migrate } from "./columns";
 
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migrate> = {
   "003-check-ins": checkIns,
   "005-event-editing": eventEditing,
   "007-refunds": refunds,
+  "009-refold-guests": refoldGuests,
   "010-imports": imports,
 };
 
