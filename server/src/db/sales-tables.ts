@@ -40,6 +40,16 @@ export interface DeliveryRow {
   claim: string | null;
 }
 
+export interface OrderRow {
+  eventId: string;
+  id: string;
+  guestId: string;
+  orderedAt: string;
+  /** Kept apart from the guest, so that nothing is sent there. */
+  unusableEmail: string | null;
+  unusablePhone: string | null;
+}
+
 /** A ticket's latest refund: pending while it has a `retryAt`, then paid or declined. */
 export interface RefundRow {
   ticketId: string;
@@ -55,7 +65,7 @@ export interface RefundRow {
 }
 
 export interface SalesTables {
-  orders: { eventId: string; id: string; guestId: string; orderedAt: string };
+  orders: OrderRow;
   pageVisits: { eventId: string; date: string; visits: number };
   refunds: RefundRow;
   /** One row: the position of the newest notification. */

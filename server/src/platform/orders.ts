@@ -111,7 +111,14 @@ function takeSlice(context: Context, batch: OrderBatch): Promise<OrderResults> {
       const guestId = newId();
       const orderedAt = order.orderedAt && order.orderedAt < now ? order.orderedAt : now;
       taken.add(order.id);
-      rows.push({ eventId: event.id, id: order.id, guestId, orderedAt });
+      rows.push({
+        eventId: event.id,
+        id: order.id,
+        guestId,
+        orderedAt,
+        unusableEmail: null,
+        unusablePhone: null,
+      });
       newGuests.push({ ...order.guest, id: guestId });
       newTickets.push(...desk.take(order, guestId, orderedAt));
     }

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { key, type Migrate, ofEvent, required } from "./columns";
 
-export const refunds: Migrate = async (db, { text }) => {
+const createRefunds: Migrate = async (db, { text }) => {
   const { schema } = db;
   await schema
     .createTable("refunds")
@@ -26,4 +26,26 @@ export const refunds: Migrate = async (db, { text }) => {
     insert into refunds ("ticketId", "eventId", "usedWhenAsked", calls, "retryAt")
     select id, "eventId", 0, 1, "issuedAt" from tickets where "refundPending" = 1`.execute(db);
   await schema.dropTable("refundCalls").execute();
+};
+
+const indexTakings: Migrate = async ({ schema }) => {
+  await schema
+    .createIndex("cashSalesBySeller")
+    .on("tickets")
+    .columns(["eventId", "issuedBy", "amountPaidMinor"])
+    .where(sql.ref("source"), "=", "cash")
+    .execute();
+  await schema
+    .createIndex("refundedTickets")
+    .on("tickets")
+    .column("eventId")
+    .where(sql.ref("closedAs"), "=", "refunded")
+    .execute();
+};
+
+export const refunds: Migrate = async (db, types) => {
+  await createRefunds(db, types);
+  await indexTakings(db, types);
+  await db.schema.alterTable("orders").addColumn("unusableEmail", types.text).execute();
+  await db.schema.alterTable("orders").addColumn("unusablePhone", types.text).execute();
 };
