@@ -63,6 +63,9 @@ export type Signal = keyof typeof signalColors;
 
 export const cameraColors = { ground: "#0b0d10", ink: "#ffffff", scrim: "#000000a6" };
 
+/** Under a poster's clear parts, in both schemes: black art shows on it, and so does white. */
+export const POSTER_GROUND = "#929292";
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 8, card: 14, sheet: 16, pill: 999 } as const;
 export const TOUCH_TARGET = 44;

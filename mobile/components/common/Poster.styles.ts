@@ -1,10 +1,11 @@
-import { radius, themedStyles } from "@/theme";
+import { StyleSheet } from "react-native";
+import { POSTER_GROUND, radius } from "@/theme";
 
-export const useStyles = themedStyles((colors) => ({
+export const styles = StyleSheet.create({
   poster: {
     width: "100%",
     alignSelf: "center",
     borderRadius: radius.control,
-    backgroundColor: colors.well,
+    backgroundColor: POSTER_GROUND,
   },
-}));
+});

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { Notice } from "./Notice";
-import { useStyles } from "./Poster.styles";
+import { styles } from "./Poster.styles";
 
 interface PosterProps {
   uri: string;
@@ -14,7 +14,6 @@ interface PosterProps {
 /** Always whole, portrait or landscape. */
 export function Poster({ uri, aspect, maxHeight = 360 }: PosterProps): ReactElement {
   const aspectRatio = aspect || 1;
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (failedUri === uri && !isOnline) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { radius, space, themedStyles } from "@/theme";
+import { POSTER_GROUND, radius, space, themedStyles } from "@/theme";
 
 export const useStyles = themedStyles((colors) => ({
   row: {
@@ -23,5 +23,6 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
     overflow: "hidden",
   },
-  image: { width: "100%", height: "100%" },
+  landscape: { width: "100%", backgroundColor: POSTER_GROUND },
+  portrait: { height: "100%", backgroundColor: POSTER_GROUND },
 }));

@@ -12,6 +12,7 @@ import { useStyles } from "./EventRow.styles";
 export const EventRow = memo(function EventRow({ event }: { event: Event }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const aspectRatio = event.posterAspect ?? 1;
   return (
     <Pressable
       role="button"
@@ -25,7 +26,7 @@ export const EventRow = memo(function EventRow({ event }: { event: Event }): Rea
             source={{ uri: onServer(event.posterThumbnailUrl) }}
             accessibilityLabel=""
             contentFit="contain"
-            style={styles.image}
+            style={[aspectRatio > 1 ? styles.landscape : styles.portrait, { aspectRatio }]}
           />
         ) : (
           <Icon name="ticket-outline" size={28} tone="muted" />

@@ -1,4 +1,4 @@
-import { cameraColors, palettes, signalColors } from "@/theme/tokens";
+import { cameraColors, palettes, POSTER_GROUND, signalColors } from "@/theme/tokens";
 
 function luminance(hex: string) {
   const [red, green, blue] = [1, 3, 5]
@@ -29,6 +29,10 @@ test.each(Object.entries(palettes))("%s text is readable on every ground", (_sch
     [colors.text, colors.soft[tone]],
   ]);
   expect(tooFaint([...pairs, [colors.onAccent, colors.accent]])).toEqual([]);
+});
+
+test.each(["#000000", "#ffffff"])("%s art shows on a clear poster", (art) => {
+  expect(contrast(art, POSTER_GROUND)).toBeGreaterThanOrEqual(3);
 });
 
 test("every banner is readable", () => {
