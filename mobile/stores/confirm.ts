@@ -7,6 +7,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** A third answer, which also counts as a no. */
+  other?: { label: string; onPress: () => void };
 }
 
 interface ConfirmState {

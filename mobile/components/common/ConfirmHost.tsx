@@ -10,6 +10,7 @@ export function ConfirmHost(): ReactElement {
   // The second half of a double tap on an answer must not reach the screen behind.
   if (!question) return <TapShield />;
   const decline = (): void => question.answer(false);
+  const { other } = question;
   return (
     <Sheet key={question.title} open title={question.title} onClose={decline}>
       <Text tone="muted">{question.message}</Text>
@@ -18,6 +19,16 @@ export function ConfirmHost(): ReactElement {
         tone={question.destructive ? "danger" : "accent"}
         onPress={() => question.answer(true)}
       />
+      {other ? (
+        <Button
+          label={other.label}
+          weight="outlined"
+          onPress={() => {
+            decline();
+            other.onPress();
+          }}
+        />
+      ) : null}
       <Button
         label={question.cancelLabel ?? "Cancel"}
         weight="outlined"
