@@ -1,7 +1,10 @@
 // build.mjs web|native [OUT_DIR]
 import { execFileSync } from "node:child_process";
+import { readdir, readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join, resolve } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress } from "node:zlib";
 import { generateSW } from "workbox-build";
 
 const app = join(import.meta.dirname, "..");
@@ -35,10 +38,23 @@ async function addServiceWorker(folder) {
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 }
 
+/** The server compresses as it sends, quickly but loosely. These copies are a fifth smaller. */
+async function precompress(folder) {
+  const names = await readdir(folder, { recursive: true });
+  const hashed = names.filter((name) => /[.-][0-9a-f]{32}\.(?:js|wasm|ttf|wav)$/.test(name));
+  await Promise.all(
+    hashed.map(async (name) => {
+      const path = join(folder, name);
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path)));
+    })
+  );
+}
+
 if (target === "web") {
   const folder = outDir ? resolve(process.env.INIT_CWD ?? ".", outDir) : join(app, "dist");
   exportApp(folder, "--platform", "web");
   await addServiceWorker(folder);
+  await precompress(folder);
 } else {
   // Hermes's compiler does not run on every machine. The store build makes its own bytecode.
   const folder = outDir

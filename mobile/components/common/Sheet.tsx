@@ -1,10 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, Suspense } from "react";
 import { Modal, Pressable } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "@/theme";
-import { TapShield } from "./DoubleTapGuard";
+import { SheetPanel } from "./sheet-panel-loader";
 import { useStyles } from "./Sheet.styles";
 import { Text } from "./Text";
 
@@ -18,8 +14,10 @@ interface SheetProps {
 /** The `Modal` around it holds the focus, and closes on Escape and on Android's Back. */
 export function Sheet({ open, title, onClose, children }: SheetProps): ReactElement | null {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   if (!open) return null;
+  const backdrop = (
+    <Pressable role="button" aria-label="Close" style={styles.backdrop} onPress={onClose} />
+  );
   return (
     <Modal
       transparent
@@ -28,30 +26,14 @@ export function Sheet({ open, title, onClose, children }: SheetProps): ReactElem
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
-        <Pressable role="button" aria-label="Close" style={styles.backdrop} onPress={onClose} />
-        <BottomSheet
-          enablePanDownToClose
-          onClose={onClose}
-          topInset={top + space.xxl}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-          style={styles.sheet}
-        >
-          <BottomSheetScrollView
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
-          >
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
-        <TapShield />
-      </GestureHandlerRootView>
+      <Suspense fallback={backdrop}>
+        <SheetPanel backdrop={backdrop} onClose={onClose}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {children}
+        </SheetPanel>
+      </Suspense>
     </Modal>
   );
 }

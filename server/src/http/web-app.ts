@@ -7,7 +7,7 @@ import type { Api } from "./api";
 
 const SERVER_PATHS = /^\/(?:api|demo)(?:[/?]|$)/;
 /** Expo puts a hash of the content into the names of bundles and assets. */
-const HASHED_NAME = /[.-][0-9a-f]{32}(?:@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(?:@\dx)?\.\w+(?:\.br)?$/;
 
 function asksForScreen({ method, url, headers }: FastifyRequest): boolean {
   if (!["GET", "HEAD"].includes(method) || SERVER_PATHS.test(url)) return false;
@@ -21,6 +21,7 @@ export async function serveWebApp(app: Api, root: string): Promise<void> {
     await app.register(staticFiles, {
       root,
       cacheControl: false,
+      preCompressed: true,
       setHeaders: (reply, path) =>
         reply.header(
           "cache-control",

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { brotliCompressSync } from "node:zlib";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { startServer } from "../support/server";
 
@@ -44,6 +45,17 @@ test("large replies are compressed", async () => {
     "gzip",
     8000,
   ]);
+});
+
+test("a copy that the build compressed is sent in the file's place, and cached for good", async () => {
+  const name = `/_expo/reader.${"1e".repeat(16)}.wasm`;
+  writeFileSync(join(WEB_DIR, name), "plain");
+  writeFileSync(join(WEB_DIR, `${name}.br`), brotliCompressSync("packed"));
+  const reply = await get(name, { "accept-encoding": "br" });
+  expect(await reply.text()).toBe("packed");
+  expect(reply.headers.get("content-type")).toBe("application/wasm");
+  expect(reply.headers.get("cache-control")).toContain("immutable");
+  expect(await (await get(name, { "accept-encoding": "gzip" })).text()).toBe("plain");
 });
 
 test("the headers are safe, yet leave wasm and plain HTTP working", async () => {

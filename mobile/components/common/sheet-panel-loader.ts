@@ -1,0 +1,1 @@
+export { SheetPanel } from "./SheetPanel";
