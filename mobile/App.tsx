@@ -3,7 +3,6 @@ import { reloadAppAsync } from "expo";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { queryClient } from "@/api/query-client";
 import { Button, EmptyState, LoadingState } from "@/components/common";
@@ -12,12 +11,16 @@ import { CrashGuard } from "@/components/common/CrashGuard";
 import { OutcomeHost } from "@/components/common/OutcomeHost";
 import { ToastHost } from "@/components/common/ToastHost";
 import { RootNavigator } from "@/navigation/RootNavigator";
+import { fetchRemainingParts } from "@/services/app-parts";
 import { startOnce, useStartupStore } from "@/services/startup";
 import { useStyles } from "./App.styles";
 
 function Startup(): ReactElement {
   const { stage, failure } = useStartupStore();
   useEffect(startOnce, []);
+  useEffect(() => {
+    if (stage === "ready") void fetchRemainingParts();
+  }, [stage]);
 
   if (failure !== null) {
     return (
@@ -38,22 +41,20 @@ function Startup(): ReactElement {
 export function App(): ReactElement {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <StatusBar style="auto" />
-          <View role="main" style={styles.app}>
-            <KeyboardAvoidingView behavior="padding" style={styles.app}>
-              <CrashGuard>
-                <Startup />
-              </CrashGuard>
-              <OutcomeHost />
-            </KeyboardAvoidingView>
-            <ConfirmHost />
-            <ToastHost />
-          </View>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="auto" />
+        <View role="main" style={styles.app}>
+          <KeyboardAvoidingView behavior="padding" style={styles.app}>
+            <CrashGuard>
+              <Startup />
+            </CrashGuard>
+            <OutcomeHost />
+          </KeyboardAvoidingView>
+          <ConfirmHost />
+          <ToastHost />
+        </View>
+      </QueryClientProvider>
+    </SafeAreaProvider>
   );
 }

@@ -88,8 +88,12 @@ test("the live display starts at the first scan, follows the count and stays sto
   const phone = await newPhone({ as: owner });
   const strip = phone.page.getByTestId("live-strip");
   await phone.openScanner(event);
+  await phone.tab("Guests").click();
   await expect(strip).toBeHidden();
+  await phone.tab("Scan").click();
   await phone.typeCode(tickets[0].code);
+  await expect(phone.page.getByTestId("arrived")).toHaveText("1/3");
+  await phone.tab("Guests").click();
   await expect(strip).toHaveText(/Club night.*1\/3/);
   await bodyOf(server.platform.post("/platform/refunds", { ticketId: tickets[2].id }));
   await expect(strip).toContainText("1/2");
@@ -99,8 +103,8 @@ test("the live display starts at the first scan, follows the count and stays sto
   await phone.openScanner(event);
   await phone.typeCode(tickets[1].code);
   await expect(phone.page.getByTestId("arrived")).toHaveText("2/2");
-  await expect(strip).toBeHidden();
   await phone.tab("Settings").click();
+  await expect(strip).toBeHidden();
   await phone.button("Start live display").click();
   await expect(strip).toContainText("2/2");
 });

@@ -1,6 +1,12 @@
-import { space, themedStyles } from "@/theme";
+import { cameraColors, space, themedStyles } from "@/theme";
 
 export const useStyles = themedStyles((colors) => ({
-  stage: { flexGrow: 1 },
-  controls: { gap: space.sm, padding: space.sm, backgroundColor: colors.card },
+  stage: { flex: 1 },
+  camera: { flex: 1, overflow: "hidden", backgroundColor: cameraColors.ground },
+  controls: {
+    gap: space.xs,
+    padding: space.sm,
+    paddingBottom: space.xs,
+    backgroundColor: colors.card,
+  },
 }));

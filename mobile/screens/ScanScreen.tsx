@@ -1,13 +1,13 @@
 import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Column, IconButton, Page, Pinned, Row } from "@/components/common";
 import { CodeField } from "@/components/scanner/CodeField";
 import { DoorNotices } from "@/components/scanner/DoorNotices";
-import { DoorStatus } from "@/components/scanner/DoorStatus";
 import { DoorTools } from "@/components/scanner/DoorTools";
 import { VerdictBanner } from "@/components/scanner/VerdictBanner";
 import { Viewfinder } from "@/components/scanner/Viewfinder";
+import { useEvent } from "@/hooks/use-event";
 import { useIsInView } from "@/hooks/use-is-in-view";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
 import { useScanner } from "@/hooks/use-scanner";
@@ -18,6 +18,7 @@ import { useStyles } from "./ScanScreen.styles";
 export function ScanScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<TabRoutes>>();
+  const { hasSellerCodes } = useEvent();
   const scanner = useScanner();
   const isInView = useIsInView();
   const isKeyboardOpen = useIsKeyboardOpen();
@@ -29,14 +30,20 @@ export function ScanScreen(): ReactElement {
   return (
     <Page scroll={false}>
       <Pinned>
-        {isKeyboardOpen ? null : <DoorStatus />}
         <VerdictBanner last={scanner.last} />
-        <ScrollView contentContainerStyle={styles.stage} keyboardShouldPersistTaps="handled">
-          {isInView ? (
-            <Viewfinder onSight={scanner.sight} torch={torch} onTorch={setTorch} />
-          ) : null}
-        </ScrollView>
-        {isKeyboardOpen ? null : <DoorNotices />}
+        <View style={styles.stage}>
+          <View testID="camera" style={styles.camera}>
+            {isInView ? (
+              <Viewfinder
+                allFormats={hasSellerCodes}
+                onSight={scanner.sight}
+                torch={torch}
+                onTorch={setTorch}
+              />
+            ) : null}
+          </View>
+          {isKeyboardOpen ? null : <DoorNotices />}
+        </View>
         <View style={styles.controls}>
           <Row gap="xs">
             <Column grow>

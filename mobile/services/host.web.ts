@@ -33,7 +33,7 @@ function becomeOnlyTab(): Promise<void> {
 }
 
 /** A new release waits in the background and takes over here, before any door is open. */
-async function keepOfflineCopy(): Promise<void> {
+async function takeNewRelease(): Promise<void> {
   // Private windows in some browsers have no service worker.
   if (__DEV__ || !("serviceWorker" in navigator)) return;
   const waiting = (await navigator.serviceWorker.getRegistration())?.waiting;
@@ -41,8 +41,6 @@ async function keepOfflineCopy(): Promise<void> {
     navigator.serviceWorker.addEventListener("controllerchange", () => location.reload());
     waiting.postMessage({ type: "SKIP_WAITING" });
   }
-  // Offline this fails, and the copy that is already there goes on serving.
-  navigator.serviceWorker.register("/service-worker.js").catch(() => {});
 }
 
 export async function claimHost(report: (obstacle: Obstacle) => void): Promise<void> {
@@ -58,5 +56,5 @@ export async function claimHost(report: (obstacle: Obstacle) => void): Promise<v
   await becomeOnlyTab();
   clearTimeout(timer);
   void askToKeepStorage();
-  await keepOfflineCopy();
+  await takeNewRelease();
 }

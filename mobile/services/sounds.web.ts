@@ -1,5 +1,6 @@
 import { SECOND } from "@event-organizer/core";
 import { Asset } from "expo-asset";
+import { keepTrying } from "./keep-trying";
 import { SOUND_FILES, type SoundName } from "./sound-files";
 
 // Web Audio rather than expo-audio: Safari plays an <audio> element only in answer to a tap, and
@@ -17,8 +18,9 @@ export async function loadSounds(): Promise<void> {
   document.addEventListener("click", () => void audio.resume(), true);
   await Promise.all(
     Object.entries(SOUND_FILES).map(async ([name, file]) => {
-      const response = await fetch(Asset.fromModule(file).uri);
-      buffers.set(name, await audio.decodeAudioData(await response.arrayBuffer()));
+      const { uri } = Asset.fromModule(file);
+      const bytes = await keepTrying(async () => (await fetch(uri)).arrayBuffer());
+      buffers.set(name, await audio.decodeAudioData(bytes));
     })
   );
 }

@@ -24,7 +24,12 @@ export function DemoMark(): ReactElement | null {
   return demo ? <Badge label="Demo" tone="warning" /> : null;
 }
 
-export function Header({ title, subtitle, root, onBack, actions }: HeaderProps): ReactElement {
+interface HeaderBarProps extends Omit<HeaderProps, "title" | "subtitle"> {
+  children: ReactNode;
+}
+
+/** A header around words of the screen's own. */
+export function HeaderBar({ root, onBack, actions, children }: HeaderBarProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -35,24 +40,30 @@ export function Header({ title, subtitle, root, onBack, actions }: HeaderProps):
           {root ? null : (
             <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
           )}
-          <View style={styles.words}>
-            <Text
-              role="heading"
-              variant={root ? "title" : subtitle ? "strong" : "heading"}
-              numberOfLines={1}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="muted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <View style={styles.words}>{children}</View>
           <DemoMark />
           {actions}
         </View>
       </View>
     </Pinned>
+  );
+}
+
+export function Header({ title, subtitle, ...bar }: HeaderProps): ReactElement {
+  return (
+    <HeaderBar {...bar}>
+      <Text
+        role="heading"
+        variant={bar.root ? "title" : subtitle ? "strong" : "heading"}
+        numberOfLines={1}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </HeaderBar>
   );
 }

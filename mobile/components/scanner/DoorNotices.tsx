@@ -1,8 +1,9 @@
 import { CLOCK_TOLERANCE_MS, MINUTE } from "@event-organizer/core";
-import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Notice } from "@/components/common";
+import { Fragment, type ReactElement, useState } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+import { Icon, Text } from "@/components/common";
 import { useEvent } from "@/hooks/use-event";
+import { useAppParts } from "@/stores/app-parts";
 import { useDoorState } from "@/stores/door";
 import { formatDuration } from "@/utils/dates";
 import { useStyles } from "./DoorNotices.styles";
@@ -13,11 +14,20 @@ function clockWarning(offsetMs: number): string | null {
   return `This phone's clock is ${error} ${offsetMs > 0 ? "slow" : "fast"}`;
 }
 
+const NOT_READY = {
+  missing: "The app is still being saved on this phone. Stay connected until this goes.",
+  impossible: "This window cannot keep the app. Open it in a tab that is not private.",
+  saved: null,
+};
+
+/** Titles alone until tapped, so that the camera keeps its room. */
 export function DoorNotices(): ReactElement | null {
   const styles = useStyles();
   const { status } = useEvent();
   const clock = useDoorState((state) => clockWarning(state.clockOffsetMs));
   const problem = useDoorState((state) => (state.link === "failing" ? state.linkProblem : null));
+  const notReady = useAppParts((parts) => NOT_READY[parts.offlineCopy]);
+  const [isOpen, setIsOpen] = useState(false);
   const notices = [
     status === "draft" && {
       title: "This event is a draft",
@@ -36,14 +46,33 @@ export function DoorNotices(): ReactElement | null {
       message: "Scans use the server's time. Change the clock only while you are online.",
     },
     problem && { title: "Scans are kept on this phone", message: problem },
+    notReady && { title: "Not ready for offline", message: notReady },
   ].filter((notice) => !!notice);
 
   if (notices.length === 0) return null;
   return (
-    <View style={styles.notices}>
-      {notices.map((notice) => (
-        <Notice key={notice.title} tone="warning" {...notice} />
-      ))}
-    </View>
+    <ScrollView role="status" style={[styles.box, isOpen && styles.open]}>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={({ pressed }) => [styles.notices, pressed && styles.pressed]}
+      >
+        <Icon name="warning-outline" tone="warning" />
+        <View style={styles.words}>
+          {notices.map(({ title, message }) => (
+            <Fragment key={title}>
+              <Text variant="label">{title}</Text>
+              {isOpen ? (
+                <Text variant="caption" style={styles.message}>
+                  {message}
+                </Text>
+              ) : null}
+            </Fragment>
+          ))}
+        </View>
+        <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} tone="warning" />
+      </Pressable>
+    </ScrollView>
   );
 }

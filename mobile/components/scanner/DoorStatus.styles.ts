@@ -1,14 +1,10 @@
-import { space, themedStyles } from "@/theme";
+import { StyleSheet } from "react-native";
+import { space } from "@/theme";
 
-export const useStyles = themedStyles((colors) => ({
-  bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    paddingVertical: space.sm,
-    backgroundColor: colors.card,
-  },
-  figures: { flex: 1 },
-  counts: { rowGap: 0 },
-}));
+export const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  title: { marginTop: space.xs },
+  // As tall as the badge, which comes and goes with every scan.
+  state: { minHeight: 22, marginBottom: 2 },
+  words: { flex: 1 },
+});

@@ -1,10 +1,10 @@
-import { radius, space, themedStyles } from "@/theme";
+import { radius, space, themedStyles, TOUCH_TARGET } from "@/theme";
 
 export const useStyles = themedStyles((colors) => ({
   tools: { flexDirection: "row", gap: space.xs },
   tool: {
     flex: 1,
-    minHeight: 50,
+    minHeight: TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.control,

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
-import { space } from "@/theme";
+import { space, themedStyles } from "@/theme";
 
-export const styles = StyleSheet.create({
+export const useStyles = themedStyles((colors) => ({
+  page: { backgroundColor: colors.page },
   panel: {
     flexGrow: 1,
     justifyContent: "center",
@@ -10,4 +10,4 @@ export const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   actions: { justifyContent: "center", marginTop: space.xs },
-});
+}));

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Linking, Platform, View } from "react-native";
+import { Linking, Platform, ScrollView } from "react-native";
 import { Button, Row, Text } from "@/components/common";
 import { useEvent } from "@/hooks/use-event";
-import { styles } from "./NoCamera.styles";
+import { useStyles } from "./NoCamera.styles";
 
 const WHY = "It is needed to read QR codes.";
 const HOW = Platform.select({
@@ -19,10 +19,11 @@ interface NoCameraProps {
 }
 
 export function NoCamera({ reason, onRetry }: NoCameraProps): ReactElement {
+  const styles = useStyles();
   const { id: eventId } = useEvent();
   const navigation = useNavigation();
   return (
-    <View style={styles.panel}>
+    <ScrollView style={styles.page} contentContainerStyle={styles.panel}>
       <Text variant="strong" role="heading" centered>
         {reason === "failed" ? "The camera did not start" : "Camera access is off"}
       </Text>
@@ -43,6 +44,6 @@ export function NoCamera({ reason, onRetry }: NoCameraProps): ReactElement {
           onPress={() => navigation.navigate("EventHome", { eventId, screen: "Guests" })}
         />
       </Row>
-    </View>
+    </ScrollView>
   );
 }

@@ -1,78 +1,31 @@
-import { type BarcodeSettings, CameraView, useCameraPermissions } from "expo-camera";
 import { useKeepAwake } from "expo-keep-awake";
-import { memo, type ReactElement, useEffect, useState } from "react";
-import { Pressable, View } from "react-native";
-import { Icon } from "@/components/common";
-import { installQrDecoder } from "@/services/qr-decoder";
-import { cameraColors } from "@/theme";
-import { NoCamera } from "./NoCamera";
-import { styles } from "./Viewfinder.styles";
+import { memo, type ReactElement, useEffect, useRef, useState } from "react";
+import { createAim } from "@/services/camera/aim";
+import { Camera } from "./Camera";
+import type { CameraProps } from "./camera-props";
 
-installQrDecoder();
-
-const QR_ONLY: BarcodeSettings = { barcodeTypes: ["qr"] };
-const CORNERS = ["topLeft", "topRight", "bottomLeft", "bottomRight"] as const;
-
-interface ViewfinderProps {
+interface ViewfinderProps extends Omit<CameraProps, "onFrame"> {
+  /** Called with the code that is aimed at, for each frame that has it. The first one is kept. */
   onSight: (text: string) => void;
-  torch: boolean;
-  onTorch: (on: boolean) => void;
+  /** Something lies over the picture, so nothing in it is aimed at. */
+  covered?: boolean;
 }
 
-/** Mounted only while in view. Coming back from the settings therefore checks the permission anew. */
+/** Fills its parent with the camera, or with the reason why there is none. */
 export const Viewfinder = memo(function Viewfinder({
   onSight,
-  torch,
-  onTorch,
+  covered = false,
+  ...camera
 }: ViewfinderProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const [permission, requestPermission] = useCameraPermissions();
-  const [hasFailed, setHasFailed] = useState(false);
-  const [hasAsked, setHasAsked] = useState(false);
-  const isUndecided = permission?.status === "undetermined";
-
-  useEffect(() => {
-    if (isUndecided) void requestPermission().finally(() => setHasAsked(true));
-  }, [isUndecided, requestPermission]);
-
-  if (hasFailed) return <NoCamera reason="failed" onRetry={() => setHasFailed(false)} />;
-  if (!permission || (isUndecided && !hasAsked)) return <View style={styles.view} />;
-  if (!permission.granted) {
-    return (
-      <NoCamera
-        reason={permission.canAskAgain ? "denied" : "blocked"}
-        onRetry={() => void requestPermission()}
-      />
-    );
-  }
-  return (
-    <View style={styles.view}>
-      <CameraView
-        facing="back"
-        enableTorch={torch}
-        barcodeScannerSettings={QR_ONLY}
-        onBarcodeScanned={({ data }) => onSight(data)}
-        onMountError={() => setHasFailed(true)}
-        style={styles.camera}
-      />
-      <View style={styles.target}>
-        {CORNERS.map((corner) => (
-          <View key={corner} style={[styles.corner, styles[corner]]} />
-        ))}
-      </View>
-      <Pressable
-        role="switch"
-        aria-label="Torch"
-        aria-checked={torch}
-        onPress={() => onTorch(!torch)}
-        style={({ pressed }) => [styles.torch, torch && styles.torchOn, pressed && styles.pressed]}
-      >
-        <Icon
-          name="flashlight-outline"
-          size={24}
-          color={torch ? cameraColors.ground : cameraColors.ink}
-        />
-      </Pressable>
-    </View>
-  );
+  const isCovered = useRef(covered);
+  useEffect(() => void (isCovered.current = covered), [covered]);
+  const [onFrame] = useState((): CameraProps["onFrame"] => {
+    const aim = createAim();
+    return (codes, preview) => {
+      if (isCovered.current) return;
+      for (const text of aim(codes, preview, performance.now())) onSight(text);
+    };
+  });
+  return <Camera {...camera} onFrame={onFrame} />;
 });

@@ -1,9 +1,19 @@
 import type { BrowserContext, Page } from "@playwright/test";
 import QRCode from "qrcode";
 
+/** A printed code. Its centre is given in pixels from the middle of a picture of 480 by 960. */
+export interface Print {
+  /** Row by row; 1 is dark. */
+  modules: number[];
+  columns: number;
+  dot: number;
+  x?: number;
+  y?: number;
+}
+
 declare global {
   interface Window {
-    lens: { modules: number[]; isAllowed: boolean; tracks: MediaStreamTrack[] };
+    lens: { prints: Print[]; isAllowed: boolean; tracks: MediaStreamTrack[] };
   }
 }
 
@@ -11,40 +21,49 @@ declare global {
 export function installCamera(context: BrowserContext, isAllowed: boolean) {
   return context.addInitScript((isAllowed) => {
     if (!navigator.mediaDevices) return;
-    window.lens = { modules: [], isAllowed, tracks: [] };
+    window.lens = { prints: [], isAllowed, tracks: [] };
     navigator.mediaDevices.getUserMedia = async () => {
       if (!window.lens.isAllowed) throw new DOMException("Permission denied", "NotAllowedError");
-      const canvas = Object.assign(document.createElement("canvas"), { width: 480, height: 480 });
+      const canvas = Object.assign(document.createElement("canvas"), { width: 480, height: 960 });
       const pen = canvas.getContext("2d")!;
       const stream = canvas.captureStream();
       const track = stream.getVideoTracks()[0]!;
-      track.getSettings = () => ({ facingMode: "environment" });
+      track.getCapabilities = () => ({ torch: true }) as MediaTrackCapabilities;
+      track.applyConstraints = async () => {};
       window.lens.tracks.push(track);
       const timer = setInterval(() => {
         if (track.readyState === "ended") clearInterval(timer);
-        const { modules } = window.lens;
-        const size = Math.sqrt(modules.length);
-        const dot = Math.floor(240 / (size + 8));
-        const edge = Math.round((480 - size * dot) / 2);
         pen.fillStyle = "#4a4f58";
-        pen.fillRect(0, 0, 480, 480);
-        pen.fillStyle = "#fff";
-        if (size > 0) pen.fillRect(120, 120, 240, 240);
-        pen.fillStyle = "#000";
-        modules.forEach((isDark, at) => {
-          if (isDark)
-            pen.fillRect(edge + (at % size) * dot, edge + Math.floor(at / size) * dot, dot, dot);
-        });
+        pen.fillRect(0, 0, 480, 960);
+        for (const { modules, columns, dot, x = 0, y = 0 } of window.lens.prints) {
+          const [width, height] = [columns * dot, (modules.length / columns) * dot];
+          const [left, top] = [Math.round(240 + x - width / 2), Math.round(480 + y - height / 2)];
+          pen.fillStyle = "#fff";
+          pen.fillRect(left - 20, top - 20, width + 40, height + 40);
+          pen.fillStyle = "#000";
+          modules.forEach((isDark, at) => {
+            const [column, row] = [at % columns, Math.floor(at / columns)];
+            if (isDark) pen.fillRect(left + column * dot, top + row * dot, dot, dot);
+          });
+        }
       }, 100);
       return stream;
     };
   }, isAllowed);
 }
 
+export function qrPrint(text: string, pixels = 180): Print {
+  const { data, size } = QRCode.create(text).modules;
+  return { modules: [...data], columns: size, dot: Math.max(2, Math.floor(pixels / size)) };
+}
+
+export function show(page: Page, prints: Print[]) {
+  return page.evaluate((prints) => void (window.lens.prints = prints), prints);
+}
+
 /** Holds a QR code before the lens, or with null takes it away. */
 export function holdUp(page: Page, text: string | null) {
-  const modules = text === null ? [] : [...QRCode.create(text).modules.data];
-  return page.evaluate((modules) => void (window.lens.modules = modules), modules);
+  return show(page, text === null ? [] : [qrPrint(text)]);
 }
 
 export function isCameraOn(page: Page) {

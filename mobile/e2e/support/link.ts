@@ -8,9 +8,15 @@ export type LinkState = "up" | "cut" | "hanging" | "deaf";
 /** A proxy that carries all of one phone's traffic, its service worker's too, to the given hosts. */
 export async function startLink(hosts: string[]) {
   let state: LinkState = "up";
+  let losing: RegExp | null = null;
+  let lost = 0;
   const proxy = createServer((incoming, outgoing) => {
     const { url = "", method, headers } = incoming;
     if (state === "cut" || !hosts.includes(new URL(url).host)) return void outgoing.destroy();
+    if (losing?.test(url)) {
+      lost++;
+      return void outgoing.destroy();
+    }
     if (state === "hanging") return;
     const onward = request(url, { method, headers, agent: false }, (reply) => {
       if (state !== "up") return void outgoing.destroy();
@@ -27,6 +33,11 @@ export async function startLink(hosts: string[]) {
       state = next;
       if (next !== "up") proxy.closeAllConnections();
     },
+    /** Drops the requests for these addresses alone, and counts them anew in `lost`. */
+    lose(addresses: RegExp | null) {
+      [losing, lost] = [addresses, 0];
+    },
+    lost: () => lost,
     close() {
       proxy.close();
       proxy.closeAllConnections();

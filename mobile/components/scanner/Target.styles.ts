@@ -1,20 +1,27 @@
 import { StyleSheet } from "react-native";
-import { cameraColors, PRESSED_OPACITY, radius, space } from "@/theme";
+import { cameraColors, radius, space } from "@/theme";
 
 const STROKE = 4;
 
 export const styles = StyleSheet.create({
-  view: {
-    flexGrow: 1,
-    minHeight: 96,
+  overlay: {
+    position: "absolute",
+    inset: 0,
     alignItems: "center",
     justifyContent: "center",
-    backgroundColor: cameraColors.ground,
-    overflow: "hidden",
+    pointerEvents: "none",
   },
-  camera: { position: "absolute", inset: 0 },
-  target: { position: "absolute", height: "76%", maxHeight: 240, aspectRatio: 1 },
-  corner: { position: "absolute", width: 32, height: 32, borderColor: cameraColors.ink },
+  target: { height: "68%", maxHeight: 248, aspectRatio: 1 },
+  waiting: {
+    flexDirection: "row",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: cameraColors.scrim,
+  },
+  words: { color: cameraColors.ink },
+  corner: { position: "absolute", width: "18%", height: "18%", borderColor: cameraColors.ink },
   topLeft: {
     top: 0,
     left: 0,
@@ -43,17 +50,4 @@ export const styles = StyleSheet.create({
     borderRightWidth: STROKE,
     borderBottomRightRadius: radius.card,
   },
-  torch: {
-    position: "absolute",
-    right: space.md,
-    bottom: space.md,
-    width: 52,
-    height: 52,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-    backgroundColor: cameraColors.scrim,
-  },
-  torchOn: { backgroundColor: cameraColors.ink },
-  pressed: { opacity: PRESSED_OPACITY },
 });

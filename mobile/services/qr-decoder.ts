@@ -1,2 +1,0 @@
-/** A phone's camera decodes by itself. */
-export function installQrDecoder(): void {}
