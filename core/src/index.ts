@@ -20,6 +20,7 @@ export * from "./schemas/events";
 export * from "./schemas/feed";
 export * from "./schemas/fields";
 export * from "./schemas/guests";
+export * from "./schemas/imports";
 export * from "./schemas/issuing";
 export * from "./schemas/messages";
 export * from "./schemas/platform";

@@ -15,6 +15,8 @@ const ALLOWED = {
   resend: ORGANIZERS,
   invite: ORGANIZERS,
   exchange: ORGANIZERS,
+  importGuests: ORGANIZERS,
+  correctGuest: ORGANIZERS,
   message: ORGANIZERS,
   editEvent: ORGANIZERS,
   seeFigures: ORGANIZERS,

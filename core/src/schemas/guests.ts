@@ -20,6 +20,15 @@ export const guestInputSchema = z.object({
 });
 export type GuestInput = z.output<typeof guestInputSchema>;
 
+/** A blank or null contact or note removes it. */
+export const guestCorrectionSchema = guestInputSchema
+  .pick({ name: true, email: true, phone: true })
+  .extend({ note: optionalText(text(200)) });
+
+/** What is left out keeps its value. */
+export const guestPatchSchema = guestCorrectionSchema.partial();
+export type GuestPatch = z.output<typeof guestPatchSchema>;
+
 export const guestSchema = z.object({
   id: z.string(),
   eventId: z.string(),

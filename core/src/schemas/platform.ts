@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { isTicketCode, readCode } from "../code";
+import { isUsableCode, readCode } from "../code";
 import { LIMITS } from "../limits";
 import { batchOf } from "./batch";
 import {
@@ -26,7 +26,7 @@ export const orderSchema = z.object({
         code: z
           .string()
           .overwrite(readCode)
-          .refine(isTicketCode, "A code is 32 hexadecimal digits")
+          .refine(isUsableCode, "A code is 4 to 1,000 printable characters, in at most 2,000 bytes")
           .nullish(),
       })
     )
