@@ -10,6 +10,7 @@ import { healthRoutes } from "./http/health";
 import { serviceRoutes } from "./http/service-routes";
 import { messageRoutes } from "./messages/routes";
 import { platformRoutes } from "./platform/routes";
+import { saleAlertRoutes } from "./sale-alerts/routes";
 import { salesRoutes } from "./sales/routes";
 import { teamRoutes } from "./team/routes";
 import { ticketRoutes } from "./tickets/routes";
@@ -26,6 +27,7 @@ export const FEATURES: Routes[] = [
   ticketRoutes,
   messageRoutes,
   salesRoutes,
+  saleAlertRoutes,
   platformRoutes,
   deliveryWorker,
 ];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idField, requiredText } from "./fields";
+import { idField, requiredText, text } from "./fields";
 
 export const channelSchema = z.enum(["email", "telegram"]);
 export type Channel = z.infer<typeof channelSchema>;
@@ -45,12 +45,35 @@ export const messageSchema = z.object({
   status: z.enum(["draft", "sending", "done"]),
   createdBy: z.string(),
   createdAt: z.string(),
+  /** When it was told to stop, unless it has been retried since. */
+  stoppedAt: z.string().nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
+
+const channelPauseSchema = z.object({ channel: channelSchema, reason: z.string() });
+export type ChannelPause = z.infer<typeof channelPauseSchema>;
 
 export const messageListSchema = z.object({
   messages: z.array(messageSchema),
   /** The channels that this server has set up. */
   channels: z.array(channelSchema),
+  /** Those of them on which nothing gets through at present. The server keeps trying. */
+  paused: z.array(channelPauseSchema),
 });
 export type MessageList = z.infer<typeof messageListSchema>;
+
+export const unreachedQuerySchema = z.object({ after: text(400).optional() });
+
+export const unreachedPageSchema = z.object({
+  unreached: z.array(
+    z.object({ name: z.string(), channel: channelSchema, address: z.string(), reason: z.string() })
+  ),
+  next: z.string().nullable(),
+});
+export type UnreachedPage = z.infer<typeof unreachedPageSchema>;
+
+/** Whether the server has a bot, and whether it tells this user of sales. */
+export const ownTelegramSchema = z.object({ available: z.boolean(), linked: z.boolean() });
+export type OwnTelegram = z.infer<typeof ownTelegramSchema>;
+
+export const telegramLinkSchema = z.object({ link: z.string() });

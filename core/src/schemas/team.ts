@@ -18,4 +18,10 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
+export const invitedSchema = membershipSchema.extend({
+  /** False without mail on the server, or past the daily limit. */
+  mailed: z.boolean(),
+});
+export type Invited = z.infer<typeof invitedSchema>;
+
 export const membershipListSchema = z.object({ memberships: z.array(membershipSchema) });

@@ -1,42 +1,67 @@
-import { type Channel, isOver, MINUTE, SECOND, toInstant } from "@event-organizer/core";
+import { type Channel, SECOND, toInstant } from "@event-organizer/core";
 import { sql } from "kysely";
 import type { Context } from "../context";
-import type { DeliveryRow } from "../db/sales-tables";
+import type { DeliveryRow } from "../db/delivery-tables";
 import type { Db } from "../db/tables";
 import { newId } from "../ids";
-import { countIfFinished } from "../messages/progress";
-import type { SendFailure } from "../outside/send-failure";
-import { PRIORITY } from "./outbox";
+import {
+  findPause,
+  horizon,
+  isProbeDue,
+  LONGEST_WAIT_MS,
+  resumeChannel,
+  setNextProbe,
+} from "./channel-pause";
 
 export const CLAIM_MS = 10 * SECOND;
-const MESSAGE_RETRY_MS = [1 * SECOND, 5 * SECOND, 20 * SECOND];
-const LONGEST_TICKET_RETRY_MS = 5 * MINUTE;
 
-export interface Outcome {
+export interface Claim {
   delivery: DeliveryRow;
-  failure: SendFailure | null;
+  /** Its outcome tells whether a paused channel works again. */
+  isProbe: boolean;
+}
+
+export interface Turn {
+  channel: Channel;
+  /** The event that was served last. The one after it is next. */
+  eventId: string;
+  /** Deliveries that this process is sending, whatever the clock says of their claims. */
+  underWay: readonly string[];
 }
 
 /** Changes nothing once the claim has run out and another process has taken the delivery. */
-function updateClaimed(db: Db, { id, claim }: DeliveryRow) {
+export function updateClaimed(db: Db, { id, claim }: DeliveryRow) {
   return db.updateTable("deliveries").where("id", "=", id).where("claim", "=", claim);
 }
 
-export function claimNext(
-  { db, clock, settings }: Context,
-  channel: Channel
-): Promise<DeliveryRow | undefined> {
-  const now = clock.now();
-  const due = db
+function selectQueued(db: Db, channel: Channel) {
+  return db
     .selectFrom("deliveries")
     .select("id")
     .where("status", "=", sql.lit("queued"))
     .where("channel", "=", channel)
-    .where("priority", "in", Object.values(PRIORITY))
-    .where("dueAt", "<=", toInstant(now))
+    .orderBy("eventId")
     .orderBy("priority")
     .orderBy("dueAt")
-    .limit(1)
+    .limit(1);
+}
+
+function claimAfter(
+  { db, clock, settings }: Context,
+  { channel, eventId, underWay }: Turn
+): Promise<DeliveryRow | undefined> {
+  const now = clock.now();
+  const due = selectQueued(db, channel)
+    .where("eventId", ">", eventId)
+    .where((eb) =>
+      eb.or([
+        // What has not been put off goes whatever the clock has done since it was queued.
+        eb("claim", "is", null).and("error", "is", null),
+        eb("dueAt", "<=", toInstant(now)),
+        eb("dueAt", ">", horizon(now)),
+      ])
+    )
+    .$if(underWay.length > 0, (query) => query.where("id", "not in", underWay))
     .$if(settings.database.kind === "postgres", (query) => query.forUpdate().skipLocked());
   return db
     .updateTable("deliveries")
@@ -46,50 +71,32 @@ export function claimNext(
     .executeTakeFirst();
 }
 
+/** Up to `room` deliveries, with the events taking turns. On a paused channel, one probe at most. */
+export async function claimNext(context: Context, turn: Turn, room: number): Promise<Claim[]> {
+  const { db, clock } = context;
+  const pause = await findPause(db, turn.channel);
+  if (room <= 0 || (pause && !isProbeDue(pause, clock.now()))) return [];
+  const claims: Claim[] = [];
+  while (claims.length < (pause ? 1 : room)) {
+    const { eventId } = claims.at(-1)?.delivery ?? turn;
+    const delivery =
+      (await claimAfter(context, { ...turn, eventId })) ??
+      (await claimAfter(context, { ...turn, eventId: "" }));
+    if (!delivery) break;
+    claims.push({ delivery, isProbe: pause !== undefined });
+  }
+  if (pause && claims.length > 0) {
+    // The probe's outcome sets the real time.
+    await setNextProbe(db, turn.channel, clock.now() + LONGEST_WAIT_MS);
+  } else if (pause && !(await selectQueued(db, turn.channel).executeTakeFirst())) {
+    // With nothing to send, nothing would ever show that the trouble is over.
+    await resumeChannel(context, turn.channel);
+  }
+  return claims;
+}
+
 export async function renewClaim({ db, clock }: Context, delivery: DeliveryRow): Promise<void> {
   await updateClaimed(db, delivery)
     .set("dueAt", toInstant(clock.now() + CLAIM_MS))
     .execute();
-}
-
-/** Null when it is not to be tried again. */
-async function retryDelay(
-  { db, clock }: Context,
-  { eventId, messageId, attempts }: DeliveryRow,
-  failure: SendFailure
-): Promise<number | null> {
-  if (failure.permanent) return null;
-  if (failure.retryAfterMs !== null) return failure.retryAfterMs;
-  if (messageId !== null) return MESSAGE_RETRY_MS[attempts] ?? null;
-  const event = await db
-    .selectFrom("events")
-    .select("endsAt")
-    .where("id", "=", eventId)
-    .executeTakeFirst();
-  if (!event || isOver(event, clock.now())) return null;
-  return Math.min(2 ** attempts * SECOND, LONGEST_TICKET_RETRY_MS);
-}
-
-async function changesAfter(
-  context: Context,
-  { delivery, failure }: Outcome
-): Promise<Partial<DeliveryRow>> {
-  if (!failure) return { status: "sent", error: null };
-  const delay = await retryDelay(context, delivery, failure);
-  return {
-    status: delay === null ? "failed" : "queued",
-    error: failure.message,
-    // Being told to slow down is no fault of this delivery.
-    attempts: delivery.attempts + Number(failure.retryAfterMs === null),
-    dueAt: toInstant(context.clock.now() + (delay ?? 0)),
-  };
-}
-
-/** Run it in a transaction. A repeat does nothing. */
-export async function recordOutcome(context: Context, outcome: Outcome): Promise<void> {
-  const recorded = await updateClaimed(context.db, outcome.delivery)
-    .set({ ...(await changesAfter(context, outcome)), claim: null })
-    .returning(["messageId", "person"])
-    .executeTakeFirst();
-  if (recorded?.messageId) await countIfFinished(context.db, recorded.messageId, recorded.person);
 }

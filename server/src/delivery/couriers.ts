@@ -1,19 +1,20 @@
 import { setTimeout } from "node:timers/promises";
 import { type Channel, SECOND } from "@event-organizer/core";
-import type { DeliveryRow } from "../db/sales-tables";
-import type { Mailer } from "../outside/mail";
+import type { DeliveryRow } from "../db/delivery-tables";
+import { MAIL_CONNECTIONS, type Mailer } from "../outside/mail";
+import type { Watch } from "../outside/send-failure";
 import type { TelegramBot } from "../outside/telegram";
-import { type Letter, oneLine } from "./letters";
+import { type Letter, type Letterhead, oneLine } from "./letters";
 import { qrImage } from "./qr";
 
 /** Carries one channel's deliveries at the pace that it allows. */
 export interface Courier {
   channel: Channel;
-  carry(delivery: DeliveryRow, letter: Letter): Promise<void>;
+  /** How many it can carry at once. */
+  lanes: number;
+  carry(delivery: DeliveryRow, letter: Letter & Letterhead, watch: Watch): Promise<void>;
 }
 
-/** Leaves the process and the disk to the doors between mails. */
-const MAIL_REST_MS = 2;
 /** Telegram allows about 30 messages a second, and one a second in each chat. */
 const BOT_GAP_MS = SECOND / 25;
 const CHAT_GAP_MS = 1.1 * SECOND;
@@ -25,28 +26,40 @@ async function qrOf({ code }: Letter): Promise<Buffer | undefined> {
 export function mailCourier(mailer: Mailer): Courier {
   return {
     channel: "email",
-    async carry({ name, address }, letter) {
-      await setTimeout(MAIL_REST_MS);
-      const { subject, text, html } = letter;
+    lanes: MAIL_CONNECTIONS,
+    async carry({ id, name, address }, letter, watch) {
+      const { subject, text, html, organizer, replyAddress } = letter;
       const to = { name: oneLine(name), address };
-      await mailer.send({ to, subject, text, html, qr: await qrOf(letter) });
+      const replyTo = replyAddress
+        ? { name: oneLine(organizer), address: replyAddress }
+        : undefined;
+      await mailer.send({ id, to, replyTo, subject, text, html, qr: await qrOf(letter) }, watch);
+    },
+  };
+}
+
+/** The same bot, with all that it sends kept within Telegram's rates. */
+export function paced(bot: TelegramBot): TelegramBot {
+  const freeAt = new Map<string, number>();
+  let turn = 0;
+  return {
+    ...bot,
+    async send(chatId, ...message) {
+      const now = performance.now();
+      for (const [chat, time] of freeAt) if (time < now) freeAt.delete(chat);
+      turn = Math.max(turn + BOT_GAP_MS, freeAt.get(chatId) ?? now);
+      freeAt.set(chatId, turn + CHAT_GAP_MS);
+      await setTimeout(turn - now);
+      await bot.send(chatId, ...message);
     },
   };
 }
 
 export function telegramCourier(bot: TelegramBot): Courier {
-  const freeAt = new Map<string, number>();
-  let turn = 0;
   return {
     channel: "telegram",
-    async carry({ address }, letter) {
-      const photo = await qrOf(letter);
-      const now = Date.now();
-      for (const [chat, time] of freeAt) if (time < now) freeAt.delete(chat);
-      turn = Math.max(turn + BOT_GAP_MS, freeAt.get(address) ?? now);
-      freeAt.set(address, turn + CHAT_GAP_MS);
-      await setTimeout(turn - now);
-      await bot.send(address, letter.chat, photo);
-    },
+    lanes: 1,
+    carry: async ({ address }, letter, { signal }) =>
+      bot.send(address, letter.chat, signal, await qrOf(letter)),
   };
 }

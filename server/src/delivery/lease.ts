@@ -15,7 +15,12 @@ async function takeLease(db: Db, name: string, holder: string): Promise<boolean>
       conflict
         .column("name")
         .doUpdateSet(lease)
-        .where((eb) => eb("leases.holder", "=", holder).or("leases.expiresAt", "<", toInstant(now)))
+        .where((eb) =>
+          eb("leases.holder", "=", holder)
+            .or("leases.expiresAt", "<", toInstant(now))
+            // Taken while the clock was ahead.
+            .or("leases.expiresAt", ">", toInstant(now + 2 * LEASE_MS))
+        )
     )
     .returning("name")
     .executeTakeFirst()

@@ -1,5 +1,5 @@
-import { calendar, wallClock } from "@event-organizer/core";
-import { QR_CONTENT_ID } from "../outside/mail";
+import { type Role, ROLE_NAMES } from "@event-organizer/core";
+import type { Closing } from "../db/delivery-tables";
 import { html, type Html } from "./html";
 
 /** What a guest reads. Telegram gets `chat`, which has no subject line to lean on. */
@@ -12,83 +12,95 @@ export interface Letter {
   code?: string;
 }
 
-export interface TicketFacts {
-  code: string;
-  guestName: string;
-  typeName: string;
-  validDates: readonly string[];
+/** What every letter says of its event. */
+export interface Letterhead {
   title: string;
-  venue: string;
-  startsAt: string;
-  timezone: string;
+  organizer: string;
+  /** Null when the organizer has no address that a guest could write to. */
+  replyAddress: string | null;
 }
-
-// More would overrun the 1,024 characters of a Telegram caption.
-const DATES_LISTED = 14;
 
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, " ");
 }
 
-function validity(dates: readonly string[]): string {
-  if (dates.length === 0) return "Admits one person, once.";
-  const listed = dates.slice(0, DATES_LISTED).map((date) => calendar(date).format("ddd D MMM"));
-  const rest = dates.length - listed.length;
-  return `Admits one person, once, on ${listed.join(" or ")}${rest ? ` or ${rest} later days` : ""}.`;
-}
-
-function page(heading: string, content: Html): string {
-  return html`<div style="font: 16px/1.5 system-ui, sans-serif; max-width: 560px">
-    <h1 style="font-size: 20px">${heading}</h1>
-    ${content}
-  </div>`.markup;
-}
-
-function withBreaks(lines: readonly string[]): Html[] {
+export function withBreaks(lines: readonly string[]): Html[] {
   return lines.map((line) => html`${line}<br />`);
 }
 
-export function ticketLetter(ticket: TicketFacts, telegramLink: string | null): Letter {
-  const { code, title, timezone } = ticket;
-  const start = wallClock(ticket.startsAt, timezone).format("dddd D MMMM YYYY, HH:mm");
-  const facts = [
-    `${ticket.guestName} · ${ticket.typeName}`,
-    `The event starts on ${start} (${timezone})`,
-    ticket.venue,
-    validity(ticket.validDates),
-  ]
-    .filter(Boolean)
-    .map(oneLine);
-  const chat = [oneLine(title), ...facts, `Code: ${code}`].join("\n");
-  const invitation = "Get this ticket and news of the event on Telegram";
+/** Both forms of a mail, each ending with the small print. */
+export function mailBody(
+  { organizer, replyAddress }: Letterhead,
+  parts: { heading: string; text: string; content: Html; footnote?: string }
+): Pick<Letter, "text" | "html"> {
+  const replies = replyAddress && `Replies go to the organizer, ${oneLine(organizer)}.`;
+  const smallPrint = [parts.footnote, replies].filter(Boolean).join(" ");
   return {
-    subject: `Your ticket for ${oneLine(title)}`,
-    text: `${chat}\n\nShow the attached QR code at the door.${telegramLink ? `\n\n${invitation}: ${telegramLink}` : ""}`,
-    html: page(
-      title,
-      html`<p>${withBreaks(facts)}</p>
-        <p>Show this at the door:</p>
-        <img src="cid:${QR_CONTENT_ID}" alt="The ticket's QR code" width="264" height="264" />
-        <p style="font-family: monospace">${code}</p>
-        ${telegramLink ? html`<p><a href="${telegramLink}">${invitation}</a></p>` : null}`
-    ),
-    chat,
-    code,
+    text: `${parts.text}\n\n${smallPrint}`.trimEnd(),
+    html: html`<div style="font: 16px/1.5 system-ui, sans-serif; max-width: 560px">
+      <h1 style="font-size: 20px">${parts.heading}</h1>
+      ${parts.content}
+      <p style="font-size: 13px">${smallPrint}</p>
+    </div>`.markup,
   };
 }
 
-export function messageLetter(message: { title: string; subject: string; body: string }): Letter {
-  const { title, body } = message;
-  const subject = oneLine(message.subject);
-  const reason = `You get this mail because you have a ticket for ${oneLine(title)}.`;
+function plainLetter(head: Letterhead, heading: string, text: string, footnote?: string): Letter {
+  const subject = oneLine(heading);
+  const content = html`<p>${withBreaks(text.split(/\r\n?|\n/))}</p>`;
   return {
     subject,
-    text: `${body}\n\n${reason}`,
-    html: page(
-      subject,
-      html`<p>${withBreaks(body.split(/\r\n?|\n/))}</p>
-        <p style="font-size: 13px">${reason}</p>`
-    ),
-    chat: `${oneLine(title)}\n${subject}\n\n${body}`,
+    ...mailBody(head, { heading: subject, text, content, footnote }),
+    chat: `${subject}\n\n${text}`,
   };
+}
+
+export function messageLetter(
+  head: Letterhead,
+  message: Record<"subject" | "body", string>
+): Letter {
+  const title = oneLine(head.title);
+  const reason = `You get this mail because you have a ticket for ${title}.`;
+  const letter = plainLetter(head, message.subject, message.body, reason);
+  return { ...letter, chat: `${title}\n${letter.chat}` };
+}
+
+/** Enough to tell a guest's tickets apart. */
+export function codeEnding(code: string): string {
+  return `code ending in ${code.slice(-4)}`;
+}
+
+const WHAT_HAPPENED: Record<Closing, string> = {
+  refunded: "was refunded",
+  replaced: "was exchanged for one in another name",
+  cancelled: "was cancelled by the organizer",
+};
+
+/** `money` says where a refund goes. */
+export function closingLetter(
+  head: Letterhead,
+  closing: Closing,
+  ticket: Record<"typeName" | "guestName" | "code", string>,
+  money: string | null
+): Letter {
+  const which = oneLine(`${ticket.guestName} · ${ticket.typeName}, ${codeEnding(ticket.code)}`);
+  const lines = [which, `This ticket ${WHAT_HAPPENED[closing]}. Its code no longer works.`, money];
+  const subject = `Your ticket for ${head.title} was ${closing}`;
+  return plainLetter(head, subject, lines.filter(Boolean).join("\n"));
+}
+
+export function invitationLetter(
+  head: Letterhead,
+  { role, address, link }: { role: Role; address: string; link: string }
+): Letter {
+  const subject = oneLine(`Join the team of ${head.title}`);
+  const invited = oneLine(
+    `${head.organizer} has invited you to the team of ${head.title}. Your role: ${ROLE_NAMES[role]}.`
+  );
+  const how = `Open the app and sign in with the Apple or Google account of ${address}. With Apple, choose to share that address.`;
+  const text = [invited, how, link].join("\n\n");
+  const content = html`<p>${invited}</p>
+    <p>${how}</p>
+    <p><a href="${link}">${link}</a></p>`;
+  return { subject, ...mailBody(head, { heading: subject, text, content }), chat: text };
 }

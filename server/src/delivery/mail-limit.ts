@@ -1,4 +1,4 @@
-import { DAY, SECOND } from "@event-organizer/core";
+import { DAY, SECOND, toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
 import { ApiError } from "../errors";
 import type { EventWrite } from "../events/write";
@@ -33,4 +33,26 @@ export async function spendMails(
     `This would pass the limit of ${limit} mails a day to guests who did not buy online. The count starts again at 00:00 UTC`,
     Math.ceil((DAY - (Date.parse(now) % DAY)) / SECOND)
   );
+}
+
+/** For mails that never left. They come off today's count, whichever day they were counted on. */
+export async function returnMails(
+  { db, clock }: Context,
+  eventId: string,
+  count: number
+): Promise<void> {
+  if (count === 0) return;
+  await db
+    .updateTable("mailUsage")
+    .set((eb) => ({
+      mails: eb
+        .case()
+        .when("mails", ">", count)
+        .then(eb("mails", "-", count))
+        .else(0)
+        .end(),
+    }))
+    .where("ownerId", "=", db.selectFrom("events").select("ownerId").where("id", "=", eventId))
+    .where("date", "=", toInstant(clock.now()).slice(0, 10))
+    .execute();
 }

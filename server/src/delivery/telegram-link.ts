@@ -19,6 +19,10 @@ async function linkToken(db: Db, guestId: string): Promise<string | null> {
   return guest?.telegramLinkToken ?? null;
 }
 
+export function startLink(botName: string, token: string): string {
+  return `https://t.me/${botName}?start=${token}`;
+}
+
 /** A bot cannot write first, so a guest opens this and presses Start. Not for use in a write. */
 export async function telegramLink(
   { db, outside }: Context,
@@ -26,5 +30,5 @@ export async function telegramLink(
 ): Promise<string | null> {
   const username = await outside.telegram?.username();
   const token = username && (await linkToken(db, guestId));
-  return token ? `https://t.me/${username}?start=${token}` : null;
+  return username && token ? startLink(username, token) : null;
 }

@@ -1,6 +1,7 @@
 import type { Context } from "../context";
 import type { Routes } from "../http/api";
-import { mailCourier, telegramCourier } from "./couriers";
+import { tellOfSales } from "../sale-alerts/teller";
+import { mailCourier, paced, telegramCourier } from "./couriers";
 import { inOneProcess } from "./lease";
 import { runRounds } from "./rounds";
 import { followStarts } from "./telegram-starts";
@@ -14,10 +15,14 @@ async function deliverMail(context: Context, stop: AbortSignal): Promise<void> {
 
 /** Telegram allows a bot one poller, and counts its rate limits across all senders. */
 async function deliverTelegram(context: Context, stop: AbortSignal): Promise<void> {
-  const bot = context.outside.telegram;
-  if (!bot) return;
+  if (!context.outside.telegram) return;
+  const bot = paced(context.outside.telegram);
   await inOneProcess(context.db, "telegram", stop, (turn) =>
-    Promise.all([followStarts(context, bot, turn), runRounds(context, telegramCourier(bot), turn)])
+    Promise.all([
+      followStarts(context, bot, turn),
+      runRounds(context, telegramCourier(bot), turn),
+      tellOfSales(context, bot, turn),
+    ])
   );
 }
 

@@ -1,74 +1,118 @@
 import type { Audience, Channel } from "@event-organizer/core";
 import { type RawBuilder, sql } from "kysely";
+import { SLICE_ROWS } from "../db/slices";
+import { jsonOf } from "../db/spellings";
 import type { Db } from "../db/tables";
-import { PRIORITY } from "../delivery/outbox";
-import type { EventWrite } from "../events/write";
-import { newId } from "../ids";
-import { STATUS } from "../store/ticket-view";
+import { STATUS, withCheckIns } from "../store/ticket-view";
+
+// These read a whole event, so they are for `context.reader`.
 
 type Fragment = RawBuilder<unknown>;
 
-/** Guests who share an email address are one person. Addresses are stored in lower case. */
-const PERSON = sql`coalesce(email, "telegramChatId")`;
+export interface Selection {
+  eventId: string;
+  audience: Audience;
+  channels: readonly Channel[];
+}
 
-const ADDRESS: Record<Channel, Fragment> = { email: sql`email`, telegram: sql`"telegramChatId"` };
+export interface Addressee {
+  person: string;
+  channel: Channel;
+  address: string;
+  name: string;
+  metered: 0 | 1;
+}
+
+/** The addressees of some hundred people, kept as text until they are needed. */
+export interface ListSlice {
+  people: number;
+  metered: number;
+  lastPerson: string;
+  packed: string;
+}
+
+/** Guests who share an email address are one person. Addresses are stored in lower case. */
+const PERSON = sql`coalesce(email, chat)`;
 
 /** Of a person's open tickets, "used" sorts before "valid". */
 const BELONGS: Record<Audience, Fragment> = {
   all: sql`true`,
-  came: sql`min(${STATUS}) = 'used'`,
-  notCame: sql`min(${STATUS}) = 'valid'`,
+  came: sql`min(status) = 'used'`,
+  notCame: sql`min(status) = 'valid'`,
 };
 
-function openTickets(eventId: string): Fragment {
-  return sql`tickets join guests on guests.id = tickets."guestId"
-    left join "checkIns" on "ticketId" = tickets.id
-    where tickets."eventId" = ${eventId} and "closedAt" is null`;
+/** A query with one row for each address. A chat that several guests linked is the first one's. */
+function addressees(db: Db, { eventId, audience, channels }: Selection): Fragment {
+  const open = withCheckIns(db)
+    .innerJoin("guests", "guests.id", "tickets.guestId")
+    .select(["email", "telegramChatId as chat", "name", "orderId", STATUS.as("status")])
+    .where("tickets.eventId", "=", eventId)
+    .where("closedAt", "is", null);
+  const byChannel: Record<Channel, Fragment> = {
+    email: sql`select email as person, 'email' as channel, email as address, min(name) as name,
+        case when count("orderId") = 0 then 1 else 0 end as metered
+      from ${open} as open where email is not null group by email having ${BELONGS[audience]}`,
+    telegram: sql`select coalesce(min(email), chat) as person, 'telegram' as channel,
+        chat as address, min(name) as name, 0 as metered
+      from ${open} as open where chat is not null and ${PERSON} in
+        (select ${PERSON} from ${open} as open group by ${PERSON} having ${BELONGS[audience]})
+      group by chat`,
+  };
+  const queries = channels.map((channel) => byChannel[channel]);
+  return sql`(${sql.join(queries, sql` union all `)}) as addressees`;
 }
 
-/** The `from` clause of a query with one row for each reachable person. */
-function people(eventId: string, audience: Audience, channels: readonly Channel[]): Fragment {
-  const reachable = channels.map((channel) => sql`count(${ADDRESS[channel]}) > 0`);
-  return sql`${openTickets(eventId)} group by ${PERSON}
-    having ${BELONGS[audience]} and (${sql.join(reachable, sql` or `)})`;
-}
-
-export async function countRecipients(
-  db: Db,
-  eventId: string,
-  audience: Audience,
-  channels: readonly Channel[]
-): Promise<number> {
+export async function countRecipients(reader: Db, selection: Selection): Promise<number> {
   const { rows } = await sql<{ count: number }>`
-    select count(*) as count from (select 1 from ${people(eventId, audience, channels)}) as people
-  `.execute(db);
+    select count(distinct person) as count from ${addressees(reader, selection)}
+  `.execute(reader);
   return rows[0]?.count ?? 0;
 }
 
-function addressees(eventId: string, audience: Audience, channel: Channel): Fragment {
-  const everyone = people(eventId, audience, [channel]);
-  if (channel === "email") {
-    return sql`select ${PERSON} as person, ${PERSON} as address, min(name) as name,
-      case when count("orderId") = 0 then 1 else 0 end as metered from ${everyone}`;
-  }
-  return sql`select distinct ${PERSON} as person, "telegramChatId" as address, '' as name,
-      0 as metered
-    from ${openTickets(eventId)} and "telegramChatId" is not null
-      and ${PERSON} in (select ${PERSON} from ${everyone})`;
+/**
+ * The list as it stands, from the person after `after` on. One statement reads it, so it is of one
+ * moment, and each slice comes back as one string, since a million rows would hold up the thread
+ * that receives them.
+ */
+export async function readList(reader: Db, selection: Selection, after = ""): Promise<ListSlice[]> {
+  const texts = ["person", "channel", "address", "name"].map((name) =>
+    jsonOf(reader, sql.ref(name))
+  );
+  const { rows } = await sql<ListSlice>`
+    select count(distinct person) as people, sum(metered) as metered, max(person) as "lastPerson",
+      string_agg('[' || ${sql.join(texts, sql` || ',' || `)} || ',' || metered || ']', ',') as packed
+    from (
+      select *, (dense_rank() over (order by person) - 1) / ${sql.lit(SLICE_ROWS)} as slice
+      from ${addressees(reader, selection)} where person > ${after}
+    ) as ranked
+    group by slice order by slice
+  `.execute(reader);
+  return rows;
 }
 
-/** Fixes the list: one row in the outbox for each address of each person. */
-export async function queueMessage(
-  { db, event, now }: EventWrite,
-  message: { id: string; audience: Audience; channels: readonly Channel[] }
-): Promise<void> {
-  for (const channel of message.channels) {
-    await sql`
-      insert into deliveries (id, "eventId", "messageId", person, channel, address, name, metered,
-        priority, status, attempts, "dueAt")
-      select ${newId()} || row_number() over (), ${event.id}, ${message.id}, person, ${channel},
-        address, name, metered, ${sql.lit(PRIORITY.message)}, 'queued', 0, ${now}
-      from (${addressees(event.id, message.audience, channel)}) as addressees
-    `.execute(db);
-  }
+export function unpack({ packed }: ListSlice): Addressee[] {
+  const rows = JSON.parse(`[${packed}]`) as [string, Channel, string, string, 0 | 1][];
+  return rows.map(([person, channel, address, name, metered]) => ({
+    person,
+    channel,
+    address,
+    name,
+    metered,
+  }));
+}
+
+export function total(list: readonly ListSlice[], what: "people" | "metered"): number {
+  return list.reduce((sum, slice) => sum + slice[what], 0);
+}
+
+/** The message's failed addresses at which no one holds an open ticket any more. */
+export async function formerAddresses(
+  reader: Db,
+  message: Omit<Selection, "audience"> & { id: string }
+): Promise<Set<string>> {
+  const { rows } = await sql<{ address: string }>`
+    select address from deliveries where "messageId" = ${message.id} and status = 'failed'
+    except select address from ${addressees(reader, { ...message, audience: "all" })}
+  `.execute(reader);
+  return new Set(rows.map(({ address }) => address));
 }

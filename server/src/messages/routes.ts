@@ -5,13 +5,21 @@ import {
   messageSchema,
   recipientCountSchema,
   recipientQuerySchema,
+  unreachedPageSchema,
+  unreachedQuerySchema,
 } from "@event-organizer/core";
 import { idParams, type Routes } from "../http/api";
 import { countRecipients } from "./audience";
-import { listMessages, retryMessage, sendMessage } from "./messages";
+import { createLister } from "./listing";
+import { sendMessage } from "./send";
+import { retryMessage, stopMessage } from "./steering";
+import { listMessages, listUnreached, readMessage } from "./view";
+
+const messageParams = idParams.extend({ messageId: idField });
 
 export const messageRoutes: Routes = (api, context) => {
   const config = { action: "message" } as const;
+  const lister = createLister(context);
 
   api.get(
     "/events/:id/messages/recipients",
@@ -25,7 +33,7 @@ export const messageRoutes: Routes = (api, context) => {
       },
     },
     async ({ params, query }) => ({
-      recipientCount: await countRecipients(context.db, params.id, query.audience, query.channels),
+      recipientCount: await countRecipients(context.reader, { ...query, eventId: params.id }),
     })
   );
 
@@ -41,7 +49,8 @@ export const messageRoutes: Routes = (api, context) => {
       },
     },
     async ({ params, userId, body }, reply) => {
-      const { message, isNew } = await sendMessage(context, params.id, userId, body);
+      const sender = { eventId: params.id, userId };
+      const { message, isNew } = await sendMessage(context, lister, sender, body);
       reply.code(isNew ? 201 : 200);
       return message;
     }
@@ -66,10 +75,42 @@ export const messageRoutes: Routes = (api, context) => {
       config,
       schema: {
         summary: "Send a message's failed deliveries again",
-        params: idParams.extend({ messageId: idField }),
+        params: messageParams,
         response: { 200: messageSchema },
       },
     },
     ({ params }) => retryMessage(context, params.id, params.messageId)
   );
+
+  api.post(
+    "/events/:id/messages/:messageId/stop",
+    {
+      config,
+      schema: {
+        summary: "Fail what a message has not sent yet; a retry sends it after all",
+        params: messageParams,
+        response: { 200: messageSchema },
+      },
+    },
+    ({ params }) => stopMessage(context, params.id, params.messageId)
+  );
+
+  api.get(
+    "/events/:id/messages/:messageId/unreached",
+    {
+      config,
+      schema: {
+        summary: "Whom a message did not reach, and why",
+        params: messageParams,
+        querystring: unreachedQuerySchema,
+        response: { 200: unreachedPageSchema },
+      },
+    },
+    async ({ params, query }) => {
+      const { id } = await readMessage(context.db, params.id, params.messageId);
+      return listUnreached(context.db, id, query.after);
+    }
+  );
+
+  return lister;
 };

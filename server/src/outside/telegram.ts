@@ -16,7 +16,7 @@ export interface TelegramBot {
   /** Null while Telegram cannot be reached. Answers within two seconds, since sales wait for it. */
   username(): Promise<string | null>;
   /** Plain text, as the caption of `photo` when there is one. Rejects with a `SendFailure`. */
-  send(chatId: string, text: string, photo?: Buffer): Promise<void>;
+  send(chatId: string, text: string, signal: AbortSignal, photo?: Buffer): Promise<void>;
   /** Waits for people to press Start. Asking from `next` confirms what came before it. */
   starts(
     from: number | undefined,
@@ -29,15 +29,16 @@ type GrammySignal = Parameters<Api["getMe"]>[0];
 
 /** The original error is dropped, since it holds the bot's token or the ticket's code. */
 function fail(error: unknown): never {
-  if (!(error instanceof GrammyError)) throw new SendFailure("Telegram did not answer", false);
+  if (!(error instanceof GrammyError)) throw new SendFailure("Telegram does not answer", "channel");
   const { error_code: code, description, parameters } = error;
   const pause = parameters.retry_after === undefined ? null : parameters.retry_after * SECOND;
-  throw new SendFailure(description, code === 400 || code === 403, pause);
+  const blame = code === 400 || code === 403 ? "recipient" : "channel";
+  throw new SendFailure(`Telegram answered: ${description}`, blame, pause);
 }
 
 export function telegramBot(token: string, apiRoot: string): TelegramBot {
   const connect = (timeoutSeconds: number): Api => new Api(token, { apiRoot, timeoutSeconds });
-  const api = connect(10);
+  const api = connect(30);
   const poller = connect(POLL_SECONDS + 10);
   const impatient = connect(2);
   let name: Promise<string | null> = Promise.resolve(null);
@@ -45,16 +46,22 @@ export function telegramBot(token: string, apiRoot: string): TelegramBot {
   async function askName(): Promise<string | null> {
     askAt = Infinity;
     const me = await impatient.getMe().catch(() => null);
-    if (!me) askAt = Date.now() + ASK_NAME_AGAIN_MS;
+    if (!me) askAt = performance.now() + ASK_NAME_AGAIN_MS;
     return me?.username ?? null;
   }
   return {
-    username: () => (askAt <= Date.now() ? (name = askName()) : name),
-    async send(chatId, text, photo) {
+    username: () => (askAt <= performance.now() ? (name = askName()) : name),
+    async send(chatId, text, signal, photo) {
+      const [chat, stop] = [Number(chatId), signal as GrammySignal];
       const sending = photo
-        ? api.sendPhoto(Number(chatId), new InputFile(photo, "ticket.png"), { caption: text })
-        : api.sendMessage(Number(chatId), text);
-      await sending.catch(fail);
+        ? api.sendPhoto(chat, new InputFile(photo, "ticket.png"), { caption: text }, stop)
+        : api.sendMessage(chat, text, {}, stop);
+      await sending.catch(async (error: unknown) => {
+        // If Telegram can be reached, then it was only the answer that went missing.
+        if (error instanceof GrammyError || !(await impatient.getMe().catch(() => null)))
+          fail(error);
+        throw new SendFailure("Telegram never confirmed it. It may have arrived", "unconfirmed");
+      });
     },
     async starts(offset, signal) {
       const updates = await poller

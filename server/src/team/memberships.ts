@@ -1,10 +1,12 @@
-import type { Invitation, Member, Membership } from "@event-organizer/core";
+import type { Invitation, Invited, Member, Membership } from "@event-organizer/core";
 import type { Context } from "../context";
 import { prepared } from "../db/prepared";
 import type { Db, MembershipRow } from "../db/tables";
+import { queueInvitation } from "../delivery/notices";
 import { ApiError, notFound } from "../errors";
 import { type EventWrite, writeEvent } from "../events/write";
 import { newId } from "../ids";
+import { accountsOf, selectTwinless, updateWithTwin, withoutTwins } from "./twins";
 
 function selectTeam(db: Db, eventId: string) {
   return db
@@ -17,8 +19,10 @@ function selectTeam(db: Db, eventId: string) {
     .$narrowType<{ status: Membership["status"] }>();
 }
 
-export function listMemberships(db: Db, eventId: string): Promise<Membership[]> {
-  return selectTeam(db, eventId).orderBy("role", "desc").orderBy("memberships.id").execute();
+export async function listMemberships(db: Db, eventId: string): Promise<Membership[]> {
+  return withoutTwins(
+    await selectTeam(db, eventId).orderBy("role", "desc").orderBy("memberships.id").execute()
+  );
 }
 
 const selectMembers = prepared((db, { eventId }: { eventId: string }) =>
@@ -78,34 +82,52 @@ function selectWaitingFor(db: Db, email: string) {
     .where("status", "=", "pending");
 }
 
+async function insertPending(
+  { db, event }: EventWrite,
+  { email, role }: Invitation
+): Promise<string> {
+  const id = newId();
+  await db
+    .insertInto("memberships")
+    .values({ id, eventId: event.id, role, invitedEmail: email, status: "pending" })
+    .execute();
+  return id;
+}
+
+/** Someone who is on the team already keeps the role that they have. */
+async function accept(write: EventWrite, id: string, userId: string): Promise<void> {
+  if (await activate(write, id, userId)) return;
+  await write.db.deleteFrom("memberships").where("id", "=", id).execute();
+}
+
+/** `appAddress` goes into the invitation's mail. Without it, none is sent. */
 export function inviteMember(
   context: Context,
   eventId: string,
-  { email, role }: Invitation
-): Promise<Membership> {
+  invitation: Invitation,
+  appAddress: string | null
+): Promise<Invited> {
+  const { email } = invitation;
   return writeEvent(context, eventId, async (write) => {
     const { db } = write;
     if (await selectWaitingFor(db, email).where("eventId", "=", eventId).executeTakeFirst()) {
       throw new ApiError("conflict", `${email} is already invited`);
     }
-    const id = newId();
-    await db
-      .insertInto("memberships")
-      .values({ id, eventId, role, invitedEmail: email, status: "pending" })
-      .execute();
-    // One address can have both an Apple and a Google account; the one in use is the likelier.
-    const user = await db
-      .selectFrom("users")
-      .select("id")
-      .where("email", "=", email)
-      .where("emailVerified", "=", 1)
-      .orderBy("signedInAt", "desc")
-      .executeTakeFirst();
-    if (user && !(await activate(write, id, user.id))) {
+    const id = await insertPending(write, invitation);
+    const [account, twin] = await accountsOf(db, email);
+    if (account && !(await activate(write, id, account))) {
       throw new ApiError("conflict", `${email} is already on the team`);
     }
-    return readMembership(write, id);
+    if (twin) await accept(write, await insertPending(write, invitation), twin);
+    const mailed =
+      appAddress !== null &&
+      (await queueInvitation(context, write, { membershipId: id, email, link: appAddress }));
+    return { ...(await readMembership(write, id)), mailed };
   });
+}
+
+function unlessWithdrawn(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === "not_found")) throw error;
 }
 
 /** The email must be verified. */
@@ -116,14 +138,15 @@ export async function acceptInvitations(
 ): Promise<void> {
   for (const { id, eventId } of await selectWaitingFor(context.db, email).execute()) {
     await writeEvent(context, eventId, async (write) => {
-      const { status } = await readMembership(write, id);
-      if (status === "pending" && !(await activate(write, id, userId))) {
-        await write.db.deleteFrom("memberships").where("id", "=", id).execute();
-      }
-    }).catch((error: unknown) => {
-      const wasWithdrawn = error instanceof ApiError && error.code === "not_found";
-      if (!wasWithdrawn) throw error;
-    });
+      if ((await readMembership(write, id)).status === "pending") await accept(write, id, userId);
+    }).catch(unlessWithdrawn);
+  }
+  for (const { id, eventId } of await selectTwinless(context.db, userId, email).execute()) {
+    await writeEvent(context, eventId, async (write) => {
+      const { role } = await readMembership(write, id);
+      if (role !== "owner")
+        await accept(write, await insertPending(write, { email, role }), userId);
+    }).catch(unlessWithdrawn);
   }
 }
 
@@ -135,20 +158,16 @@ export function changeRole(
 ): Promise<Membership> {
   return writeEvent(context, eventId, async (write) => {
     const membership = await readChangeable(write, id);
-    await write.db.updateTable("memberships").set({ role }).where("id", "=", id).execute();
+    await updateWithTwin(write.db, membership).set({ role }).execute();
     return { ...membership, role };
   });
 }
 
 export function removeMember(context: Context, eventId: string, id: string): Promise<void> {
   return writeEvent(context, eventId, async (write) => {
-    const { status } = await readChangeable(write, id);
-    await (status === "pending"
+    const membership = await readChangeable(write, id);
+    await (membership.status === "pending"
       ? write.db.deleteFrom("memberships").where("id", "=", id).execute()
-      : write.db
-          .updateTable("memberships")
-          .set("status", "removed")
-          .where("id", "=", id)
-          .execute());
+      : updateWithTwin(write.db, membership).set("status", "removed").execute());
   });
 }

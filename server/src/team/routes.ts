@@ -1,11 +1,13 @@
 import {
   idField,
   invitationSchema,
+  invitedSchema,
   membershipListSchema,
   membershipSchema,
   roleChangeSchema,
 } from "@event-organizer/core";
 import { idParams, noContent, type Routes } from "../http/api";
+import { publicOrigin } from "../http/origins";
 import { requireRole } from "./access";
 import { changeRole, inviteMember, listMemberships, removeMember } from "./memberships";
 
@@ -25,10 +27,14 @@ export const teamRoutes: Routes = (api, context) => {
     "/events/:id/memberships",
     {
       config: { action: "manageTeam" },
-      schema: { params: idParams, body: invitationSchema, response: { 201: membershipSchema } },
+      schema: { params: idParams, body: invitationSchema, response: { 201: invitedSchema } },
     },
-    async ({ params, body }, reply) =>
-      reply.code(201).send(await inviteMember(context, params.id, body))
+    async (request, reply) => {
+      const appAddress = publicOrigin(context.settings, request);
+      return reply
+        .code(201)
+        .send(await inviteMember(context, request.params.id, request.body, appAddress));
+    }
   );
 
   api.patch(

@@ -1,5 +1,6 @@
 import { type Channel, isClosed } from "@event-organizer/core";
 import type { Context } from "../context";
+import { findPause } from "../delivery/channel-pause";
 import { spendMails } from "../delivery/mail-limit";
 import { addressOf, OUTBOX_TOPIC, queueTickets, requireChannel } from "../delivery/outbox";
 import { ApiError } from "../errors";
@@ -25,27 +26,32 @@ export async function resendTicket(
     if (isClosed(ticket.status)) {
       throw new ApiError("conflict", `That ticket is ${ticket.status}, so it cannot be sent`);
     }
+    if (write.event.status === "cancelled") {
+      throw new ApiError("conflict", "The event is cancelled, so its tickets cannot be sent");
+    }
     requireChannel(context, channel);
     const guest = await readGuest(write.db, ticket.guestId);
-    if (addressOf(guest, channel) === null) throw new ApiError("no_contact", NO_CONTACT[channel]);
+    const address = addressOf(guest, channel);
+    if (address === null) throw new ApiError("no_contact", NO_CONTACT[channel]);
 
     write.quiet = true;
     write.wakes.add(OUTBOX_TOPIC);
-    // One that is waiting for its next try goes now, instead of being joined by a second.
+    // One that is waiting for its next try, or for its channel, is not joined by a second.
+    const isPaused = (await findPause(write.db, channel)) !== undefined;
     const hastened = await write.db
       .updateTable("deliveries")
-      .set("dueAt", write.now)
+      .set({ dueAt: write.now, address })
       .where("ticketId", "=", id)
       .where("channel", "=", channel)
       .where("status", "=", "queued")
       .where("claim", "is", null)
-      .where("attempts", ">", 0)
+      .$if(!isPaused, (query) => query.where("error", "is not", null))
       .returning("id")
       .executeTakeFirst();
     if (hastened) return;
     const isMetered = channel === "email" && ticket.orderId === null;
     const overLimit = await spendMails(context, write, Number(isMetered));
     if (overLimit) throw overLimit;
-    await queueTickets(context, write, [{ ticket, guest, channel }]);
+    await queueTickets(context, write, [{ ticket, guest, channel, isMetered }]);
   });
 }

@@ -131,6 +131,7 @@ test("a channel that is not set up says so, and reports nothing as sent", async 
   expect(await bodyOf(office.owner.get(`${office.path}/messages`))).toEqual({
     messages: [],
     channels: [],
+    paused: [],
   });
 });
 

@@ -78,7 +78,9 @@ test.each([TELEGRAM_ERRORS.tooManyRequests, TELEGRAM_ERRORS.badGateway])(
     office.telegram.failNext(CHAT, error);
     office.telegram.pressStart(telegramLink, CHAT);
     const deliveries = expect.poll(async () => (await office.ticket(ticket)).deliveries);
-    await deliveries.toEqual([{ channel: "telegram", status: "queued", error: error.description }]);
+    await deliveries.toEqual([
+      { channel: "telegram", status: "queued", error: `Telegram answered: ${error.description}` },
+    ]);
     office.server.clock.advance(SECOND);
     await expect.poll(() => office.telegram.to(CHAT)).toHaveLength(1);
   }

@@ -131,5 +131,9 @@ test("messages are listed newest first, and belong to their event", async () => 
   const other = `/events/${(await createEvent(owner)).id}/messages`;
   expect(await outcomeOf(owner.post(`${other}/a/retry`))).toBe("not_found");
   expect(await outcomeOf(owner.post(other, (await messages())[0]))).toBe("conflict");
-  expect(await bodyOf(owner.get(other))).toEqual({ messages: [], channels: ["email", "telegram"] });
+  expect(await bodyOf(owner.get(other))).toEqual({
+    messages: [],
+    channels: ["email", "telegram"],
+    paused: [],
+  });
 });

@@ -4,6 +4,7 @@ import { eventsAndDoor } from "./001-events-and-door";
 import { sales } from "./002-sales";
 import { checkIns } from "./003-check-ins";
 import { eventEditing } from "./005-event-editing";
+import { delivery } from "./006-delivery";
 import { refunds } from "./007-refunds";
 import { refoldGuests } from "./009-refold-guests";
 import { imports } from "./010-imports";
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migrate> = {
   "002-sales": sales,
   "003-check-ins": checkIns,
   "005-event-editing": eventEditing,
+  "006-delivery": delivery,
   "007-refunds": refunds,
   "009-refold-guests": refoldGuests,
   "010-imports": imports,
