@@ -4,14 +4,15 @@ import { ApiFailure, createDoorApi } from "@event-organizer/door";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { setAudioModeAsync } from "expo-audio";
 import { useCameraPermissions } from "expo-camera";
-import { AccessibilityInfo, Linking, Vibration } from "react-native";
+import { AccessibilityInfo, Linking, Platform, Vibration } from "react-native";
 import { queryClient } from "@/api/query-client";
 import { App } from "@/App";
 import { secretStore } from "@/services/secret-store";
 import { getDoor } from "@/stores/door";
 import { ticketWith } from "./support/scene";
 
-// The browser tests never load the modules that only a phone has. This runs the iOS side of them.
+// The browser tests never load the modules that only a phone has. This runs them, once as iOS and
+// once as Android.
 
 jest.mock("@event-organizer/door", () => ({
   ...jest.requireActual("@event-organizer/door"),
@@ -117,7 +118,12 @@ test("a phone opens from its keychain, scans, buzzes and speaks", async () => {
   fireEvent(field, "submitEditing", { nativeEvent: { text: code } });
   await screen.findByText("Already used", {}, PATIENT);
   expect(await door.history(event.id)).toHaveLength(2);
-  expect(vibrate.mock.calls).toEqual([[[0]], [[0, 500]]]);
+  expect(vibrate.mock.calls).toEqual(
+    Platform.select({
+      ios: [[[0]], [[0, 500]]],
+      android: [[[0, 80, 100]], [[0, 160, 100, 160, 100]]],
+    })
+  );
   expect(cancel).toHaveBeenCalledTimes(2);
 
   useCameraPermissions.mockReturnValue([{ status: "denied", canAskAgain: false }, jest.fn()]);

@@ -1,7 +1,14 @@
 import type { Event } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Button, ListRow } from "@/components/common";
+import { lockScreen } from "@/services/live/lock-screen";
+import { getDoor } from "@/stores/door";
 import { startLive, stopLive, useLiveStore } from "@/stores/live";
+
+function startByHand(event: Event): void {
+  startLive(event, getDoor().now());
+  lockScreen?.ask?.().catch(console.warn);
+}
 
 export function LiveRow({ event }: { event: Event }): ReactElement {
   const isRunning = useLiveStore((state) => state.shown?.eventId === event.id);
@@ -17,7 +24,7 @@ export function LiveRow({ event }: { event: Event }): ReactElement {
           spokenLabel={`${label} live display`}
           weight="outlined"
           size="small"
-          onPress={() => (isRunning ? stopLive : startLive)(event.id)}
+          onPress={() => (isRunning ? stopLive : startByHand)(event)}
         />
       }
     />

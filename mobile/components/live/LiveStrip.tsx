@@ -1,8 +1,8 @@
 import type { Event } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Icon, Pinned, Row, Text } from "@/components/common";
+import { countOfArrivals } from "@/services/live/display";
 import { useLiveStore } from "@/stores/live";
-import { formatCount } from "@/utils/words";
 import { useStyles } from "./LiveStrip.styles";
 
 export function LiveStrip({ event }: { event: Event }): ReactElement | null {
@@ -20,7 +20,7 @@ export function LiveStrip({ event }: { event: Event }): ReactElement | null {
           {shown.title}
         </Text>
         <Text variant="label" tabular>
-          {`${formatCount(shown.arrived)}/${formatCount(shown.sold)} in`}
+          {`${countOfArrivals(shown)} in`}
         </Text>
       </Row>
     </Pinned>

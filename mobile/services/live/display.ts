@@ -1,4 +1,8 @@
+import dayjs from "dayjs";
+import { formatCount } from "@/utils/words";
+
 export interface LiveContent {
+  eventId: string;
   title: string;
   arrived: number;
   sold: number;
@@ -11,6 +15,15 @@ export interface LiveDisplay {
   start(content: LiveContent): void;
   update(arrived: number, sold: number): void;
   end(): void;
+}
+
+export function countOfArrivals({ arrived, sold }: LiveContent): string {
+  return `${formatCount(arrived)}/${formatCount(sold)}`;
+}
+
+/** The count stands still while the app sleeps. It is dated by the Lock Screen's own clock. */
+export function timeOfUpdate(): string {
+  return `Updated ${dayjs().format("HH:mm")}`;
 }
 
 export function createLoggingDisplay(log: (line: string) => void = console.info): LiveDisplay {

@@ -2,10 +2,6 @@ import { closingTime, type Event, isOver, openDays, toInstant } from "@event-org
 import type { DoorState } from "@event-organizer/door";
 import type { LiveContent, LiveDisplay } from "./display";
 
-export interface LiveEvent extends LiveContent {
-  eventId: string;
-}
-
 export type DoorView = Pick<DoorState, "events" | "open" | "link" | "queues">;
 
 export function canGoLive(event: Event, now: string): boolean {
@@ -21,8 +17,8 @@ export function liveEventOf(
   eventId: string | null,
   door: DoorView,
   now: string,
-  shown: LiveEvent | null
-): LiveEvent | null {
+  shown: LiveContent | null
+): LiveContent | null {
   const event = door.events?.find(({ id }) => id === eventId);
   if (!event || !canGoLive(event, now)) return null;
 
@@ -43,8 +39,8 @@ export function liveEventOf(
 /** Makes the calls that take the display from one content to the next. True if it made any. */
 export function redraw(
   display: LiveDisplay,
-  from: LiveEvent | null,
-  to: LiveEvent | null
+  from: LiveContent | null,
+  to: LiveContent | null
 ): boolean {
   if (from?.eventId !== to?.eventId || from?.title !== to?.title || from?.endsAt !== to?.endsAt) {
     if (from) display.end();

@@ -1,6 +1,6 @@
-import { SECOND } from "@event-organizer/core";
+import { type Event, SECOND } from "@event-organizer/core";
 import type { Door } from "@event-organizer/door";
-import { startLive, useLiveStore } from "@/stores/live";
+import { followMove, hasMovedSinceChoice, startLive, useLiveStore } from "@/stores/live";
 import type { LiveDisplay } from "./display";
 import { liveEventOf, redraw, startsOnScan } from "./rules";
 
@@ -9,14 +9,22 @@ type WatchedDoor = Pick<Door, "getState" | "subscribe" | "now" | "history">;
 /** A timer for the end itself would not survive the phone's sleep. */
 const CLOCK_CHECK_MS = 10 * SECOND;
 
-/** The open event, once scanning has begun on one of its days. */
-async function scannedEventId(door: WatchedDoor): Promise<string | null> {
+/** The open event, if this is one of its days and a scan there would start the display. */
+function eventAwaitingScan(door: WatchedDoor): Event | null {
   const { events, open } = door.getState();
+  const { eventId, stopped } = useLiveStore.getState();
   const event = events?.find(({ id }) => id === open?.eventId);
-  if (!open || !event || !startsOnScan(event, door.now())) return null;
-  if (open.arrived > 0) return event.id;
+  if (!event || event.id === eventId || stopped.includes(event.id)) return null;
+  return startsOnScan(event, door.now()) ? event : null;
+}
+
+/** Any door's scan starts the display. Only a new one on this phone takes it from another event. */
+async function isBeingScanned(door: WatchedDoor, event: Event): Promise<boolean> {
+  const arrived = door.getState().open?.arrived ?? 0;
   const [latest] = await door.history(event.id, { limit: 1 });
-  return latest && startsOnScan(event, latest.scannedAt) ? event.id : null;
+  const scannedAt = latest && startsOnScan(event, latest.scannedAt) ? latest.scannedAt : "";
+  const { shown, chosenAt } = useLiveStore.getState();
+  return shown ? scannedAt > chosenAt : arrived > 0 || scannedAt !== "";
 }
 
 /** Keeps the display in step with the door, until the result is called. */
@@ -24,17 +32,20 @@ export function runLiveDisplay(door: WatchedDoor, display: LiveDisplay): () => v
   let isRunning = true;
 
   async function startOnScan(): Promise<void> {
-    const eventId = await scannedEventId(door);
-    const { shown, stopped, eventId: chosen } = useLiveStore.getState();
-    if (!isRunning || shown || !eventId || eventId === chosen) return;
-    if (!stopped.includes(eventId)) startLive(eventId);
+    const event = eventAwaitingScan(door);
+    if (!event || !(await isBeingScanned(door, event))) return;
+    if (isRunning && eventAwaitingScan(door)?.id === event.id) startLive(event, door.now());
   }
 
   function update(): void {
+    const state = door.getState();
+    const moved = state.events?.find(hasMovedSinceChoice);
+    if (moved) followMove(moved, startsOnScan(moved, door.now()));
+
     const { eventId, shown } = useLiveStore.getState();
-    const next = isRunning ? liveEventOf(eventId, door.getState(), door.now(), shown) : null;
+    const next = isRunning ? liveEventOf(eventId, state, door.now(), shown) : null;
     if (redraw(display, shown, next)) useLiveStore.setState({ shown: next });
-    if (!next && isRunning) startOnScan().catch(console.warn);
+    if (isRunning) startOnScan().catch(console.warn);
   }
 
   const timer = setInterval(update, CLOCK_CHECK_MS);

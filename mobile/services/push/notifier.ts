@@ -25,10 +25,11 @@ export const notifier: Notifier = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async ask() {
     // Android 13 shows no prompt until the app has a channel. Elsewhere this does nothing.
+    // Expo Go may refuse one. Notifications then use the library's own channel.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: "Ticket sales",
       importance: Notifications.AndroidImportance.HIGH,
-    });
+    }).catch(console.warn);
     // Android pauses the app for a request even when it is granted, which would restart the camera.
     if ((await notifier.permission()) === "granted") return "granted";
     return permissionOf(await Notifications.requestPermissionsAsync());

@@ -1,7 +1,7 @@
 import { MINUTE } from "@event-organizer/core";
 import { createLoggingDisplay } from "@/services/live/display";
 import { runLiveDisplay } from "@/services/live/run";
-import { wipeUserCache } from "@/services/user-cache";
+import { wipeUserCache, writeCached } from "@/services/user-cache";
 import { restoreLive, startLive, stopLive } from "@/stores/live";
 import { festival } from "../support/festival";
 
@@ -82,7 +82,7 @@ test.each([
   ["no longer the user's", []],
 ])("started by hand, it ends when the event is %s", async (_name, events) => {
   const { calls, change } = await launch(THURSDAY);
-  startLive("festival");
+  startLive(festival(), THURSDAY);
   await change({ events });
   expect(calls).toEqual([started("0/4"), "end"]);
 });
@@ -90,7 +90,7 @@ test.each([
 test("stopped by hand, it stays off after more scans and a restart", async () => {
   const first = await launch(FRIDAY);
   await first.change(counted(1));
-  stopLive("festival");
+  stopLive(festival());
   await first.change(counted(2));
   expect(first.calls).toEqual([started("1/4"), "end"]);
   const second = await launch(FRIDAY);
@@ -104,4 +104,47 @@ test("leaving the event offline keeps the phone's count until the server has cau
   await change({ open: null });
   await change({ link: "online", events: [festival({ sold: 4, arrived: 3 })] });
   expect(calls).toEqual([started("2/4"), "update 3/4"]);
+});
+
+test("a new scan on this phone takes it from another event, and other scans do not", async () => {
+  const scans = [{ scannedAt: "2027-07-09T14:00:00.000Z" }];
+  const other = festival({ id: "other", title: "Other", sold: 9 });
+  const { calls, change } = await launch(FRIDAY, scans);
+  await change({ events: [festival({ sold: 4 }), other] });
+  calls.length = 0;
+  startLive(other, FRIDAY);
+  await change(counted(1));
+  expect(calls).toEqual(["end", expect.stringContaining('start "Other" at 0/9')]);
+
+  scans[0] = { scannedAt: "2027-07-09T15:00:01.000Z" };
+  await change(counted(2));
+  expect(calls.slice(2)).toEqual(["end", started("2/4")]);
+});
+
+describe("when the event's dates change", () => {
+  const nextWeek = { startsAt: "2027-07-16T12:00:00.000Z", endsAt: "2027-07-17T00:00:00.000Z" };
+  const postponed = { events: [festival(nextWeek)] };
+
+  test("it takes a later end, and ends when the event is no longer today", async () => {
+    const { calls, change } = await launch(FRIDAY);
+    await change(counted(1));
+    await change({ events: [festival({ endsAt: "2027-07-12T03:00:00.000Z" })] });
+    await change(postponed);
+    const later = 'start "Summer festival" at 1/4, until 2027-07-12T05:00:00.000Z';
+    expect(calls).toEqual([started("1/4"), "end", later, "end"]);
+  });
+
+  test("a stop on the old date does not hold on the new one", async () => {
+    const { calls, change } = await launch(FRIDAY);
+    stopLive(festival());
+    await change(postponed);
+    jest.setSystemTime(new Date(nextWeek.startsAt));
+    await change(counted(1));
+    expect(calls).toEqual(['start "Summer festival" at 1/4, until 2027-07-17T02:00:00.000Z']);
+  });
+});
+
+test("a choice that 0.1.0 stored still holds", async () => {
+  await writeCached("live-display", { eventId: "festival", stopped: [] });
+  expect((await launch(THURSDAY)).calls).toEqual([started("0/4")]);
 });

@@ -1,5 +1,7 @@
 // The phone's native modules, as far as the app uses them. SQLite is the real one.
 
+import "./android-pickers";
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock(
