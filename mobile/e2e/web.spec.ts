@@ -34,6 +34,30 @@ test("Safari's tabs: a private one is named, and a normal one is offered the Hom
   await expect(offer).toBeHidden();
 });
 
+test("a wake lock that was refused is asked for at the next tap, and let go with the Scanner", async ({
+  owner,
+  newPhone,
+}) => {
+  const phone = await newPhone({ as: owner });
+  await phone.page.addInitScript(() => {
+    const lock = { held: 0, isTouched: false };
+    Object.assign(window, { lock });
+    addEventListener("pointerdown", () => (lock.isTouched = true));
+    navigator.wakeLock.request = async () => {
+      if (!lock.isTouched) throw new DOMException("Permission was denied", "NotAllowedError");
+      lock.held++;
+      return { released: false, release: async () => lock.held-- };
+    };
+  });
+  const held = () => phone.page.evaluate("lock.held");
+  await phone.openScanner(await createEvent(owner, underWay()));
+  expect(await held()).toBe(0);
+  await phone.verdict.dblclick();
+  await expect.poll(held).toBe(1);
+  await phone.tab("Guests").click();
+  await expect.poll(held).toBe(0);
+});
+
 const withOwnBuild = test.extend({
   // oxlint-disable-next-line no-empty-pattern
   async serverOptions({}, provide, { outputDir }) {

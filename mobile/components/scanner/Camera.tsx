@@ -1,6 +1,6 @@
 import { type BarcodeSettings, CameraView, useCameraPermissions } from "expo-camera";
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { groupByFrame } from "@/services/camera/native-codes";
 import type { CameraProps } from "./camera-props";
 import { NoCamera } from "./NoCamera";
@@ -11,6 +11,11 @@ const QR_ONLY: BarcodeSettings = { barcodeTypes: ["qr"] };
 const ALL_FORMATS: BarcodeSettings = {
   barcodeTypes: ["qr", "code128", "aztec", "pdf417", "datamatrix"],
 };
+/**
+ * Pro iPhones cannot focus nearer than about 20 cm, and a closer picture makes people hold the code
+ * farther off. The factor is the lens's largest to this power: 1.3 for 16 times, 1.6 for 120.
+ */
+const ZOOM = Platform.OS === "ios" ? 0.1 : 0;
 
 /** Mounted only while in view. Coming back from the settings therefore checks the permission anew. */
 export function Camera({ allFormats, torch, onTorch, onFrame }: CameraProps): ReactElement | null {
@@ -41,6 +46,7 @@ export function Camera({ allFormats, torch, onTorch, onFrame }: CameraProps): Re
         // Android reads the formats only when the camera starts.
         key={String(allFormats)}
         facing="back"
+        zoom={ZOOM}
         enableTorch={torch}
         barcodeScannerSettings={allFormats ? ALL_FORMATS : QR_ONLY}
         onBarcodeScanned={onScanned}

@@ -1,5 +1,5 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { memo, type ReactElement, useEffect, useRef, useState } from "react";
+import { useStayAwake } from "@/hooks/use-stay-awake";
 import { createAim } from "@/services/camera/aim";
 import { Camera } from "./Camera";
 import type { CameraProps } from "./camera-props";
@@ -17,7 +17,7 @@ export const Viewfinder = memo(function Viewfinder({
   covered = false,
   ...camera
 }: ViewfinderProps): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
   const isCovered = useRef(covered);
   useEffect(() => void (isCovered.current = covered), [covered]);
   const [onFrame] = useState((): CameraProps["onFrame"] => {

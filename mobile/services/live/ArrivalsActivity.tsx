@@ -24,7 +24,7 @@ export interface ArrivalsProps {
 /** Runs in the widget's own runtime, so it can use nothing of the app's but its arguments. */
 function Arrivals(props: ArrivalsProps, environment: LiveActivityEnvironment): LiveActivityLayout {
   "widget";
-  const icon = <Image systemName="person.2.fill" />;
+  const icon = <Image systemName="person.2.fill" size={16} />;
   const summary = (
     <VStack alignment="leading" spacing={8} modifiers={[padding({ all: 16 })]}>
       <HStack spacing={8}>
