@@ -4,11 +4,13 @@ import { demoIssuer } from "./demo/issuer-mount";
 import { demoRoutes } from "./demo/routes";
 import { doorRoutes } from "./door/routes";
 import { eventRoutes } from "./events/routes";
+import { eventSweeper } from "./events/sweep";
 import { guestRoutes } from "./guests/routes";
 import type { Routes } from "./http/api";
 import { healthRoutes } from "./http/health";
 import { serviceRoutes } from "./http/service-routes";
 import { messageRoutes } from "./messages/routes";
+import { organizerLimits } from "./organizers/limits";
 import { platformRoutes } from "./platform/routes";
 import { saleAlertRoutes } from "./sale-alerts/routes";
 import { salesRoutes } from "./sales/routes";
@@ -19,8 +21,10 @@ import { ticketRoutes } from "./tickets/routes";
 export const FEATURES: Routes[] = [
   serviceRoutes,
   healthRoutes,
+  organizerLimits,
   accountRoutes,
   eventRoutes,
+  eventSweeper,
   teamRoutes,
   doorRoutes,
   guestRoutes,

@@ -28,6 +28,10 @@ export interface Settings {
   logLevel: string;
   database: DatabaseSettings;
   providers: ProviderSettings[];
+  /** Who may create events: addresses and `@domain`s in lower case, or `ANYONE`. */
+  organizers: string[];
+  /** What an account may use unless `organizers` names it. */
+  accountLimits: { events: number; storedBytes: number; heldPolls: number };
   /** Lets the server revoke a deleted account's sign-in with Apple. */
   appleKey: { teamId: string; keyId: string; file: string } | null;
   privacyUrl: string | null;
@@ -39,6 +43,7 @@ export interface Settings {
 }
 
 export const IN_MEMORY = ":memory:";
+export const ANYONE = "*";
 export const GOOGLE_ISSUER = "https://accounts.google.com";
 
 const httpUrl = z.url({ protocol: /^https?$/, error: "must be an http:// or https:// address" });
@@ -76,6 +81,14 @@ const environmentSchema = z.object({
     .optional(),
   GOOGLE_CLIENT_IDS: listOf(z.string()),
   APPLE_CLIENT_IDS: listOf(z.string()),
+  ORGANIZERS: listOf(
+    z
+      .string()
+      .toLowerCase()
+      .regex(/^(?:\*|[^@*;<>]*@[^@*;<>]+\.[^@*;<>]+)$/, {
+        error: ({ input }) => `${input} is not an email address, an @domain or *`,
+      })
+  ),
   GOOGLE_ISSUER: httpUrl.default(GOOGLE_ISSUER),
   APPLE_ISSUER: httpUrl.default("https://appleid.apple.com"),
   APPLE_TEAM_ID: z.string().optional(),
@@ -124,6 +137,11 @@ function missingSettings(values: Values, demo: boolean): string[] {
   );
   if (demo && real) {
     problems.push(`${real} needs a sign-in provider: set GOOGLE_CLIENT_IDS or APPLE_CLIENT_IDS`);
+  }
+  if (!demo && values.ORGANIZERS.length === 0) {
+    problems.push(
+      "ORGANIZERS is missing. List who may create events, as in ORGANIZERS=ada@example.com,@example.org, or set ORGANIZERS=* to let in anyone who can sign in"
+    );
   }
   return problems;
 }
@@ -181,6 +199,8 @@ export function readSettings(environment: Environment): Settings {
     logLevel: values.LOG_LEVEL,
     database: databaseOf(values, demo),
     providers,
+    organizers: demo ? [ANYONE] : values.ORGANIZERS,
+    accountLimits: { events: 2000, storedBytes: 2_000_000_000, heldPolls: 500 },
     appleKey: teamId && keyId && file ? { teamId, keyId, file } : null,
     privacyUrl: values.PRIVACY_URL ?? null,
     mail: url && from ? { url, from } : null,

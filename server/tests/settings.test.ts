@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 import { expect, test } from "vitest";
 import { readSettings } from "../src/settings";
 
-const google = { GOOGLE_CLIENT_IDS: "web, ios" };
+const google = { GOOGLE_CLIENT_IDS: "web, ios", ORGANIZERS: "*" };
 
 test("with nothing set, it is the demo, on loopback and in a database of its own", () => {
   expect(readSettings({ SMTP_URL: " ", PORT: "" })).toMatchObject({
@@ -45,6 +45,9 @@ test.each([
 });
 
 test.each([
+  [{ ORGANIZERS: " " }, "ORGANIZERS is missing. List who may create events"],
+  [{ ORGANIZERS: "example.com" }, "ORGANIZERS: example.com is not an email address, an @domain"],
+  [{ ORGANIZERS: "*@example.com" }, "ORGANIZERS: *@example.com is not"],
   [{ PORT: "eighty" }, "PORT: must be a whole number"],
   [{ PUBLIC_URL: "tickets.example.com" }, "PUBLIC_URL: must be an http"],
   [{ PUBLIC_URL: "https://example.com/tickets" }, "PUBLIC_URL: must have no path"],

@@ -171,6 +171,10 @@ export const eventSchema = z.object({
   /** Some tickets carry another seller's code, which need not be printed as a QR code. */
   hasSellerCodes: z.boolean(),
   role: roleSchema,
+  /** The caller's own, to leave the team by. Null for the platform. */
+  membershipId: z.string().nullable(),
+  /** In the list, a huge event comes without its `days` and `ticketTypes`. */
+  abridged: z.boolean(),
   sold: z.number(),
   arrived: z.number(),
   capacity: z.number(),
@@ -182,3 +186,6 @@ export type Event = z.infer<typeof eventSchema>;
 export const deletionSchema = z.object({ allowed: z.boolean() });
 
 export const eventListSchema = z.object({ events: z.array(eventSchema) });
+
+/** Why the user may not create events, in words to show, or null if they may. */
+export const creationSchema = z.object({ refusal: z.string().nullable() });

@@ -40,6 +40,8 @@ export function festival(changes: Partial<Event> = {}): Event {
     revision: 1,
     currency: "EUR",
     role: "owner",
+    membershipId: "owner",
+    abridged: false,
     sold: 0,
     arrived: 0,
     capacity: 200,

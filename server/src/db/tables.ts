@@ -33,6 +33,8 @@ export interface EventRow {
   posterAspect: number | null;
   copiedFromId: string | null;
   createdAt: string;
+  /** Such an event is gone for every caller, while its rows are being swept away. */
+  deletedAt: string | null;
   hasSellerCodes: Flag;
   /** Counts the event's edits. */
   revision: number;

@@ -83,8 +83,15 @@ export function createEvent(
       await saveTicketTypes(db, id, input.ticketTypes, []);
       await addPoster(db, id, input.removePoster ? null : copiedFromId, poster);
     }
-    const event = await readEvent(db, id, "owner", now);
-    if (event.ownerId !== ownerId) throw new ApiError("conflict", "Another event has that id");
+    const owner = await db
+      .selectFrom("memberships")
+      .select("id")
+      .where("eventId", "=", id)
+      .where("userId", "=", ownerId)
+      .where("role", "=", "owner")
+      .executeTakeFirst();
+    if (!owner) throw new ApiError("conflict", "Another event has that id");
+    const event = { ...(await readEvent(db, id, "owner", now)), membershipId: owner.id };
     return { event, isNew: inserted !== undefined };
   });
 }

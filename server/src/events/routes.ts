@@ -10,10 +10,11 @@ import type { Context } from "../context";
 import { readSnapshot } from "../db/open";
 import { type Api, idParams, noContent, type Routes } from "../http/api";
 import { createEvent } from "./create";
+import { listEvents } from "./list";
 import { acceptPosters } from "./multipart";
 import { preparePoster, readPosterFile } from "./posters";
 import { deleteEvent, isDeletable, updateEvent } from "./update";
-import { listEvents, readEvent } from "./view";
+import { readEvent } from "./view";
 
 const description = "Send JSON, or multipart with the parts `event` (this JSON) and `poster`.";
 
@@ -47,17 +48,19 @@ async function addEditing(api: Api, context: Context): Promise<void> {
         response: { 200: eventSchema },
       },
     },
-    async ({ params, role, body, posterFile }) =>
-      updateEvent(context, params.id, role, body, posterFile && (await preparePoster(posterFile)))
+    async ({ params, role, membershipId, body, posterFile }) => {
+      const poster = posterFile && (await preparePoster(posterFile));
+      return { ...(await updateEvent(context, params.id, role, body, poster)), membershipId };
+    }
   );
 }
 
 export const eventRoutes: Routes = (api, context) => {
-  const { db, clock } = context;
+  const { db, reader, clock } = context;
   api.register((scope: Api) => addEditing(scope, context));
 
   api.get("/events", { schema: { response: { 200: eventListSchema } } }, async ({ userId }) => ({
-    events: await readSnapshot(db, (snapshot) => listEvents(snapshot, userId, clock.now())),
+    events: await readSnapshot(reader, (snapshot) => listEvents(snapshot, userId, clock.now())),
   }));
 
   api.get(
@@ -66,8 +69,10 @@ export const eventRoutes: Routes = (api, context) => {
       config: { action: "viewEvent" },
       schema: { params: idParams, response: { 200: eventSchema } },
     },
-    ({ params, role }) =>
-      readSnapshot(db, (snapshot) => readEvent(snapshot, params.id, role, clock.now()))
+    async ({ params, role, membershipId }) => ({
+      ...(await readSnapshot(db, (snapshot) => readEvent(snapshot, params.id, role, clock.now()))),
+      membershipId,
+    })
   );
 
   api.get(

@@ -11,6 +11,7 @@ import type { Db, EventRow } from "../db/tables";
 import { ApiError } from "../errors";
 import { detailsOf } from "./create";
 import { dropUnusedPosters, NO_POSTER, type Poster, storePoster } from "./posters";
+import { SWEEP_TOPIC } from "./sweep";
 import { saveTicketTypes } from "./ticket-types";
 import { readEvent, readStock, type StockedType, sumOf, toEvent } from "./view";
 import { writeEvent } from "./write";
@@ -80,12 +81,19 @@ export async function isDeletable(db: Db, eventId: string): Promise<boolean> {
   return !onRecord;
 }
 
+/** The event is gone at once. Its rows, which may be millions, are left to the sweeper. */
 export function deleteEvent(context: Context, eventId: string): Promise<void> {
-  return writeEvent(context, eventId, async ({ db }) => {
+  return writeEvent(context, eventId, async ({ db, now, wakes }) => {
     if (!(await isDeletable(db, eventId))) {
       refuse("An event with paid tickets or check-ins cannot be deleted. Cancel it");
     }
-    await db.deleteFrom("events").where("id", "=", eventId).execute();
+    await db
+      .updateTable("events")
+      .set({ ...NO_POSTER, deletedAt: now })
+      .where("id", "=", eventId)
+      .execute();
+    await db.deleteFrom("memberships").where("eventId", "=", eventId).execute();
     await dropUnusedPosters(db);
+    wakes.add(SWEEP_TOPIC);
   });
 }

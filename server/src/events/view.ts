@@ -35,7 +35,10 @@ export async function readStock(db: Db, eventId: string): Promise<StockedType[]>
   return withWaves(await selectTypes(db, { eventId }), await selectWaves(db, { eventId }));
 }
 
-async function readStocks(db: Db, eventIds: readonly string[]): Promise<StockedType[][]> {
+export async function readStocks(
+  db: Db,
+  eventIds: readonly string[]
+): Promise<Map<string, StockedType[]>> {
   const ofEvents = isAmong("eventId", eventIds);
   const types = await db
     .selectFrom("ticketTypes")
@@ -54,7 +57,7 @@ async function readStocks(db: Db, eventIds: readonly string[]): Promise<StockedT
   );
   for (const type of types) byEvent.get(type.eventId)?.types.push(type);
   for (const wave of waves) byEvent.get(wave.eventId)?.waves.push(wave);
-  return [...byEvent.values()].map((rows) => withWaves(rows.types, rows.waves));
+  return new Map([...byEvent].map(([id, rows]) => [id, withWaves(rows.types, rows.waves)]));
 }
 
 export function sumOf(
@@ -115,6 +118,8 @@ export function toEvent(row: EventRow, stock: StockedType[], role: Role, now: nu
     currency: row.currency,
     hasSellerCodes: !!row.hasSellerCodes,
     role,
+    membershipId: null,
+    abridged: false,
     sold: sumOf(stock, "sold"),
     arrived: sumOf(stock, "arrived"),
     capacity: sumOf(stock, "capacity"),
@@ -129,28 +134,10 @@ const selectEvent = prepared((db, { eventId }: { eventId: string }) =>
 
 export async function readEventRow(db: Db, eventId: string): Promise<EventRow> {
   const [row] = await selectEvent(db, { eventId });
-  if (!row) throw notFound("event");
+  if (!row || row.deletedAt) throw notFound("event");
   return row;
 }
 
 export async function readEvent(db: Db, eventId: string, role: Role, now: number): Promise<Event> {
   return toEvent(await readEventRow(db, eventId), await readStock(db, eventId), role, now);
-}
-
-export async function listEvents(db: Db, userId: string, now: number): Promise<Event[]> {
-  const rows = await db
-    .selectFrom("memberships")
-    .innerJoin("events", "events.id", "memberships.eventId")
-    .selectAll("events")
-    .select("memberships.role")
-    .where("memberships.userId", "=", userId)
-    .where("memberships.status", "=", "active")
-    .orderBy("events.startsAt")
-    .orderBy("events.id")
-    .execute();
-  const stocks = await readStocks(
-    db,
-    rows.map(({ id }) => id)
-  );
-  return rows.map((row, index) => toEvent(row, stocks[index] ?? [], row.role, now));
 }

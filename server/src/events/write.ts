@@ -57,7 +57,7 @@ export async function writeEvent<T>(
 ): Promise<T> {
   const transact = async (db: Db): Promise<{ write: EventWrite; result: T }> => {
     const [event] = await raiseVersion(db, { id: eventId, token: newHistoryToken() });
-    if (!event) throw notFound("event");
+    if (!event || event.deletedAt) throw notFound("event");
     await recordHistory(db, event);
 
     const now = toInstant(context.clock.now());

@@ -32,6 +32,7 @@ export async function requireStanding(
     )
     .select(["memberships.id", "memberships.role", "memberships.status"])
     .where("events.id", "=", eventId)
+    .where("deletedAt", "is", null)
     .executeTakeFirst();
   if (!found) throw notFound("event");
   if (!found.id || !found.role || found.status !== "active") throw notMember();

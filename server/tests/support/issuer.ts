@@ -59,6 +59,7 @@ export async function startIssuer(clock: Clock = Date) {
   return {
     ...tokensOf(origin, clock),
     env: {
+      ORGANIZERS: "*",
       GOOGLE_CLIENT_IDS: CLIENT_ID,
       GOOGLE_ISSUER: issuerAddress(origin, "google"),
       APPLE_CLIENT_IDS: CLIENT_ID,

@@ -55,6 +55,7 @@ const ROUTES: [route: string, allowed: string[], body?: (stage: Stage) => unknow
   ["DELETE /auth/session", USERS],
   ["POST /me/devices", USERS, () => ({ deviceId: "phone" })],
   ["GET /me/notifications", USERS],
+  ["GET /me/creation", USERS],
   ["GET /events", USERS],
   ["POST /events", USERS, () => CLUB],
   ["POST /events", ORGANIZERS, ({ event }) => ({ ...CLUB, copiedFromId: event.id })],

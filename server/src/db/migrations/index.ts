@@ -6,6 +6,7 @@ import { checkIns } from "./003-check-ins";
 import { eventEditing } from "./005-event-editing";
 import { delivery } from "./006-delivery";
 import { refunds } from "./007-refunds";
+import { deletion } from "./008-deletion";
 import { refoldGuests } from "./009-refold-guests";
 import { imports } from "./010-imports";
 import type { ColumnTypes, Migrate } from "./columns";
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migrate> = {
   "005-event-editing": eventEditing,
   "006-delivery": delivery,
   "007-refunds": refunds,
+  "008-deletion": deletion,
   "009-refold-guests": refoldGuests,
   "010-imports": imports,
 };
