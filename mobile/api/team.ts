@@ -7,8 +7,10 @@ import {
 import { eventPath } from "@event-organizer/door";
 import { api } from "./client";
 
+type MemberKey = Pick<Membership, "eventId" | "id">;
+
 const teamPath = (eventId: string): string => `${eventPath(eventId)}/memberships`;
-const memberPath = ({ eventId, id }: Membership): string =>
+const memberPath = ({ eventId, id }: MemberKey): string =>
   `${teamPath(eventId)}/${encodeURIComponent(id)}`;
 
 export async function listTeam(eventId: string): Promise<Membership[]> {
@@ -23,6 +25,6 @@ export function changeRole(member: Membership, role: Invitation["role"]): Promis
   return api().read(membershipSchema, { method: "PATCH", url: memberPath(member), data: { role } });
 }
 
-export function removeMember(member: Membership): Promise<void> {
+export function removeMember(member: MemberKey): Promise<void> {
   return api().send({ method: "DELETE", url: memberPath(member) });
 }

@@ -10,6 +10,7 @@ import { EventsScreen } from "@/screens/EventsScreen";
 import { GuestDetailScreen } from "@/screens/GuestDetailScreen";
 import { HistoryScreen } from "@/screens/HistoryScreen";
 import { IssueTicketScreen } from "@/screens/IssueTicketScreen";
+import { LeaveTeamScreen } from "@/screens/LeaveTeamScreen";
 import { SignInScreen } from "@/screens/SignInScreen";
 import { TeamScreen } from "@/screens/TeamScreen";
 import { useSessionStore } from "@/stores/session";
@@ -63,6 +64,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Events" component={EventsScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="LeaveTeam" component={LeaveTeamScreen} />
             <Stack.Screen name="EventForm" component={EventFormScreen} />
             <Stack.Screen name="EventHome" component={EventTabs} />
             <Stack.Screen name="Team" component={TeamScreen} />

@@ -38,6 +38,7 @@ export const links: LinkingOptions<Linked> = {
       SignIn: "sign-in",
       Events: "",
       Account: "account",
+      LeaveTeam: "account/leave-team",
       EventForm: "event-form",
       EventHome: {
         path: "events/:eventId",

@@ -14,6 +14,7 @@ export type StackRoutes = {
   SignIn: undefined;
   Events: undefined;
   Account: undefined;
+  LeaveTeam: undefined;
   EventForm: { editId?: string; copyFromId?: string } | undefined;
   EventHome: InEvent & (NavigatorScreenParams<TabRoutes> | { screen?: never });
   Team: InEvent;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { SERVER_URL } from "@/api/server-url";
 import { Button, Card, ListRow, Screen, Text } from "@/components/common";
+import { LeaveTeamRow } from "@/components/team/LeaveTeamRow";
 import { signOut } from "@/services/session";
 import { confirm } from "@/stores/confirm";
 import { usePendingTotal } from "@/stores/door";
@@ -41,6 +42,7 @@ export function AccountScreen(): ReactElement {
       <Text variant="caption" tone="muted">
         To join an event's team, give its owner the email address above.
       </Text>
+      <LeaveTeamRow />
       <Button
         label="Sign out"
         icon="log-out-outline"

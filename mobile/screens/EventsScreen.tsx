@@ -15,6 +15,7 @@ import {
 import { EventRow } from "@/components/events/EventRow";
 import { HomeScreenNotice } from "@/components/events/HomeScreenNotice";
 import { SyncNotices } from "@/components/events/SyncNotices";
+import { useCreationRefusal } from "@/hooks/use-creation-refusal";
 import { useNow } from "@/hooks/use-now";
 import { getDoor, useDoorState } from "@/stores/door";
 import { eventSections } from "@/utils/event-sections";
@@ -22,7 +23,13 @@ import { styles } from "./EventsScreen.styles";
 
 const REFRESH_MS = 3 * SECOND;
 
-function EventList({ onCreate }: { onCreate: () => void }): ReactElement {
+interface EventListProps {
+  onCreate: () => void;
+  /** Why the user may not create events. */
+  refusal: string | null;
+}
+
+function EventList({ onCreate, refusal }: EventListProps): ReactElement {
   const isFocused = useIsFocused();
   const events = useDoorState((state) => state.events);
   const problem = useDoorState((state) => state.linkProblem);
@@ -60,10 +67,21 @@ function EventList({ onCreate }: { onCreate: () => void }): ReactElement {
         <EmptyState
           icon="calendar-outline"
           title="No events yet"
-          message="Create your first event. Those that others share with you appear here too."
+          message={
+            refusal
+              ? `Events that others share with you appear here. ${refusal}`
+              : "Create your first event. Those that others share with you appear here too."
+          }
         >
-          <Button label="Create" icon="add" onPress={onCreate} />
+          {refusal ? null : <Button label="Create" icon="add" onPress={onCreate} />}
         </EmptyState>
+      }
+      ListFooterComponent={
+        refusal && events.length > 0 ? (
+          <Text variant="caption" tone="muted" centered style={styles.section}>
+            {refusal}
+          </Text>
+        ) : null
       }
       contentContainerStyle={styles.list}
     />
@@ -72,6 +90,7 @@ function EventList({ onCreate }: { onCreate: () => void }): ReactElement {
 
 export function EventsScreen(): ReactElement {
   const navigation = useNavigation();
+  const refusal = useCreationRefusal();
   const create = (): void => navigation.navigate("EventForm");
   useFocusEffect(useCallback(() => getDoor().follow(null), []));
   return (
@@ -86,11 +105,11 @@ export function EventsScreen(): ReactElement {
             label="Account"
             onPress={() => navigation.navigate("Account")}
           />
-          <IconButton icon="add" label="New event" filled onPress={create} />
+          {refusal ? null : <IconButton icon="add" label="New event" filled onPress={create} />}
         </>
       }
     >
-      <EventList onCreate={create} />
+      <EventList onCreate={create} refusal={refusal} />
     </Screen>
   );
 }
