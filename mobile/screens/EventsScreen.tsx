@@ -62,7 +62,6 @@ function EventList({ onCreate, refusal }: EventListProps): ReactElement {
       stickySectionHeadersEnabled={false}
       windowSize={7}
       ListHeaderComponent={<SyncNotices onRetry={retry} />}
-      ListFooterComponent={<HomeScreenNotice />}
       ListEmptyComponent={
         <EmptyState
           icon="calendar-outline"
@@ -77,11 +76,14 @@ function EventList({ onCreate, refusal }: EventListProps): ReactElement {
         </EmptyState>
       }
       ListFooterComponent={
-        refusal && events.length > 0 ? (
-          <Text variant="caption" tone="muted" centered style={styles.section}>
-            {refusal}
-          </Text>
-        ) : null
+        <>
+          <HomeScreenNotice />
+          {refusal && events.length > 0 ? (
+            <Text variant="caption" tone="muted" centered style={styles.section}>
+              {refusal}
+            </Text>
+          ) : null}
+        </>
       }
       contentContainerStyle={styles.list}
     />
