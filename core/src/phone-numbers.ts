@@ -13,7 +13,7 @@ const LONGEST_BARE_NUMBER = 10;
 /** What a search by phone number looks through. */
 export function phoneDigits(phone: string | null): string {
   if (!phone) return "";
-  return latinDigits(phone.normalize("NFKC")).replace(OPTIONAL_ZERO, "$1").replace(/\D/g, "");
+  return latinDigits(phone).replace(OPTIONAL_ZERO, "$1").replace(/\D/g, "");
 }
 
 /** `0170 123` in a number that is stored with a country code, whichever that is. */
@@ -29,17 +29,21 @@ function withoutCountryCode(international: string): string[] {
   return [`${international}%`, ...local];
 }
 
-/** LIKE patterns, any of which finds the `phoneDigits` of a number that a folded query may mean. */
-export function phonePatterns(query: string): string[] {
+/**
+ * LIKE patterns for the `phoneDigits` of a number that a folded query may mean. Any of `ways` finds
+ * it. All of them end in the digits of `common`, which alone rules out nearly every other number.
+ */
+export function phonePatterns(query: string): { common: string; ways: string[] } | null {
   const digits = PHONE_LIKE.test(query) ? phoneDigits(query) : "";
-  if (!digits) return [];
-  const patterns = [`%${digits}%`];
+  if (!digits) return null;
+  const ways = [`%${digits}%`];
   // A few digits from a number's end can begin with zeros too, and then mean only themselves.
-  if (/^00[1-9]\d{5}/.test(digits)) patterns.push(...withoutCountryCode(digits.slice(2)));
-  else if (/^0[1-9]\d\d/.test(digits)) patterns.push(...withCountryCode(digits.slice(1)));
+  if (/^00[1-9]\d{5}/.test(digits)) ways.push(...withoutCountryCode(digits.slice(2)));
+  else if (/^0[1-9]\d\d/.test(digits)) ways.push(...withCountryCode(digits.slice(1)));
   else if (query.includes("+") || digits.length > LONGEST_BARE_NUMBER) {
-    patterns.push(...withoutCountryCode(digits));
+    ways.push(...withoutCountryCode(digits));
   }
-  if (digits.length > LONGEST_BARE_NUMBER) patterns.push(`%${digits.slice(-LONGEST_BARE_NUMBER)}`);
-  return patterns;
+  if (digits.length > LONGEST_BARE_NUMBER) ways.push(`%${digits.slice(-LONGEST_BARE_NUMBER)}`);
+  const fewest = Math.min(...ways.map((way) => way.replace(/\D/g, "").length));
+  return { common: `%${digits.slice(-fewest)}%`, ways };
 }

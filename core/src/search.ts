@@ -41,7 +41,7 @@ function queryWords(query: string): string[][] {
 
 export function searchTerms(query: string): { words: string[]; digits: string | null } {
   const words = queryWords(query.slice(0, LIMITS.searchLength)).map(([word = ""]) => word);
-  const digits = phonePatterns(fold(query)).length > 0 ? phoneDigits(query) : "";
+  const digits = phonePatterns(fold(query)) ? phoneDigits(query) : "";
   return { words, digits: (digits.length > 7 ? digits.replace(/^0+/, "") : digits) || null };
 }
 
@@ -61,41 +61,42 @@ function literal(text: string): string {
   return text.replace(/[!%_]/g, "!$&");
 }
 
-/** LIKE patterns for the word with one letter wrong, missing, added, or swapped with the next. */
-function slips(letters: string[]): string[] {
-  const patterns = letters.flatMap((letter, at) => {
-    const [before, after] = [letters.slice(0, at), letters.slice(at + 1)];
-    const [next = "", ...rest] = after;
-    return [
-      [...before, "_", ...after],
-      [...before, "_", letter, ...after],
-      [...before, ...after],
-      [...before, next, letter, ...rest],
-    ];
-  });
-  return [...new Set(patterns.map((pattern) => pattern.join("")))];
+/** LIKE patterns for the word with this letter wrong, after a missing one, spare, or swapped. */
+function slipsAt(letters: string[], at: number): string[] {
+  const before = letters.slice(0, at).join("");
+  const [letter = "", next = "", ...rest] = letters.slice(at);
+  return [`_${next}`, `_${letter}${next}`, next, `${next}${letter}`].map(
+    (slip) => before + slip + rest.join("")
+  );
 }
 
 /**
- * A word of the text begins with nearly this word. One slip leaves whole either the letters before
- * the middle one or those after it, so looking for these two first spares most rows the many
- * patterns. A long word may also have any vowels, as Mohammed has for Muhammad.
+ * A word of the text begins with nearly this word. The many patterns for that are tried only on rows
+ * that pass a few cheap ones. A slip at the first letter leaves whole all from the third on. Any
+ * other leaves the first letter, and either the letters before the middle one or those after it. A
+ * long word may also have any vowels, as Mohammed has for Muhammad.
  */
-function nearWord<C>({ textLike, all, any }: ConditionWriter<C>, word: string): C {
+function nearWord<C>({ textLike, all, any }: ConditionWriter<C>, word: string): C[] {
   const letters = Array.from(word, literal);
+  if (letters.length < NEAR_LETTERS.least || letters.length > NEAR_LETTERS.most) return [];
   const has = (part: string[]): C => textLike(`%${part.join("")}%`);
-  if (letters.length < NEAR_LETTERS.least || letters.length > NEAR_LETTERS.most)
-    return has(letters);
+  const beginsWord = (patterns: string[]): C =>
+    any([...new Set(patterns)].flatMap((start) => [`${start}%`, `% ${start}%`].map(textLike)));
 
-  const beginsWord = (pattern: string): C => any([`${pattern}%`, `% ${pattern}%`].map(textLike));
   const middle = Math.floor(letters.length / 2);
   const hasHalf = any([has(letters.slice(0, middle)), has(letters.slice(middle + 1))]);
-  const ways = [all([hasHalf, any([has(letters), ...slips(letters).map(beginsWord)])])];
-  const otherVowels = literal(word).replace(/(?!^)[aeiouy]/g, "_");
-  if (letters.length >= SHORTEST_WITH_OTHER_VOWELS && otherVowels !== literal(word)) {
-    ways.push(beginsWord(otherVowels));
-  }
-  return any(ways);
+  const laterSlips = letters.flatMap((_, at) => (at > 0 ? slipsAt(letters, at) : []));
+  const otherVowels =
+    letters.length < SHORTEST_WITH_OTHER_VOWELS
+      ? []
+      : [letters.join("").replace(/(?!^)[aeiouy]/g, "_")];
+  return [
+    all([has(letters.slice(2)), beginsWord(slipsAt(letters, 0))]),
+    all([
+      beginsWord(letters.slice(0, 1)),
+      any([all([hasHalf, beginsWord(laterSlips)]), beginsWord(otherVowels)]),
+    ]),
+  ];
 }
 
 /**
@@ -112,9 +113,11 @@ export function guestCondition<C>(
     const [word = ""] = spellings;
     const isName = index < MOST_NEAR_WORDS && !/\d/.test(word);
     const hasWord = spellings.map((spelling) => textLike(`%${literal(spelling)}%`));
-    return any(near && isName ? [nearWord(writer, word), ...hasWord.slice(1)] : hasWord);
+    return any(near && isName ? [...hasWord, ...nearWord(writer, word)] : hasWord);
   });
-  return any([all(hasWords), ...phonePatterns(fold(typed)).map(phoneLike)]);
+  const phone = phonePatterns(fold(typed));
+  const hasPhone = phone ? [all([phoneLike(phone.common), any(phone.ways.map(phoneLike))])] : [];
+  return any([all(hasWords), ...hasPhone]);
 }
 
 /** Whether each word of the query begins a word of the name, as `ann` does Anna but not Joanna. */

@@ -44,12 +44,15 @@ test("every screen passes axe in light and dark, with named controls of 44 point
   for (const [code, signal] of [
     [fresh.code, "green"],
     [twice.code, "yellow"],
-    ["no ticket", "red"],
+    ["0".repeat(32), "red"],
   ] as const) {
     await phone.typeCode(code);
     await expectBanner(phone, signal);
     await audit(page, `Scan, ${signal}`);
   }
+  await page.keyboard.type("guest");
+  await check("Scan, matches", "Check in");
+  await phone.button("Clear search").click();
   await visit("History", "Unknown ticket");
   await visit("Conflicts", "Admitted twice");
   await visit("Doors", "Last contact");

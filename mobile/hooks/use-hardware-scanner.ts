@@ -1,10 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type RefObject, useEffect, useState } from "react";
 import type { TextInput, TextInputProps } from "react-native";
+import type { Finder } from "@/services/finder";
 
 /** Keeps the field focused for a scanner that types. Only a tap brings the keyboard up. */
 export function useHardwareScanner(
-  field: RefObject<TextInput | null>
+  field: RefObject<TextInput | null>,
+  // Only a browser tells which keys were pressed.
+  _finder: Finder
 ): Omit<TextInputProps, "style"> {
   const isInFront = useIsFocused();
   const [isTyping, setIsTyping] = useState(false);

@@ -1,12 +1,18 @@
-import { createSightingFilter } from "@event-organizer/door";
+import { isTicketCode, type Ticket } from "@event-organizer/core";
+import { createSightingFilter, type ScanOutcome } from "@event-organizer/door";
 import { useState } from "react";
-import { createStore, type StoreApi } from "zustand";
+import { createStore, type StoreApi, useStore } from "zustand";
 import { signalBanner } from "@/services/feedback";
+import { createFinder, type Finder } from "@/services/finder";
+import type { TicketList } from "@/services/typed-code";
 import { getDoor } from "@/stores/door";
-import { type Banner, bannerFor } from "@/utils/banner";
+import type { Banner } from "@/utils/banner";
+import { bannerForAll } from "@/utils/order";
 import { useEvent } from "./use-event";
 
 export interface LastScan {
+  /** Rises with each banner. */
+  number: number;
   banner: Banner;
   at: string;
   guestId: string | null;
@@ -15,9 +21,11 @@ export interface LastScan {
 export interface Scanner {
   /** A store of its own, so that a scan renders the banner and nothing else. */
   last: StoreApi<LastScan | null>;
-  submit: (text: string) => void;
+  finder: Finder;
   /** For the camera, which repeats a code for as long as it sees it. */
   sight: (text: string) => void;
+  /** By hand, with one banner for all of them. */
+  checkIn: (tickets: readonly Ticket[]) => Promise<void>;
 }
 
 function createScanner(eventId: string): Scanner {
@@ -25,23 +33,37 @@ function createScanner(eventId: string): Scanner {
   const last = createStore<LastScan | null>(() => null);
   const isNewSighting = createSightingFilter();
 
-  async function submit(text: string): Promise<void> {
-    const outcome = await door.scan(eventId, text);
+  function show([first, ...others]: ScanOutcome[]): void {
     const state = door.getState();
     const event = state.events?.find(({ id }) => id === eventId);
-    if (!event) return;
+    if (!event || !first) return;
     const now = door.now();
-    const banner = bannerFor(outcome, { event, state, now });
-    const guestId = outcome.kind === "verdict" ? (outcome.ticket?.guestId ?? null) : null;
-    last.setState({ banner, at: now, guestId }, true);
+    const banner = bannerForAll([first, ...others], { event, state, now });
+    const guestId = first.kind === "verdict" ? (first.ticket?.guestId ?? null) : null;
+    last.setState({ number: (last.getState()?.number ?? 0) + 1, banner, at: now, guestId }, true);
     signalBanner(banner);
   }
 
+  function scan(text: string): void {
+    void door.scan(eventId, text).then((outcome) => show([outcome]));
+  }
+
+  const list: TicketList = {
+    hasCode: async (code) => isTicketCode(code),
+    countMatches: async (query) =>
+      (await door.searchGuests(eventId, { query, filter: "all", limit: 2 })).guests.length,
+  };
+
   return {
     last,
-    submit: (text) => void submit(text),
+    finder: createFinder(list, scan),
     sight(text) {
-      if (isNewSighting(text, Date.now())) void submit(text);
+      if (isNewSighting(text, Date.now())) scan(text);
+    },
+    async checkIn(tickets) {
+      show(
+        await Promise.all(tickets.map(({ code }) => door.scan(eventId, code, { manual: true })))
+      );
     },
   };
 }
@@ -50,4 +72,9 @@ function createScanner(eventId: string): Scanner {
 export function useScanner(): Scanner {
   const { id } = useEvent();
   return useState(() => createScanner(id))[0];
+}
+
+/** Whether matches are shown. */
+export function useIsSearching({ finder }: Scanner): boolean {
+  return useStore(finder.state, ({ query }) => query !== "");
 }

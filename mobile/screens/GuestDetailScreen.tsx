@@ -15,7 +15,7 @@ import { TicketCard } from "@/components/guests/TicketCard";
 import { useLocal } from "@/hooks/use-local";
 import { useScene } from "@/hooks/use-scene";
 import type { ScreenProps } from "@/navigation/routes";
-import { arrivalMark, leadingTickets } from "@/utils/guest-words";
+import { arrivalMark, leadingTickets, ticketLabel } from "@/utils/guest-words";
 
 function Identity({ guest }: { guest: LocalGuest }): ReactElement {
   const tickets = leadingTickets(guest.tickets);
@@ -61,7 +61,9 @@ export function GuestDetailScreen({ route }: ScreenProps<"GuestDetail">): ReactE
       <CardList
         data={guest.tickets}
         ListHeaderComponent={<Identity guest={guest} />}
-        renderItem={({ item }) => <TicketCard scene={scene} ticket={item} />}
+        renderItem={({ item }) => (
+          <TicketCard scene={scene} ticket={item} label={ticketLabel(item, guest.tickets)} />
+        )}
       />
     );
   }

@@ -17,20 +17,19 @@ import {
 } from "@/components/common";
 import { GuestRow } from "@/components/guests/GuestRow";
 import { ListNotice } from "@/components/guests/ListNotice";
+import { NearHeading } from "@/components/guests/NearHeading";
 import { useEvent, useOpenEvent } from "@/hooks/use-event";
-import { useLocalPages } from "@/hooks/use-local";
+import { useGuestSearch } from "@/hooks/use-guest-search";
 import { getDoor, useDoorState } from "@/stores/door";
+import { namesakes } from "@/utils/guest-words";
 import { useStyles } from "./GuestsScreen.styles";
 
-const PAGE = 40;
 const FILTERS: { value: GuestFilter; label: string }[] = [
   { value: "all", label: "All" },
   { value: "checkedIn", label: "Checked in" },
   { value: "notCheckedIn", label: "Not checked in" },
   { value: "refunded", label: "Refunded" },
 ];
-
-const renderGuest: ListRenderItem<LocalGuest> = ({ item }) => <GuestRow guest={item} />;
 
 function NoGuests({ isNarrowed }: { isNarrowed: boolean }): ReactElement {
   const isReady = useOpenEvent((open) => open.ready);
@@ -68,18 +67,12 @@ export function GuestsScreen(): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<GuestFilter>("all");
-  const pages = useLocalPages<LocalGuest, string>(
-    ["guests", eventId, query, filter],
-    async (door, after) => {
-      const { guests, next } = await door.searchGuests(eventId, {
-        query,
-        filter,
-        after,
-        limit: PAGE,
-      });
-      return { items: guests, next };
-    }
-  );
+  const pages = useGuestSearch(eventId, query, filter);
+  const { items } = pages;
+  const renderGuest = useMemo((): ListRenderItem<LocalGuest> => {
+    const alike = namesakes(items ?? []);
+    return ({ item }) => <GuestRow guest={item} hasNamesake={alike.has(item.id)} />;
+  }, [items]);
   // A keystroke's search starts only once this screen has rendered.
   const filters = useMemo(
     () => <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />,
@@ -129,6 +122,7 @@ export function GuestsScreen(): ReactElement {
       <PagedList
         pages={pages}
         renderItem={renderGuest}
+        ListHeaderComponent={pages.isNear ? NearHeading : null}
         errorTitle="Could not read the guest list"
         empty={<NoGuests isNarrowed={query !== "" || filter !== "all"} />}
       />

@@ -1,25 +1,24 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
-import { Column, IconButton, Page, Pinned, Row } from "@/components/common";
-import { CodeField } from "@/components/scanner/CodeField";
+import { Page, Pinned } from "@/components/common";
 import { DoorNotices } from "@/components/scanner/DoorNotices";
 import { DoorTools } from "@/components/scanner/DoorTools";
+import { FinderField } from "@/components/scanner/FinderField";
+import { Matches } from "@/components/scanner/Matches";
 import { VerdictBanner } from "@/components/scanner/VerdictBanner";
 import { Viewfinder } from "@/components/scanner/Viewfinder";
 import { useEvent } from "@/hooks/use-event";
 import { useIsInView } from "@/hooks/use-is-in-view";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
-import { useScanner } from "@/hooks/use-scanner";
-import type { TabRoutes } from "@/navigation/routes";
+import { useIsSearching, useScanner } from "@/hooks/use-scanner";
 import { loadSounds } from "@/services/sounds";
 import { useStyles } from "./ScanScreen.styles";
 
 export function ScanScreen(): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation<NavigationProp<TabRoutes>>();
   const { hasSellerCodes } = useEvent();
   const scanner = useScanner();
+  const isSearching = useIsSearching(scanner);
   const isInView = useIsInView();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [torch, setTorch] = useState(false);
@@ -30,31 +29,24 @@ export function ScanScreen(): ReactElement {
   return (
     <Page scroll={false}>
       <Pinned>
-        <VerdictBanner last={scanner.last} />
+        <VerdictBanner scanner={scanner} />
         <View style={styles.stage}>
           <View testID="camera" style={styles.camera}>
             {isInView ? (
               <Viewfinder
                 allFormats={hasSellerCodes}
+                covered={isSearching}
                 onSight={scanner.sight}
                 torch={torch}
                 onTorch={setTorch}
               />
             ) : null}
           </View>
-          {isKeyboardOpen ? null : <DoorNotices />}
+          {isKeyboardOpen || isSearching ? null : <DoorNotices />}
+          {isSearching ? <Matches scanner={scanner} /> : null}
         </View>
         <View style={styles.controls}>
-          <Row gap="xs">
-            <Column grow>
-              <CodeField onCode={scanner.submit} />
-            </Column>
-            <IconButton
-              icon="search-outline"
-              label="Find a guest"
-              onPress={() => navigation.navigate("Guests")}
-            />
-          </Row>
+          <FinderField finder={scanner.finder} />
           {isKeyboardOpen ? null : <DoorTools />}
         </View>
       </Pinned>

@@ -112,7 +112,7 @@ test("a phone opens from its keychain, scans, buzzes and speaks", async () => {
   ]);
 
   // A hardware scanner's CR and LF both arrive while the native field still holds the code.
-  const field = screen.getByLabelText("Ticket code");
+  const field = screen.getByLabelText("Name, phone or ticket code");
   fireEvent.changeText(field, code);
   fireEvent(field, "submitEditing", { nativeEvent: { text: code } });
   fireEvent(field, "submitEditing", { nativeEvent: { text: code } });

@@ -10,6 +10,10 @@ export interface Banner {
   word: string;
   /** Whose ticket it is. */
   subject: string | null;
+  /** Of the ticket, or of several that were admitted together. */
+  type?: string;
+  /** The organizer's note on the guest. */
+  note?: string | null;
   detail: string;
 }
 
@@ -52,7 +56,7 @@ function notOnList({ event, state, now }: Scene): string {
 }
 
 function detailOf(scene: Scene, result: ScanResult, ticket: Ticket): string {
-  if (result === "ok") return typeName(scene.event, ticket);
+  if (result === "ok") return "";
   if (result === "used") return firstEntry(scene, ticket);
   if (result === "wrongDay") return goodDays(scene, ticket);
   return ticket.status === "void" ? "Replaced by a newer ticket" : "This ticket no longer admits";
@@ -84,12 +88,13 @@ export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {
         signal: SIGNALS[result],
         word: resultWord(result, ticket),
         subject: ticket?.guestName ?? null,
+        type: ticket ? typeName(scene.event, ticket) : undefined,
         detail: ticket ? detailOf(scene, result, ticket) : notOnList(scene),
       };
     }
   }
 }
 
-export function spoken({ word, subject, detail }: Banner): string {
-  return [word, subject, detail].filter(Boolean).join(". ");
+export function spoken({ word, subject, type, note, detail }: Banner): string {
+  return [word, subject, type, note, detail].filter(Boolean).join(". ");
 }

@@ -1,13 +1,18 @@
 import {
   type Event,
+  fold,
   formatMoney,
   isClosed,
   type Ticket,
   type TicketSource,
   type TicketStatus,
 } from "@event-organizer/core";
+import type { LocalGuest } from "@event-organizer/door";
 import type { Tone } from "@/theme";
 import { typeName } from "./door-words";
+import { joinParts } from "./words";
+
+const CODE_ENDING = 6;
 
 interface Mark {
   label: string;
@@ -50,6 +55,35 @@ export function amountWords(tickets: readonly Ticket[]): string {
 
 export function typeWords(event: Event, tickets: readonly Ticket[]): string {
   return [...new Set(tickets.map((ticket) => typeName(event, ticket)))].join(", ");
+}
+
+/** The end of the code, which is printed on the guest's own ticket too. */
+export function codeEnding({ code }: Pick<Ticket, "code">): string {
+  return `Code …${Array.from(code).slice(-CODE_ENDING).join("")}`;
+}
+
+/** Tells one of a guest's tickets from the others. */
+export function ticketLabel(ticket: Ticket, tickets: readonly Ticket[]): string {
+  const place = tickets.findIndex(({ id }) => id === ticket.id) + 1;
+  return joinParts(tickets.length > 1 && `${place} of ${tickets.length}`, codeEnding(ticket));
+}
+
+/** The ids of the guests who share their name with another of them. */
+export function namesakes(guests: readonly LocalGuest[]): Set<string> {
+  const byName = new Map<string, string[]>();
+  for (const { id, name } of guests) {
+    const folded = fold(name);
+    const ids = byName.get(folded);
+    if (ids) ids.push(id);
+    else byName.set(folded, [id]);
+  }
+  return new Set([...byName.values()].filter((ids) => ids.length > 1).flat());
+}
+
+/** Tells a guest from a namesake. The code comes first, since one person may have ordered twice. */
+export function distinction({ email, phone, tickets }: LocalGuest): string {
+  const [ticket] = leadingTickets(tickets);
+  return joinParts(ticket && codeEnding(ticket), email ?? phone);
 }
 
 /** For a row, of `leadingTickets`. One ticket that is simply not used yet needs no mark. */

@@ -9,13 +9,15 @@ import { Text } from "./Text";
 interface ListRowProps {
   title: string;
   detail?: string;
+  /** A third line. */
+  footnote?: string;
   icon?: IconName;
   /** Of the title and the icon. */
   tone?: Tone;
   leading?: ReactNode;
   /** In place of the chevron of a row that can be pressed. */
   trailing?: ReactNode;
-  /** Cuts the title and the detail to one line each. */
+  /** Cuts each text to one line. */
   truncate?: boolean;
   onPress?: () => void;
   disabled?: boolean;
@@ -25,6 +27,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   detail,
+  footnote,
   icon,
   tone,
   leading,
@@ -55,11 +58,13 @@ export function ListRow({
         <Text variant="strong" tone={disabled ? "muted" : tone} numberOfLines={lines}>
           {title}
         </Text>
-        {detail ? (
-          <Text variant="caption" tone="muted" numberOfLines={lines}>
-            {detail}
-          </Text>
-        ) : null}
+        {[detail, footnote].map((line, place) =>
+          line ? (
+            <Text key={place} variant="caption" tone="muted" numberOfLines={lines}>
+              {line}
+            </Text>
+          ) : null
+        )}
         {leading ? null : extras}
       </View>
       {isStacked ? chevron : (trailing ?? chevron)}

@@ -4,10 +4,24 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { Badge, ListRow, Text } from "@/components/common";
 import { useEvent } from "@/hooks/use-event";
-import { amountWords, arrivalMark, leadingTickets, typeWords } from "@/utils/guest-words";
+import {
+  amountWords,
+  arrivalMark,
+  distinction,
+  leadingTickets,
+  typeWords,
+} from "@/utils/guest-words";
 import { styles } from "./GuestRow.styles";
 
-export const GuestRow = memo(function GuestRow({ guest }: { guest: LocalGuest }): ReactElement {
+interface GuestRowProps {
+  guest: LocalGuest;
+  hasNamesake: boolean;
+}
+
+export const GuestRow = memo(function GuestRow({
+  guest,
+  hasNamesake,
+}: GuestRowProps): ReactElement {
   const event = useEvent();
   const navigation = useNavigation();
   const tickets = leadingTickets(guest.tickets);
@@ -31,6 +45,7 @@ export const GuestRow = memo(function GuestRow({ guest }: { guest: LocalGuest })
       }
       title={guest.name}
       detail={typeWords(event, tickets)}
+      footnote={hasNamesake ? distinction(guest) : undefined}
       trailing={mark ? <Badge {...mark} /> : undefined}
       onPress={() => navigation.navigate("GuestDetail", { eventId: event.id, guestId: guest.id })}
     />

@@ -1,6 +1,7 @@
 import type { Ticket } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
-import { Badge, Button, Card, Column, Notice, Row, Text } from "@/components/common";
+import { View } from "react-native";
+import { Badge, Button, Card, Column, Notice, Row, TapShield, Text } from "@/components/common";
 import { AdmissionLine } from "@/components/door/AdmissionLine";
 import { UndoButton } from "@/components/door/UndoButton";
 import { TicketActions } from "@/components/tickets/TicketActions";
@@ -12,7 +13,14 @@ import { type Scene, typeName } from "@/utils/door-words";
 import { amountWords, SOURCE_NAMES, STATUS_MARKS } from "@/utils/guest-words";
 import { joinParts } from "@/utils/words";
 
-export function TicketCard({ scene, ticket }: { scene: Scene; ticket: Ticket }): ReactElement {
+interface TicketCardProps {
+  scene: Scene;
+  ticket: Ticket;
+  /** Which of the guest's tickets it is. */
+  label: string;
+}
+
+export function TicketCard({ scene, ticket, label }: TicketCardProps): ReactElement {
   const { event } = scene;
   const [refusal, setRefusal] = useState<Banner | null>(null);
   const checkIn = useAction(async () => {
@@ -33,12 +41,15 @@ export function TicketCard({ scene, ticket }: { scene: Scene; ticket: Ticket }):
         <Row wrap>
           <Badge {...STATUS_MARKS[ticket.status]} testID="ticket-status" />
           <Text variant="caption" tone="muted">
-            {SOURCE_NAMES[ticket.source]}
+            {joinParts(SOURCE_NAMES[ticket.source], label)}
           </Text>
         </Row>
       </Column>
       {ticket.status === "valid" ? (
-        <Button label="Check in" icon="checkmark" busy={checkIn.isBusy} onPress={checkIn.run} />
+        <View>
+          <Button label="Check in" icon="checkmark" busy={checkIn.isBusy} onPress={checkIn.run} />
+          <TapShield patient />
+        </View>
       ) : null}
       {refusal ? <Notice tone="danger" title={refusal.word} message={refusal.detail} /> : null}
       {ticket.admissions.map((admission) => (

@@ -1,15 +1,18 @@
 import { SECOND } from "@event-organizer/core";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
-import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
+import { Fragment, type ReactElement, useEffect, useState } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
-import { Icon, type IconName, Text } from "@/components/common";
+import { type IconName, TapShield, Text } from "@/components/common";
 import { useEvent, useOpenEvent } from "@/hooks/use-event";
 import { useIsOnline } from "@/hooks/use-is-online";
-import type { LastScan, Scanner } from "@/hooks/use-scanner";
+import { type LastScan, type Scanner, useIsSearching } from "@/hooks/use-scanner";
+import type { Finder } from "@/services/finder";
+import { useAppParts } from "@/stores/app-parts";
 import { cameraColors, type Signal, signalColors } from "@/theme";
-import type { Banner } from "@/utils/banner";
 import { formatTime } from "@/utils/dates";
+import { BannerWords } from "./BannerWords";
+import { OrderLine } from "./OrderLine";
 import { styles } from "./VerdictBanner.styles";
 
 const ICONS: Record<Signal, IconName> = {
@@ -20,101 +23,73 @@ const ICONS: Record<Signal, IconName> = {
 };
 /** A green left standing would pass the next guest, whose code was never read. */
 const LIT_MS = 8 * SECOND;
-const FLASH_MS = 220;
+const FLASH_MS = 100;
 /** Tall enough for any verdict, so that the camera does not move under a guest's hand. */
-const LEAST_HEIGHT = 152;
-const SHARE_OF_SCREEN = 0.24;
-
-interface WordsProps extends Omit<Banner, "signal"> {
-  icon: IconName;
-  ink: string;
-  /** Set in the verdict's size. */
-  loud?: boolean;
-}
-
-function Words({ icon, ink, loud, word, subject, detail }: WordsProps): ReactElement {
-  const color = { color: ink };
-  return (
-    <>
-      <View style={styles.headline}>
-        <Icon name={icon} size={loud ? 44 : 26} color={ink} />
-        <Text
-          variant={loud ? "verdict" : "heading"}
-          maxFontSizeMultiplier={loud ? 1 : undefined}
-          style={[styles.word, color]}
-        >
-          {word}
-        </Text>
-      </View>
-      {subject ? (
-        <Text
-          variant={loud ? "heading" : "body"}
-          numberOfLines={1}
-
-          style={color}
-        >
-          {subject}
-        </Text>
-      ) : null}
-      <Text
-        variant={loud ? "strong" : "body"}
-        numberOfLines={3}
-
-        style={color}
-      >
-        {detail}
-      </Text>
-    </>
-  );
-}
+const HEIGHT = { short: 152, tall: 176 };
+const TALL_SCREEN = 700;
 
 function Waiting(): ReactElement {
   const isReady = useOpenEvent((open) => open.ready);
   const hasPart = useOpenEvent((open) => !!open.download?.loaded);
   const isOnline = useIsOnline();
+  const hasDecoder = useAppParts((parts) => parts.hasDecoder);
   const [word, detail] = isReady
-    ? ["Ready to scan", "The ticket list is on this phone."]
+    ? hasDecoder
+      ? ["Ready to scan", "The ticket list is on this phone."]
+      : ["Getting the code reader", "Names and typed codes work already."]
     : isOnline || hasPart
       ? ["Getting the ticket list", "Stay connected until it is complete."]
       : ["No ticket list on this phone", "Connect once to download it."];
-  const icon = isReady ? "qr-code-outline" : "hourglass-outline";
-  return <Words {...{ icon, word, detail }} subject={null} ink={cameraColors.ink} />;
+  const icon = isReady && hasDecoder ? "qr-code-outline" : "hourglass-outline";
+  return <BannerWords {...{ icon, word, detail }} subject={null} colors={cameraColors} />;
 }
 
 /** Two greens in a row would otherwise look like one. */
-function Flash({ scan }: { scan: LastScan }): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(0));
+function Flash(): ReactElement | null {
+  const [isOver, setIsOver] = useState(false);
   useEffect(() => {
-    opacity.setValue(0.5);
-    const useNativeDriver = Platform.OS !== "web";
-    Animated.timing(opacity, { toValue: 0, duration: FLASH_MS, useNativeDriver }).start();
-  }, [opacity, scan]);
-  return <Animated.View style={[styles.flash, { opacity }]} />;
+    const timer = setTimeout(() => setIsOver(true), FLASH_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOver ? null : <View style={styles.flash} />;
 }
 
-export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
-  const event = useEvent();
-  const navigation = useNavigation();
-  const height = Math.max(LEAST_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
-  const scan = useStore(last);
+/** Until the time is up, or someone starts to look for the next guest. */
+function useIsLit(scan: LastScan | null, { state }: Finder): boolean {
   const [faded, setFaded] = useState<LastScan | null>(null);
-
   useEffect(() => {
     const timer = setTimeout(() => setFaded(scan), LIT_MS);
-    return () => clearTimeout(timer);
-  }, [scan]);
+    const unsubscribe = state.subscribe(({ query }, before) => {
+      if (query && query !== before.query) setFaded(scan);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [scan, state]);
+  return scan !== null && scan !== faded;
+}
 
-  const isLit = scan !== null && scan !== faded;
-  const { ground, ink } = isLit ? signalColors[scan.banner.signal] : cameraColors;
+export function VerdictBanner({ scanner }: { scanner: Scanner }): ReactElement {
+  const event = useEvent();
+  const navigation = useNavigation();
+  const height = useWindowDimensions().height < TALL_SCREEN ? HEIGHT.short : HEIGHT.tall;
+  const scan = useStore(scanner.last);
+  const isLit = useIsLit(scan, scanner.finder);
+  const isSearching = useIsSearching(scanner);
+
+  const colors = scan && isLit ? signalColors[scan.banner.signal] : cameraColors;
   const guestId = scan?.guestId;
+  const mayBringOthers = scan?.banner.signal === "green" || scan?.banner.signal === "yellow";
 
   return (
     <View
       role="alert"
       testID="verdict"
       style={[
-        { backgroundColor: ground },
+        { backgroundColor: colors.ground },
         scan ? { minHeight: height } : [styles.yielding, { height }],
+        isSearching && !isLit && styles.hidden,
       ]}
     >
       <Pressable
@@ -127,22 +102,35 @@ export function VerdictBanner({ last }: Pick<Scanner, "last">): ReactElement {
         style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
       >
         {scan && !isLit ? (
-          <Text variant="caption" style={{ color: ink }}>
+          <Text variant="caption" style={{ color: colors.ink }}>
             Last scan, {formatTime(event, scan.at)}
           </Text>
         ) : null}
         {scan ? (
-          <Words
+          <BannerWords
             {...scan.banner}
             icon={ICONS[scan.banner.signal]}
-            ink={ink}
+            colors={colors}
             loud={isLit && scan.banner.signal !== "none"}
           />
         ) : (
           <Waiting />
         )}
       </Pressable>
-      {scan ? <Flash scan={scan} /> : null}
+      {scan ? (
+        <Fragment key={scan.number}>
+          {guestId && mayBringOthers ? (
+            <OrderLine
+              guestId={guestId}
+              number={scan.number}
+              colors={colors}
+              onAdmit={scanner.checkIn}
+            />
+          ) : null}
+          <TapShield patient />
+          <Flash />
+        </Fragment>
+      ) : null}
     </View>
   );
 }

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+import { Row, Text } from "@/components/common";
+import { useAction } from "@/hooks/use-action";
+import { useEvent } from "@/hooks/use-event";
+import { useLocal } from "@/hooks/use-local";
+import type { Scanner } from "@/hooks/use-scanner";
+import { confirm } from "@/stores/confirm";
+import { getDoor } from "@/stores/door";
+import { palettes } from "@/theme";
+import { splitOrder } from "@/utils/order";
+import { formatCount } from "@/utils/words";
+import type { BannerColors } from "./BannerWords";
+import { styles } from "./OrderLine.styles";
+
+/** More than this seldom arrive together, and each would have to be undone by itself. */
+const MOST_WITHOUT_ASKING = 10;
+
+interface OrderLineProps {
+  guestId: string;
+  /** Of the banner, which is read anew for each. */
+  number: number;
+  colors: BannerColors;
+  onAdmit: Scanner["checkIn"];
+}
+
+/** Read after the verdict is shown, so that no guest waits for it. */
+export function OrderLine({
+  guestId,
+  number,
+  colors,
+  onAdmit,
+}: OrderLineProps): ReactElement | null {
+  const event = useEvent();
+  const { data: guest } = useLocal(["order", event.id, guestId, number], (door) =>
+    door.guest(event.id, guestId)
+  );
+  const { waiting, inside } = splitOrder(guest?.tickets ?? [], { event, now: getDoor().now() });
+  const count = formatCount(waiting.length);
+
+  const admit = useAction(async () => {
+    const question = {
+      title: `Admit ${count} guests?`,
+      message: `This uses up the remaining tickets of ${guest?.name}.`,
+      confirmLabel: `Admit ${count}`,
+    };
+    if (waiting.length <= MOST_WITHOUT_ASKING || (await confirm(question))) await onAdmit(waiting);
+  });
+
+  const total = waiting.length + inside.length;
+  if (total < 2) return null;
+  return (
+    <Row style={styles.line}>
+      <Text variant="heading" tabular style={[styles.count, { color: colors.ink }]}>
+        {formatCount(inside.length)} of {formatCount(total)} in
+      </Text>
+      {waiting.length > 0 ? (
+        <Pressable
+          role="button"
+          disabled={admit.isBusy}
+          onPress={() => admit.run()}
+          style={({ pressed }) => [
+            styles.admit,
+            { backgroundColor: palettes.light.card },
+            pressed && styles.pressed,
+          ]}
+        >
+          <Text variant="strong" centered style={{ color: palettes.light.text }}>
+            Admit the other {waiting.length === 1 ? "one" : count}
+          </Text>
+        </Pressable>
+      ) : null}
+    </Row>
+  );
+}
