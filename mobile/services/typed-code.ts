@@ -7,11 +7,11 @@ export interface TicketList {
   countMatches(query: string): Promise<number>;
 }
 
-/** Letters alone, an email address, or a piece of one of this product's codes. */
 const NAME = /^[^\d:/=]*$/;
 const ADDRESS = /^[^:/]*@/;
-const PART_OF_CODE = /^(?=.*[a-f])[\da-f\s-]{0,48}$/i;
-const PHONE = /^[\d\s+().\-/]*$/;
+/** A phone number, or the start of one of this product's codes. */
+const UNFINISHED = /^[\da-f\s+().\-/]*$/i;
+const NEARLY_A_CODE = /^(?=.*[a-f])[\da-f]{24,40}$/i;
 const SHORTEST_UNENDED_SCAN = 12;
 
 function readings({ whole, burst }: Typing): string[] {
@@ -23,9 +23,15 @@ export function plainScan(typing: Typing): string | undefined {
   return typing.isScanner ? readings(typing).find(isTicketCode) : undefined;
 }
 
+/** The length of what would be one of this product's codes, but for a few characters. */
+export function miscountedCode(text: string): number | null {
+  const ungrouped = text.replace(/[\s-]/g, "");
+  return NEARLY_A_CODE.test(ungrouped) && !isTicketCode(ungrouped) ? ungrouped.length : null;
+}
+
 function looksLikeSearch(text: string, isEntered: boolean): boolean {
-  if ([NAME, ADDRESS, PART_OF_CODE].some((form) => form.test(text))) return true;
-  return !isEntered && (PHONE.test(text) || text.length < SHORTEST_UNENDED_SCAN);
+  if (NAME.test(text) || ADDRESS.test(text) || miscountedCode(text)) return true;
+  return !isEntered && (UNFINISHED.test(text) || text.length < SHORTEST_UNENDED_SCAN);
 }
 
 /**

@@ -4,6 +4,7 @@ import { Card, Field, ListRow, Text } from "@/components/common";
 import { useLocalPages } from "@/hooks/use-local";
 import { joinParts } from "@/utils/words";
 import { typeName } from "@/utils/door-words";
+import { codeEnding } from "@/utils/guest-words";
 
 const MOST_SHOWN = 8;
 
@@ -47,6 +48,7 @@ export function TicketSearch({ event, onChoose }: TicketSearchProps): ReactEleme
               key={ticket.id}
               title={ticket.guestName}
               detail={joinParts(typeName(event, ticket), ticket.guestEmail)}
+              footnote={codeEnding(ticket)}
               truncate
               onPress={() => onChoose(ticket)}
             />

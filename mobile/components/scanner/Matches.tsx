@@ -9,24 +9,21 @@ import { NearHeading } from "@/components/guests/NearHeading";
 import { useEvent } from "@/hooks/use-event";
 import { GUEST_PAGE, useGuestSearch } from "@/hooks/use-guest-search";
 import type { Scanner } from "@/hooks/use-scanner";
+import { miscountedCode } from "@/services/typed-code";
 import { namesakes } from "@/utils/guest-words";
 import { MatchRows } from "./MatchRows";
 import { useStyles } from "./Matches.styles";
 
-const CODE_LENGTH = 32;
-const NEARLY_A_CODE = /^[\da-f]{24,40}$/i;
-
 function NoMatch({ query }: { query: string }): ReactElement {
-  const ungrouped = query.replace(/[\s-]/g, "");
-  const isMiscounted = NEARLY_A_CODE.test(ungrouped) && ungrouped.length !== CODE_LENGTH;
+  const length = miscountedCode(query);
   return (
     <Column gap="xs" style={useStyles().nothing}>
       <Text variant="strong" role="status" centered>
         No guest or ticket matches
       </Text>
       <Text variant="caption" tone="muted" centered>
-        {isMiscounted
-          ? `That is ${ungrouped.length} characters, and a code has ${CODE_LENGTH}.`
+        {length
+          ? `That is ${length} characters, and a code has 32.`
           : "Try fewer letters, the end of a phone number, or an email address."}
       </Text>
       <ListNotice />

@@ -87,14 +87,18 @@ test("a slow scanner, and one whose keys land in the middle of old text, still s
   expect(scans).toEqual([OWN, SELLERS]);
 });
 
-test.each([`${UNKNOWN}\n`, UNKNOWN, "https://example.com/menu", "4006381333931\n", "TM-99/Zq\n"])(
-  "a scanner's %j, which is on no ticket, gets its refusal",
-  async (keys) => {
-    const { type, scans, text } = start();
-    await type(keys, SCANNER);
-    expect([scans, text()]).toEqual([[keys.trim()], ""]);
-  }
-);
+test.each([
+  `${UNKNOWN}\n`,
+  UNKNOWN,
+  "https://example.com/menu",
+  "4006381333931\n",
+  "TM-99/Zq\n",
+  "A1B2C3\n",
+])("a scanner's %j, which is on no ticket, gets its refusal", async (keys) => {
+  const { type, scans, text } = start();
+  await type(keys, SCANNER);
+  expect([scans, text()]).toEqual([[keys.trim()], ""]);
+});
 
 describe.each([HAND, SCANNER])("at a key every %i ms", (gapMs) => {
   test.each([
