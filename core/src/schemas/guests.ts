@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { latinDigits } from "../digits";
 import { LIMITS } from "../limits";
 import { clampedCount, emailField, optionalText, requiredText, text } from "./fields";
 import { channelSchema } from "./messages";
@@ -12,10 +13,17 @@ const telegramHandleField = z
   .overwrite((typed) => typed.replace(/^(?:@|(?:https?:\/\/)?t\.me\/)/i, ""))
   .regex(/^\w{4,32}$/, "Enter a Telegram handle, such as @name");
 
+const phoneField = text(40).refine(
+  (typed) => /(?:\d\D*){3}/.test(latinDigits(typed.normalize("NFKC"))),
+  "Enter a phone number, such as +49 170 1234567"
+);
+
+export const NAME_LENGTH = 200;
+
 export const guestInputSchema = z.object({
-  name: requiredText(200, "Enter the guest's name"),
+  name: requiredText(NAME_LENGTH, "Enter the guest's name"),
   email: optionalText(emailField),
-  phone: optionalText(text(40)),
+  phone: optionalText(phoneField),
   telegramHandle: optionalText(telegramHandleField),
 });
 export type GuestInput = z.output<typeof guestInputSchema>;
@@ -67,8 +75,12 @@ export type Delivery = z.infer<typeof deliverySchema>;
 export const guestDetailSchema = guestSchema.extend({
   tickets: z.array(
     ticketSchema.extend({
-      /** The payment service was asked and has not confirmed; a retry settles it. */
+      /** The payment service was asked and has not answered; the server keeps asking. */
       refundPending: z.boolean(),
+      /** The payment service declined the latest refund. */
+      refundDeclined: z.boolean(),
+      /** Who paid, and so gets a refund, where an exchange has passed the ticket on. */
+      buyerName: z.string().nullable(),
       /** The latest for each channel. */
       deliveries: z.array(deliverySchema),
     })
@@ -89,6 +101,9 @@ export const guestDetailSchema = guestSchema.extend({
       undoneAt: z.string().nullable(),
     })
   ),
+  /** What the shop sent as a contact that could not be used, until the guest has a usable one. */
+  unusableEmail: z.string().nullable(),
+  unusablePhone: z.string().nullable(),
   /** Null once the guest has used it, or without a bot. */
   telegramLink: z.string().nullable(),
 });

@@ -16,6 +16,7 @@ export const issueSchema = z
     /** An exchange keeps its guest by default. */
     guest: guestInputSchema.nullish(),
     replacesTicketId: idField.nullish(),
+    /** Without it, the exact price. */
     cashReceivedMinor: amountField.nullish(),
     overCapacity: z.boolean().nullish(),
     /** The price that the screen showed. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { isUsableCode, readCode } from "../code";
 import { LIMITS } from "../limits";
 import { batchOf } from "./batch";
+import { buyerSchema } from "./buyer";
 import {
   amountField,
   currencyField,
@@ -10,13 +11,12 @@ import {
   instantField,
   requiredText,
 } from "./fields";
-import { guestInputSchema } from "./guests";
 
 export const orderSchema = z.object({
   id: idField,
   paymentRef: requiredText(200, "Name the payment"),
   orderedAt: instantField.nullish(),
-  guest: guestInputSchema,
+  guest: buyerSchema,
   tickets: z
     .array(
       z.object({
@@ -42,6 +42,8 @@ export const orderBatchSchema = z.object({
     .boolean()
     .nullish()
     .transform((deliver) => deliver ?? true),
+  /** For orders that had their tickets before a restore, whose places may since have been sold. */
+  overCapacity: z.boolean().nullish(),
   orders: batchOf(orderSchema, "id"),
 });
 export type OrderBatch = z.output<typeof orderBatchSchema>;
@@ -54,6 +56,8 @@ export const orderResultsSchema = z.object({
       rejected: z.enum(["sold_out", "invalid", "conflict"]).nullable(),
       /** The cause of a rejection, in words. */
       message: z.string().nullable(),
+      /** The guest's contacts that the server cannot use. The tickets are made all the same. */
+      unusable: z.array(z.enum(["email", "phone"])),
     })
   ),
 });

@@ -2,6 +2,7 @@ import { currentWave, type Order, type OrderResults } from "@event-organizer/cor
 import type { EventRow } from "../db/tables";
 import type { StockedType } from "../events/view";
 import type { NewTicket } from "../store/tickets";
+import { orderTicketId } from "./ticket-ids";
 
 type Result = OrderResults["orders"][number];
 
@@ -22,7 +23,7 @@ export class OrderDesk {
     this.#types = new Map(stock.map((type) => [type.id, type]));
   }
 
-  rejectionOf({ tickets }: Order): Rejection | null {
+  rejectionOf({ tickets }: Order, overCapacity: boolean): Rejection | null {
     const { status, currency } = this.event;
     const invalid = (message: string): Rejection => ({ rejected: "invalid", message });
     if (status !== "published") {
@@ -40,6 +41,7 @@ export class OrderDesk {
       if (code) codes.add(code);
       wanted.set(type, (wanted.get(type) ?? 0) + 1);
     }
+    if (overCapacity) return null;
     for (const [{ name, sold, capacity }, count] of wanted) {
       if (sold + count > capacity) {
         return {
@@ -52,13 +54,14 @@ export class OrderDesk {
   }
 
   take(order: Order, guestId: string, soldAt: string): NewTicket[] {
-    return order.tickets.map(({ ticketTypeId, amountPaidMinor, code }) => {
+    return order.tickets.map(({ ticketTypeId, amountPaidMinor, code }, place) => {
       const type = this.#types.get(ticketTypeId);
       const wave = currentWave(type?.waves ?? [], Date.parse(soldAt));
       if (type) type.sold++;
       if (wave) wave.sold++;
       if (code) this.takenCodes.add(code);
       return {
+        id: orderTicketId(guestId, place),
         ticketTypeId,
         guestId,
         code,

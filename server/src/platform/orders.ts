@@ -1,25 +1,23 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import {
   idField,
   isMalformed,
+  NAME_LENGTH,
   type Order,
   type OrderBatch,
   type OrderResults,
 } from "@event-organizer/core";
 import type { Context } from "../context";
 import { insertMany, isAmong, isAmongInEvent } from "../db/bulk";
-import type { Tables } from "../db/tables";
+import type { OrderRow } from "../db/sales-tables";
+import { giveWay, SLICE_ROWS } from "../db/slices";
 import { queueTickets } from "../delivery/outbox";
 import { readStock } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
-import { newId } from "../ids";
 import { announceSales } from "../sales/notifications";
 import { insertGuests, type NewGuest } from "../store/guests";
 import { insertTickets, type NewTicket } from "../store/tickets";
 import { OrderDesk, type Rejection } from "./order-desk";
-
-/** A call of 5 MB can hold 90,000 tickets: too many to keep in memory, or to make doors wait for. */
-const TICKETS_PER_COMMIT = 1000;
+import { orderGuestId } from "./ticket-ids";
 
 type SentOrders = OrderBatch["orders"];
 
@@ -60,6 +58,17 @@ async function takenCodes({ db, event }: EventWrite, orders: Order[]): Promise<S
   return new Set(taken.map(({ code }) => code));
 }
 
+/** What the guest can say at the door to be found. */
+function standInName({ id, guest }: Order): string {
+  return guest.email?.slice(0, NAME_LENGTH) ?? `Order ${id}`;
+}
+
+function unusableIn(order: SentOrders[number]): ("email" | "phone")[] {
+  if (isMalformed(order)) return [];
+  const { unusableEmail: email, unusablePhone: phone } = order.guest;
+  return (["email", "phone"] as const).filter((contact) => ({ email, phone })[contact] !== null);
+}
+
 function toResults(
   batch: OrderBatch,
   sold: readonly SoldTicket[],
@@ -73,13 +82,14 @@ function toResults(
   }
   const orders = batch.orders.map((order) => {
     const { id } = order;
+    const unusable = unusableIn(order);
     // The platform pays back what is rejected, so an id that has tickets never is, whatever it says.
     const tickets = byOrder.get(id);
-    if (tickets) return { id, tickets, rejected: null, message: null };
+    if (tickets) return { id, tickets, rejected: null, message: null, unusable };
     const rejection = isMalformed(order)
       ? { rejected: "invalid" as const, message: order.message }
       : rejections.get(order);
-    return { id, tickets: [], rejected: null, message: null, ...rejection };
+    return { id, tickets: [], rejected: null, message: null, unusable, ...rejection };
   });
   return { orders };
 }
@@ -98,28 +108,29 @@ function takeSlice(context: Context, batch: OrderBatch): Promise<OrderResults> {
     );
 
     const rejections = new Map<Order, Rejection>();
-    const rows: Tables["orders"][] = [];
+    const rows: OrderRow[] = [];
     const newGuests: NewGuest[] = [];
     const newTickets: NewTicket[] = [];
     for (const order of orders) {
       if (taken.has(order.id)) continue;
-      const rejection = desk.rejectionOf(order);
+      const rejection = desk.rejectionOf(order, batch.overCapacity ?? false);
       if (rejection) {
         rejections.set(order, rejection);
         continue;
       }
-      const guestId = newId();
+      const guestId = orderGuestId(event.id, order.id);
       const orderedAt = order.orderedAt && order.orderedAt < now ? order.orderedAt : now;
       taken.add(order.id);
+      const { name, unusableEmail, unusablePhone, ...contacts } = order.guest;
       rows.push({
         eventId: event.id,
         id: order.id,
         guestId,
         orderedAt,
-        unusableEmail: null,
-        unusablePhone: null,
+        unusableEmail,
+        unusablePhone,
       });
-      newGuests.push({ ...order.guest, id: guestId });
+      newGuests.push({ ...contacts, id: guestId, name: name ?? standInName(order) });
       newTickets.push(...desk.take(order, guestId, orderedAt));
     }
 
@@ -140,11 +151,12 @@ function takeSlice(context: Context, batch: OrderBatch): Promise<OrderResults> {
   });
 }
 
+/** A call of 5 MB can hold 90,000 tickets: too many to keep in memory, or to make doors wait for. */
 function* slicesOf(orders: SentOrders): Generator<SentOrders> {
   let slice: SentOrders = [];
   let tickets = 0;
   for (const order of orders) {
-    if (tickets >= TICKETS_PER_COMMIT) {
+    if (tickets >= SLICE_ROWS) {
       yield slice;
       [slice, tickets] = [[], 0];
     }
@@ -159,7 +171,7 @@ export async function takeOrders(context: Context, batch: OrderBatch): Promise<O
   const results: OrderResults["orders"] = [];
   for (const orders of slicesOf(batch.orders)) {
     results.push(...(await takeSlice(context, { ...batch, orders })).orders);
-    await nextTurn();
+    await giveWay();
   }
   return { orders: results };
 }

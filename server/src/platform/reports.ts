@@ -25,7 +25,7 @@ export async function recordRefund(context: Context, ticketId: string): Promise<
       )
       .executeTakeFirst();
     write.quiet = !open;
-    if (open) await closeAsRefunded(write, open, null);
+    if (open) await closeAsRefunded(context, write, open, null);
   });
 }
 

@@ -1,13 +1,14 @@
-import { may, type NotificationPage, ROLES } from "@event-organizer/core";
+import { may, type NotificationPage, type NotificationQuery, ROLES } from "@event-organizer/core";
+import { sql } from "kysely";
 import type { Context } from "../context";
 import { insertMany } from "../db/bulk";
-import type { Db, TicketRecord } from "../db/tables";
+import type { TicketRecord } from "../db/tables";
 import { ApiError } from "../errors";
 import type { EventWrite } from "../events/write";
 
-const SALES_TOPIC = "sales";
+export const SALES_TOPIC = "sales";
 const PAGE = 100;
-const NOTIFIED_ROLES = ROLES.filter((role) => may(role, "seeFigures"));
+export const NOTIFIED_ROLES = ROLES.filter((role) => may(role, "seeFigures"));
 
 /**
  * Call it last in a write. The head stays locked until the commit, so sales of different events
@@ -33,44 +34,61 @@ export async function announceSales(
   wakes.add(SALES_TOPIC);
 }
 
-async function readPage(db: Db, userId: string, since: number): Promise<NotificationPage> {
+async function readPage(
+  { db, reader }: Context,
+  userId: string,
+  since: number,
+  grouped: boolean
+): Promise<NotificationPage> {
   const { position: head } = await db
     .selectFrom("notificationHead")
     .select("position")
     .executeTakeFirstOrThrow();
   if (since >= head) return { notifications: [], cursor: String(head) };
-  const rows = await db
+  // A phone that was away for weeks has whole events to sum.
+  const sales = (grouped && head - since > PAGE ? reader : db)
     .selectFrom("memberships")
     .innerJoin("events", "events.id", "memberships.eventId")
     .innerJoin("notifications", "notifications.eventId", "events.id")
-    .select(["position", "ticketId as id", "amountMinor", "currency"])
-    .select(["events.id as eventId", "title as eventTitle"])
+    .select(["events.id as eventId", "title as eventTitle", "currency"])
     .where("userId", "=", userId)
     .where("memberships.status", "=", "active")
     .where("role", "in", NOTIFIED_ROLES)
     .where("position", ">", since)
-    .where("position", "<=", head)
+    .where("position", "<=", head);
+
+  if (grouped) {
+    const notifications = await sales
+      .select(sql<string>`max("ticketId")`.as("id"))
+      .select(sql<number>`count(*)`.as("tickets"))
+      .select(sql<number>`sum("amountMinor")`.as("amountMinor"))
+      .groupBy("events.id")
+      .execute();
+    return { notifications, cursor: String(head) };
+  }
+  const rows = await sales
+    .select(["position", "ticketId as id", "amountMinor"])
     .orderBy("position")
     .limit(PAGE)
     .execute();
   return {
-    notifications: rows.map(({ position, ...notification }) => notification),
+    notifications: rows.map(({ position, ...notification }) => ({ ...notification, tickets: 1 })),
     cursor: String(rows[PAGE - 1]?.position ?? head),
   };
 }
 
 export function readNotifications(
-  { db, wakeups }: Context,
+  context: Context,
   userId: string,
-  { since, wait }: { since?: string; wait: number }
+  { since, wait, grouped }: NotificationQuery
 ): Promise<NotificationPage> {
-  if (!since) return readPage(db, userId, Infinity);
+  if (!since) return readPage(context, userId, Infinity, grouped);
   if (!/^\d{1,15}$/.test(since)) throw new ApiError("invalid", "since: Send a reply's cursor");
   let position = Number(since);
-  return wakeups.hold(
+  return context.wakeups.hold(
     { topic: SALES_TOPIC, seconds: wait },
     async () => {
-      const page = await readPage(db, userId, position);
+      const page = await readPage(context, userId, position, grouped);
       // After a restore the cursor is ahead of the head, and has to come back to it.
       position = Number(page.cursor);
       return page;

@@ -13,25 +13,32 @@ interface Period {
 
 type Sales = Stats["allTime"];
 
-const ALL_TIME: Period = { from: "0", until: "9" };
-
-/** An exchange carries `soldAt` and the amount over, so open tickets are all there is to add. */
+/**
+ * The sales of all time, then those of each period. An exchange carries `soldAt` and the amount
+ * over, so open tickets are all there is to add. An imported ticket has no `soldAt`, and so no day.
+ */
 async function salesIn(db: Db, eventId: string, periods: readonly Period[]): Promise<Sales[]> {
-  const sums = periods.map(
-    ({ from, until }, place) => sql`
+  const limits = periods.map(
+    ({ from, until }) => sql`and "soldAt" >= ${from} and "soldAt" < ${until}`
+  );
+  const sums = [sql``, ...limits].map(
+    (limit, place) => sql`
       select ${sql.lit(place)} as place, count(*) as "ticketsSold",
         coalesce(sum("amountPaidMinor"), 0) as "revenueMinor"
       from tickets
-      where "eventId" = ${eventId} and "closedAt" is null
-        and "soldAt" >= ${from} and "soldAt" < ${until}`
+      where "eventId" = ${eventId} and "closedAt" is null ${limit}`
   );
   const all = sql<Sales>`${sql.join(sums, sql` union all `)} order by place`;
   const { rows } = await all.execute(db);
   return rows.map(({ ticketsSold, revenueMinor }) => ({ ticketsSold, revenueMinor }));
 }
 
-export function readStats({ db, clock }: Context, eventId: string, length: number): Promise<Stats> {
-  return readSnapshot(db, async (snapshot) => {
+export function readStats(
+  { reader, clock }: Context,
+  eventId: string,
+  length: number
+): Promise<Stats> {
+  return readSnapshot(reader, async (snapshot) => {
     const { timezone, currency } = await readEventRow(snapshot, eventId);
     const first = addDays(dateIn(clock.now(), timezone), 1 - length);
     const midnight = (date: string): string => instantAt(`${date}T00:00`, timezone);
@@ -44,7 +51,7 @@ export function readStats({ db, clock }: Context, eventId: string, length: numbe
     });
 
     const none: Sales = { ticketsSold: 0, revenueMinor: 0 };
-    const [allTime = none, ...daily] = await salesIn(snapshot, eventId, [ALL_TIME, ...periods]);
+    const [allTime = none, ...daily] = await salesIn(snapshot, eventId, periods);
     const { orders } = await snapshot
       .selectFrom("orders")
       .select((eb) => eb.fn.countAll<number>().as("orders"))

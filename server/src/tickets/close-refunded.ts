@@ -1,5 +1,7 @@
+import type { Context } from "../context";
 import type { RefundRow } from "../db/sales-tables";
 import type { Db } from "../db/tables";
+import { queueClosingNotice } from "../delivery/notices";
 import type { EventWrite } from "../events/write";
 import type { GuestTicket } from "../store/ticket-view";
 import { closeTicket } from "../store/tickets";
@@ -39,6 +41,7 @@ export async function refundOf(
 
 /** The money has gone back. The ticket must have been read in this write. */
 export async function closeAsRefunded(
+  context: Context,
   write: EventWrite,
   ticket: OpenTicket,
   askedBy: string | null
@@ -46,5 +49,6 @@ export async function closeAsRefunded(
   const refund = await refundOf(write, ticket, askedBy);
   await saveRefund(write.db, { ...refund, retryAt: null });
   await closeTicket(write, ticket, "refunded", refund.usedWhenAsked === 1);
+  await queueClosingNotice(context, write, ticket.id, "refunded");
   write.quiet = false;
 }

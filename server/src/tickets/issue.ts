@@ -2,12 +2,14 @@ import { isOver, type Issue, ISSUE_ACTIONS, type Issued } from "@event-organizer
 import type { Context } from "../context";
 import type { GuestRow, TicketRecord } from "../db/tables";
 import { spendMails } from "../delivery/mail-limit";
+import { queueClosingNotice } from "../delivery/notices";
 import { queueTickets } from "../delivery/outbox";
 import { telegramLink } from "../delivery/telegram-link";
 import { ApiError, notFound } from "../errors";
 import { readStock } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
 import { newId } from "../ids";
+import { isOrderTicketId } from "../platform/ticket-ids";
 import { announceSales } from "../sales/notifications";
 import { insertGuests, toGuest } from "../store/guests";
 import { toTicket } from "../store/ticket-view";
@@ -29,12 +31,18 @@ async function deliver(
   ticket: TicketRecord,
   guest: GuestRow
 ): Promise<void> {
-  const isMetered = context.outside.email && guest.email && ticket.orderId === null;
+  const isMetered = !!context.outside.email && !!guest.email && ticket.orderId === null;
   const overLimit = await spendMails(context, write, isMetered ? 1 : 0);
   // Cash has changed hands, so the sale stands without its mail.
   if (overLimit && ticket.source !== "cash") throw overLimit;
   await queueTickets(context, write, [
-    { ticket, guest, channel: "email", refusal: overLimit?.message },
+    {
+      ticket,
+      guest,
+      channel: "email",
+      isMetered: isMetered && !overLimit,
+      refusal: overLimit?.message,
+    },
     { ticket, guest, channel: "telegram" },
   ]);
 }
@@ -56,6 +64,9 @@ async function create(
   ]);
   const guest = await readGuest(write.db, guestId);
   for (const ticket of tickets) await deliver(context, write, ticket, guest);
+  if (terms.replacesTicketId) {
+    await queueClosingNotice(context, write, terms.replacesTicketId, "replaced");
+  }
   if (issue.mode === "cash") await announceSales(write, tickets);
 }
 
@@ -70,11 +81,11 @@ export async function issueTicket(
 
   const isNew = await writeEvent(context, issue.eventId, async (write) => {
     const earlier = await findTicket(write.db, id);
-    if (!earlier) {
+    if (!earlier && !isOrderTicketId(id)) {
       await create(context, write, issue, { id, issuedBy: userId });
       return true;
     }
-    if (earlier.issuedBy !== userId || earlier.eventId !== issue.eventId) {
+    if (earlier?.issuedBy !== userId || earlier.eventId !== issue.eventId) {
       throw new ApiError("conflict", "Another ticket has that id");
     }
     write.quiet = true;

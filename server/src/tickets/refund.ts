@@ -8,6 +8,7 @@ import { type GuestTicket, toTicket } from "../store/ticket-view";
 import { requireAccess } from "../team/access";
 import { closeAsRefunded, findRefund, refundOf, saveRefund } from "./close-refunded";
 import { readTicket } from "./read";
+import { STATUS_PHRASES } from "./status-words";
 
 const CALL_LASTS_MS = PAYMENT_TIMEOUT_MS + SECOND;
 const FIRST_RETRY_MS = 2 * SECOND;
@@ -29,7 +30,7 @@ export function callExpiry(refund: RefundRow | undefined): number {
 
 function requireRefundable(ticket: GuestTicket, confirmUsed: boolean): string {
   if (ticket.status === "void") {
-    throw new ApiError("not_refundable", "A newer ticket replaced this one");
+    throw new ApiError("not_refundable", `That ticket ${STATUS_PHRASES.void}`);
   }
   if (ticket.soldTicketId === null) {
     throw new ApiError("not_refundable", "Only tickets sold online or for cash can be refunded");
@@ -43,12 +44,13 @@ function requireRefundable(ticket: GuestTicket, confirmUsed: boolean): string {
 
 /** Settles what needs no payment, and otherwise records the refund as pending. */
 async function begin(
-  { outside: { payments } }: Context,
+  context: Context,
   write: EventWrite,
   id: string,
   asker: Asker
 ): Promise<{ pay?: () => Promise<RefundOutcome>; otherCallEnds?: number }> {
   const { db } = write;
+  const { payments } = context.outside;
   const ticket = await readTicket(db, id);
   const { paymentRef, amountPaidMinor: amountMinor, currency } = ticket;
   write.quiet = true;
@@ -56,7 +58,7 @@ async function begin(
   const soldTicketId = requireRefundable(ticket, asker?.confirmUsed ?? false);
   const askedBy = asker?.userId ?? null;
   if (paymentRef === null || amountMinor === 0) {
-    await closeAsRefunded(write, ticket, askedBy);
+    await closeAsRefunded(context, write, ticket, askedBy);
     return {};
   }
   if (!payments) {
@@ -79,7 +81,12 @@ async function begin(
   return { pay: () => payments.refund(request) };
 }
 
-async function finish(write: EventWrite, id: string, outcome: RefundOutcome): Promise<void> {
+async function finish(
+  context: Context,
+  write: EventWrite,
+  id: string,
+  outcome: RefundOutcome
+): Promise<void> {
   const { db } = write;
   const isDeclined = outcome === "declined";
   await db
@@ -93,7 +100,8 @@ async function finish(write: EventWrite, id: string, outcome: RefundOutcome): Pr
   write.wakes.add(callTopic(id));
   write.quiet = true;
   const ticket = await readTicket(db, id);
-  if (outcome === "confirmed" && !ticket.closedAt) await closeAsRefunded(write, ticket, null);
+  if (outcome === "confirmed" && !ticket.closedAt)
+    await closeAsRefunded(context, write, ticket, null);
 }
 
 /** Whoever asks while a call is under way shares its outcome, so the service is asked once. */
@@ -107,7 +115,7 @@ export async function pursueRefund(
   );
   if (pay) {
     const outcome = await pay();
-    await writeEvent(context, eventId, (write) => finish(write, ticketId, outcome));
+    await writeEvent(context, eventId, (write) => finish(context, write, ticketId, outcome));
   }
   if (otherCallEnds && asker) {
     const expiry = await context.wakeups.hold(

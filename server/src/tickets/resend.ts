@@ -7,6 +7,7 @@ import { ApiError } from "../errors";
 import { writeEvent } from "../events/write";
 import { requireAccess } from "../team/access";
 import { readGuest, readTicket } from "./read";
+import { STATUS_PHRASES } from "./status-words";
 
 const NO_CONTACT: Record<Channel, string> = {
   email: "This guest has no email address",
@@ -24,7 +25,10 @@ export async function resendTicket(
   await writeEvent(context, eventId, async (write) => {
     const ticket = await readTicket(write.db, id);
     if (isClosed(ticket.status)) {
-      throw new ApiError("conflict", `That ticket is ${ticket.status}, so it cannot be sent`);
+      throw new ApiError(
+        "conflict",
+        `That ticket ${STATUS_PHRASES[ticket.status]}, so it cannot be sent`
+      );
     }
     if (write.event.status === "cancelled") {
       throw new ApiError("conflict", "The event is cancelled, so its tickets cannot be sent");

@@ -4,6 +4,7 @@ import type { StockedType } from "../events/view";
 import type { EventWrite } from "../events/write";
 import { closeTicket, type NewTicket } from "../store/tickets";
 import { findTicket } from "./read";
+import { STATUS_PHRASES } from "./status-words";
 
 /** What a mode of issuing decides about the new ticket. `guestId` is a guest it may keep. */
 export type Terms = Omit<NewTicket, "ticketTypeId" | "source" | "guestId"> & { guestId?: string };
@@ -28,7 +29,7 @@ const cash: Agree = ({ event, now }, issue, type) => {
   if ((issue.expectedPriceMinor ?? priceMinor) !== priceMinor) {
     throw new ApiError("conflict", `The price is now ${price}`);
   }
-  const cashReceivedMinor = issue.cashReceivedMinor ?? 0;
+  const cashReceivedMinor = issue.cashReceivedMinor ?? priceMinor;
   if (cashReceivedMinor < priceMinor) {
     throw new ApiError("invalid", `The cash received is less than the price, ${price}`);
   }
@@ -39,7 +40,10 @@ const exchange: Agree = async (write, issue, type) => {
   const old = await findTicket(write.db, issue.replacesTicketId ?? "");
   if (old?.eventId !== write.event.id) throw notFound("ticket to replace");
   if (old.status !== "valid") {
-    throw new ApiError("conflict", `That ticket is ${old.status}, so it cannot be exchanged`);
+    throw new ApiError(
+      "conflict",
+      `That ticket ${STATUS_PHRASES[old.status]}, so it cannot be exchanged`
+    );
   }
   if (old.refundPending) {
     throw new ApiError(

@@ -1,7 +1,7 @@
 import { DAY } from "@event-organizer/core";
 import { expect, test } from "vitest";
 import { euros, openBoxOffice, withCapacity } from "../support/box-office";
-import { buyTickets } from "../support/builders";
+import { buyTickets, createEvent } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
 
 const CODE = "0123456789abcdef0123456789abcdef";
@@ -58,15 +58,15 @@ test("an order is taken whole or not at all, and a bad one blocks no other", asy
     order({}, { code: CODE }),
     order({}, { currency: "USD" }),
     order({}, { ticketTypeId: "other" }),
-    order({ id: "nameless", guest: { name: " " } }),
+    order({ id: "unpaid", paymentRef: " " }),
     null,
     order(),
   ]);
   expect(rejectionsOf(results)).toEqual([null, "sold_out", ...Array(5).fill("invalid"), null]);
   expect(results[5]).toMatchObject({
-    id: "nameless",
+    id: "unpaid",
     tickets: [],
-    message: expect.stringContaining("name"),
+    message: expect.stringContaining("paymentRef"),
   });
   expect(rejectionsOf(await place([order({}, { code: CODE })]))).toEqual(["invalid"]);
   expect((await read()).sold).toBe(2);
@@ -120,4 +120,52 @@ test("a chargeback closes the ticket that now stands for the sale, with no payme
   expect(payments.calls).toEqual([]);
   expect(await report("missing")).toBe("not_found");
   expect(await report((await bodyOf(sell())).ticket.id)).toBe("not_refundable");
+});
+
+test("a paid order becomes a ticket whatever the buyer typed, and nothing is sent to a bad address", async () => {
+  const { place, order, tickets, detail, mailbox, resend } = await openBoxOffice();
+  const phone = "+49 170 1234567 (evenings only, after work)";
+  const guests = [
+    { name: "Sam", email: "sam@example,test" },
+    { name: " ", email: "Nameless@Example.com", phone },
+    { name: `Long\0${"g".repeat(300)}`, phone: 491701234567, telegramHandle: "?" },
+    undefined,
+  ];
+  const results = await place(guests.map((guest, index) => order({ id: `${index}`, guest })));
+  expect(results.map(({ rejected, unusable }) => rejected ?? unusable)).toEqual([
+    ["email"],
+    ["phone"],
+    [],
+    [],
+  ]);
+  const all = await tickets();
+  const guestOf = ({ tickets: [sold] }) => detail(all.find(({ id }) => id === sold.id).guestId);
+  expect(await Promise.all(results.map(guestOf))).toMatchObject([
+    { name: "Sam", email: null, unusableEmail: "sam@example,test", unusablePhone: null },
+    { name: "nameless@example.com", phone: null, unusableEmail: null, unusablePhone: phone },
+    { name: expect.stringMatching(/^Longg{190,}$/), phone: "491701234567" },
+    { name: "Order 3", email: null, unusableEmail: null },
+  ]);
+  expect(await outcomeOf(resend(results[0].tickets[0], "email"))).toBe("no_contact");
+  await expect.poll(() => mailbox.attempts).toEqual(["nameless@example.com"]);
+});
+
+test("an order is sold on a copied event, and on one that has moved past its waves", async () => {
+  const waves = [euros(2000, { endsAt: "2027-06-12T00:00:00Z" })];
+  const ticketTypes = [{ name: "Entry", capacity: 5, waves }];
+  const office = await openBoxOffice({ event: { ticketTypes } });
+  const { server, owner, event, path, place, order, mailbox } = office;
+  const copy = await createEvent(owner, { title: "The copy", copiedFromId: event.id, ticketTypes });
+  const moved = { startsAt: "2027-07-02T20:00:00Z", endsAt: "2027-07-03T03:00:00Z" };
+  await bodyOf(owner.patch(path, moved));
+  server.clock.advance(7 * DAY);
+
+  const [first] = await place([order({ id: "1" })]);
+  const onCopy = order({ id: "1" }, { ticketTypeId: copy.ticketTypes[0].id });
+  const [second] = await place([onCopy], { eventId: copy.id });
+  expect(second.tickets[0].id).not.toBe(first.tickets[0].id);
+  await expect.poll(() => mailbox.mails).toHaveLength(2);
+  const mailOf = ({ tickets }) => mailbox.mails.find(({ text }) => text.includes(tickets[0].code));
+  expect(mailOf(first).text).toMatch(/2 Jul/);
+  expect(mailOf(second).subject).toContain("The copy");
 });

@@ -26,6 +26,7 @@ test("there is one for each online or cash ticket, from the present on", async (
     eventTitle: event.title,
     currency: "EUR",
     id: expect.any(String),
+    tickets: 1,
   };
   expect(notifications).toEqual(
     [2000, 950, 2000].map((amountMinor) => ({ ...about, amountMinor }))
@@ -84,4 +85,18 @@ test("a cursor from beyond a restore comes back to the present, and a made-up on
   await bodyOf(sell());
   expect((await read(owner, `since=${cursor}`)).notifications).toHaveLength(1);
   expect(await outcomeOf(owner.get("/me/notifications?since=soon"))).toBe("invalid");
+});
+
+test("grouped, any number of sales is one sum for each event", async () => {
+  const { owner, event, place, order } = await openBoxOffice({ bare: true, file: true });
+  const other = await createEvent(owner);
+  const start = await read(owner);
+  await place(Array.from({ length: 160 }, () => order()));
+  await place([order({}, { ticketTypeId: other.ticketTypes[0].id })], { eventId: other.id });
+  const { notifications, cursor } = await read(owner, `grouped=true&since=${start.cursor}`);
+  expect(notifications.sort((a, b) => b.tickets - a.tickets)).toMatchObject([
+    { eventId: event.id, tickets: 160, amountMinor: 320_000 },
+    { eventId: other.id, tickets: 1, amountMinor: 2000 },
+  ]);
+  expect((await read(owner, `grouped=true&since=${cursor}`)).notifications).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
   toInstant,
   type UploadedScan,
 } from "@event-organizer/core";
+import { orderGuestId } from "../../src/platform/ticket-ids";
 import { bodyOf, type Caller } from "./caller";
 import type { TestServer } from "./server";
 
@@ -67,6 +68,14 @@ export interface Buyer {
   code?: string;
 }
 
+/** Dealt out so that the tickets of one call, whose ids are hashes, sort as their buyers do. */
+function sortedOrderIds(eventId: string, count: number): string[] {
+  return Array.from({ length: count }, () => randomUUID())
+    .map((id) => ({ id, key: orderGuestId(eventId, id) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ id }) => id);
+}
+
 /** One online order of one ticket for each buyer, loaded without mail. */
 export async function buyTickets(
   { platform }: Pick<TestServer, "platform">,
@@ -80,7 +89,6 @@ export async function buyTickets(
   const list: Buyer[] =
     typeof buyers === "number" ? Array.from({ length: buyers }, numbered) : buyers;
   const orders = list.map(({ ticketTypeId, amountPaidMinor = 2000, code, ...guest }) => ({
-    id: randomUUID(),
     paymentRef: `pay_${randomUUID().slice(0, 13)}`,
     guest,
     tickets: [
@@ -94,10 +102,12 @@ export async function buyTickets(
   }));
   const tickets = [];
   while (orders.length > 0) {
+    const sent = orders.splice(0, LIMITS.batchItems);
+    const ids = sortedOrderIds(event.id, sent.length);
     const batch = {
       eventId: event.id,
       deliver: false,
-      orders: orders.splice(0, LIMITS.batchItems),
+      orders: sent.map((order, index) => ({ ...order, id: ids[index] })),
     };
     for (const order of (await bodyOf(platform.post("/platform/orders", batch))).orders) {
       if (order.rejected) throw new Error(`An order was rejected: ${order.message}`);

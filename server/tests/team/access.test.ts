@@ -67,6 +67,8 @@ const ROUTES: [route: string, allowed: string[], body?: (stage: Stage) => unknow
   ["DELETE /events/{id}", OWNER],
   ["GET /events/{id}/deletion", OWNER],
   ["GET /events/{id}/stats", ORGANIZERS],
+  ["GET /events/{id}/takings", TEAM],
+  ["GET /events/{id}/export", ORGANIZERS],
   ["GET /events/{id}/memberships", ORGANIZERS],
   ["POST /events/{id}/memberships", OWNER, () => ({ email: "new@example.com", role: "door" })],
   ["PATCH /events/{id}/memberships/{membershipId}", OWNER, () => ({ role: "editor" })],

@@ -15,10 +15,16 @@ describe("a cash sale", () => {
     expect(await tickets()).toMatchObject([{ amountPaidMinor: 2000, status: "valid" }]);
   });
 
-  test("is refused for too little cash, or a price that has moved on", async () => {
+  test("with no cash received named, it is the exact price", async () => {
+    const { sell } = await openBoxOffice({ bare: true });
+    const sold = await bodyOf(sell({ cashReceivedMinor: undefined }));
+    expect(sold).toMatchObject({ ticket: { amountPaidMinor: 2000 }, changeMinor: 0 });
+  });
+
+  test("is refused for too little cash, a phone that is no number, or a price that has moved on", async () => {
     const { sell, tickets } = await openBoxOffice();
     expect(await outcomeOf(sell({ cashReceivedMinor: 1999 }))).toBe("invalid");
-    expect(await outcomeOf(sell({ cashReceivedMinor: undefined }))).toBe("invalid");
+    expect(await outcomeOf(sell({ guest: { name: "Ada", phone: "abc" } }))).toBe("invalid");
     expect(await outcomeOf(sell({ expectedPriceMinor: 1500 }))).toBe("conflict");
     expect(await tickets()).toEqual([]);
   });

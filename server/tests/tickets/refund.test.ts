@@ -109,7 +109,11 @@ test("a declined refund leaves the ticket as it was", async () => {
   const { sold, payments, refund, ticket, exchange } = await withOnlineTicket();
   payments.answerNext(422);
   expect(await outcomeOf(refund(sold))).toBe("payment_failed");
-  expect(await ticket(sold)).toMatchObject({ status: "valid", refundPending: false });
+  expect(await ticket(sold)).toMatchObject({
+    status: "valid",
+    refundPending: false,
+    refundDeclined: true,
+  });
   expect(await outcomeOf(exchange(sold))).toBe(201);
 });
 
@@ -120,6 +124,27 @@ test("after exchanges the payment service is told the ticket that it sold", asyn
   expect(await outcomeOf(refund(sold))).toBe("not_refundable");
   expect(await outcomeOf(refund(third))).toBe(200);
   expect(payments.calls).toMatchObject([{ ticketId: sold.id, idempotencyKey: sold.id }]);
+});
+
+test("a ticket that was passed on names its buyer, and the replaced one says so in words", async () => {
+  const { sold, exchange, ticket } = await withOnlineTicket();
+  const { ticket: kept } = await bodyOf(exchange(sold));
+  expect((await ticket(kept)).buyerName).toBeNull();
+  const { ticket: passedOn } = await bodyOf(exchange(kept, { guest: { name: "A friend" } }));
+  expect(await ticket(passedOn)).toMatchObject({ buyerName: "Guest 1", refundDeclined: false });
+  expect((await exchange(sold)).body.error.message).toContain("was replaced");
+});
+
+test("an exchange and a refund are mailed to the guests whom they concern", async () => {
+  const { sold, exchange, refund, mailbox } = await withOnlineTicket();
+  const guest = { name: "A friend", email: "friend@example.com" };
+  const { ticket } = await bodyOf(exchange(sold, { guest }));
+  await expect.poll(() => mailbox.mails).toHaveLength(2);
+  await bodyOf(refund(ticket));
+  await expect.poll(() => mailbox.mails).toHaveLength(4);
+  const subjects = (address) => mailbox.to(address).map(({ subject }) => subject);
+  expect(subjects("guest1@example.com").join()).toMatch(/replaced.*refund/i);
+  expect(subjects(guest.email)[1]).toMatch(/refund/i);
 });
 
 test("a used ticket needs a confirmation", async () => {
