@@ -9,6 +9,6 @@ export function readSales(
   since: string | undefined,
   signal: AbortSignal
 ): Promise<NotificationPage> {
-  const params = since === undefined ? {} : { since, wait: LIMITS.waitSeconds };
+  const params = since === undefined ? {} : { since, wait: LIMITS.waitSeconds, grouped: true };
   return api().read(notificationPageSchema, { url: "/me/notifications", params, signal });
 }

@@ -1,7 +1,7 @@
 import { readQr } from "../../server/tests/support/read-qr";
 import { expectBanner, ticketsOnServer } from "./support/door";
 import { addMember, buyTickets, createEvent, expect, underWay } from "./support/fixtures";
-import { answer, choose, field, loseNextReply, openGuest } from "./support/organizer";
+import { answer, choose, expectToast, field, loseNextReply, openGuest } from "./support/organizer";
 import { test } from "./support/services";
 
 const wave = { priceMinor: 2000, currency: "EUR" };
@@ -39,6 +39,51 @@ test("door staff sell for cash and check in, once despite a double tap and a los
   await phone.goOffline();
   await expect(page.getByText("Take no cash")).toBeVisible();
   await expect(phone.button("Sell and check in")).toBeDisabled();
+});
+
+test("Back during a slow sale never says that it was not issued, and the app finds out", async ({
+  owner,
+  newPhone,
+}) => {
+  const ticketTypes = ["Entry", "Balcony"].map((name) => ({ name, capacity: 1, waves: [wave] }));
+  const event = await createEvent(owner, { ...underWay(), ticketTypes });
+  const phone = await newPhone({ as: owner });
+  const { page } = phone;
+  await page.goto(`/events/${event.id}/guests`);
+  await phone.button("Issue ticket").click();
+  await field(page, "Guest's name").fill("Ada");
+  await field(page, "Phone (optional)").fill("abc");
+  await phone.button("Sell only").click();
+  await expect(page.getByRole("alert")).toContainText("Enter a phone number");
+  await field(page, "Phone (optional)").clear();
+
+  // The server's refusal goes with the choice that it was about.
+  const error = { code: "conflict", message: "Refused for Entry" };
+  await page.route("**/api/tickets", (route) => route.fulfill({ status: 409, json: { error } }), {
+    times: 1,
+  });
+  await phone.button("Sell only").click();
+  await expect(page.getByRole("alert")).toContainText(error.message);
+  await choose(phone, /Balcony/);
+  await expect(page.getByRole("alert")).toHaveCount(0);
+
+  let isDeaf = true;
+  await page.route("**/api/tickets", async (route) => {
+    if (!isDeaf) return route.continue();
+    await owner.post("/tickets", route.request().postDataJSON());
+    await route.abort();
+  });
+  await phone.button("Sell only").click();
+  await expect(page.getByTestId("outcome")).toContainText("No answer yet about the ticket for Ada");
+  await phone.button("Stop asking").click();
+  await phone.button("Try again").click();
+  await phone.button("Back").click();
+  await expect(page.getByTestId("guest-row")).toContainText("Ada");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  isDeaf = false;
+  await expectToast(phone, "Ticket sold: Ada");
+  await expect(page.getByTestId("outcome")).toBeHidden();
+  expect(await ticketsOnServer(owner, event)).toHaveLength(1);
 });
 
 test("a sale at a price that has moved on is refused, until the seller has seen the new one", async ({

@@ -1,6 +1,14 @@
 import { expectBanner } from "./support/door";
-import { addMember, buyTickets, createEvent, expect, scanOf, underWay } from "./support/fixtures";
-import { answer, openGuest } from "./support/organizer";
+import {
+  addMember,
+  bodyOf,
+  buyTickets,
+  createEvent,
+  expect,
+  scanOf,
+  underWay,
+} from "./support/fixtures";
+import { answer, expectToast, loseNextReply, openGuest } from "./support/organizer";
 import { test } from "./support/services";
 
 test("acceptance 9: a refunded ticket is paid back, and scans red", async ({
@@ -26,7 +34,7 @@ test("acceptance 9: a refunded ticket is paid back, and scans red", async ({
   await expect(phone.page.getByText("Turned away: refunded")).toBeVisible();
 });
 
-test("a used ticket asks twice, and an unconfirmed refund is settled by a retry", async ({
+test("a used ticket asks twice, and an unconfirmed refund settles by itself", async ({
   server,
   services: { payments },
   owner,
@@ -38,23 +46,60 @@ test("a used ticket asks twice, and an unconfirmed refund is settled by a retry"
   await owner.post(`/events/${event.id}/scans`, { deviceId: "north", scans });
   const phone = await newPhone({ as: owner });
   const status = phone.page.getByTestId("ticket-status");
-  async function refund(button: string) {
-    await phone.button(button).click();
-    await answer(phone, "Refund €20.00");
-    await answer(phone, "Refund anyway");
-  }
 
   await openGuest(phone, event, "Guest 1");
+  await expect(phone.button("Undo check-in")).toBeVisible();
   payments.answerNext("payThenDrop");
-  await refund("Refund");
+  // The server's next try waits for its clock.
+  server.clock.set(Date.now());
+  await phone.button("Refund").click();
+  await answer(phone, "Refund €20.00");
+  await answer(phone, "Refund anyway");
   await expect(phone.page.getByText("Refund pending")).toBeVisible();
   await expect(status).toHaveText("Checked in");
 
   await phone.goOffline();
   await expect(phone.button("Retry refund")).toBeDisabled();
+  server.clock.advance(3000);
   await phone.goOnline();
-  await refund("Retry refund");
   await expect(status).toHaveText("Refunded");
+  expect(payments.payments.size).toBe(1);
+});
+
+test("a passed-on ticket is refunded to its buyer, despite a lost reply", async ({
+  server,
+  services: { payments },
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const eventId = event.id;
+  const ticketTypeId = event.ticketTypes[0].id;
+  const tickets = Array(3).fill({ ticketTypeId, amountPaidMinor: 2000, currency: "EUR" });
+  const guest = { name: "Sam Buyer", email: "sam@example,test" };
+  const orders = [{ id: "1", paymentRef: "pay_1", guest, tickets }];
+  const placed = await bodyOf(server.platform.post("/platform/orders", { eventId, orders }));
+  const [passedOn, used, returned] = placed.orders[0].tickets;
+  const exchange = { mode: "exchange", replacesTicketId: passedOn.id, guest: { name: "A friend" } };
+  await bodyOf(owner.post("/tickets", { eventId, ticketTypeId, ...exchange }));
+  await owner.post(`/events/${eventId}/scans`, {
+    deviceId: "n",
+    scans: [scanOf(used, Date.now())],
+  });
+  await server.platform.post("/platform/refunds", { ticketId: returned.id });
+  const phone = await newPhone({ as: owner });
+  const { page } = phone;
+
+  await openGuest(phone, event, "A friend");
+  payments.answerNext(422);
+  await phone.button("Refund").click();
+  await expect(page.getByRole("dialog")).toContainText("Refund €20.00 to Sam Buyer?");
+  await answer(phone, "Refund €20.00");
+  await expect(page.getByTestId("ticket")).toContainText("Refund declined");
+  await loseNextReply(phone, "POST", "/tickets/*/refund");
+  await phone.button("Refund").click();
+  await answer(phone, "Refund €20.00");
+  await expectToast(phone, "Refunded €20.00 to Sam Buyer");
   expect(payments.payments.size).toBe(1);
 });
 

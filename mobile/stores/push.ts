@@ -1,18 +1,25 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
 import { create } from "zustand";
 import { readSales } from "@/api/notifications";
 import type { Permission } from "@/services/push/gateway";
 import { notifier } from "@/services/push/notifier";
 import { createServerGateway } from "@/services/push/server-gateway";
+import { readCached, writeCached } from "@/services/user-cache";
 import { getDoor } from "./door";
 import { showError } from "./toast";
 
 const ASKED = "notifications-asked";
+const CURSOR = "notifications-cursor";
 
 export const pushGateway = createServerGateway({
   deviceId: () => getDoor().getState().deviceId,
   notifier,
   readSales,
+  savedCursor: {
+    read: () => readCached(CURSOR, z.string()),
+    write: (cursor) => writeCached(CURSOR, cursor),
+  },
 });
 
 /** Null until the system has answered. */

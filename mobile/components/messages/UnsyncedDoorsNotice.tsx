@@ -7,7 +7,13 @@ import { doorName } from "@/utils/door-words";
 import { countOf } from "@/utils/words";
 import { unsyncedDoors } from "./unsynced-doors";
 
-export function UnsyncedDoorsNotice(): ReactElement | null {
+export function UnsyncedDoorsNotice({
+  title = "Some check-ins may be missing",
+  advice = "Let these doors sync before you send.",
+}: {
+  title?: string;
+  advice?: string;
+}): ReactElement | null {
   const scene = useScene(MINUTE);
   const { event, now } = scene;
   const doors = unsyncedDoors(event, scene.state.open?.doors ?? [], now);
@@ -22,10 +28,6 @@ export function UnsyncedDoorsNotice(): ReactElement | null {
   }
 
   return (
-    <Notice
-      tone="warning"
-      title="Some check-ins may be missing"
-      message={[...doors.map(describe), "Let these doors sync before you send."].join("\n")}
-    />
+    <Notice tone="warning" title={title} message={[...doors.map(describe), advice].join("\n")} />
   );
 }

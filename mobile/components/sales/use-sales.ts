@@ -19,18 +19,21 @@ async function readFigures(eventId: string): Promise<Figures> {
   return figures;
 }
 
+/** Reads the event's queries of that name again whenever the doors hear of a sale or a refund. */
+export function useRefreshOnSale(name: string, { id, sold }: Pick<Event, "id" | "sold">): void {
+  const client = useQueryClient();
+  useEffect(() => {
+    void client.invalidateQueries({ queryKey: [name, id] }, { cancelRefetch: false });
+  }, [client, name, id, sold]);
+}
+
 /** The server's figures, or those last stored on the phone. */
 export function useSales({ id, sold }: Event): { figures: Figures | null; query: UseQueryResult } {
-  const client = useQueryClient();
   const query = useServerQuery(["sales", id], () => readFigures(id));
   const stored = useQuery({
     queryKey: ["stored-sales", id],
     queryFn: () => readCached(figuresKey(id), figuresSchema),
   });
-
-  useEffect(() => {
-    void client.invalidateQueries({ queryKey: ["sales", id] }, { cancelRefetch: false });
-  }, [client, id, sold]);
-
+  useRefreshOnSale("sales", { id, sold });
   return { figures: query.data ?? stored.data ?? null, query };
 }

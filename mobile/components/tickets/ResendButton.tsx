@@ -1,6 +1,7 @@
 import type { Channel, Ticket } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { mayHaveSucceeded, OutcomeUnknown } from "@/api/outcome";
 import { resendTicket } from "@/api/tickets";
 import { Button, Card, ListRow, Sheet, Text } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
@@ -25,7 +26,11 @@ export function ResendButton({
   const [open, setOpen] = useState(false);
   const resend = useAction(async (channel: Channel) => {
     setOpen(false);
-    await resendTicket(ticket.id, channel);
+    await resendTicket(ticket.id, channel).catch((error: unknown) => {
+      // A repeat would send it twice, so the guest's record is left to tell.
+      onQueued();
+      throw mayHaveSucceeded(error) ? new OutcomeUnknown("sending the ticket") : error;
+    });
     showToast("The ticket is on its way");
     onQueued();
   });

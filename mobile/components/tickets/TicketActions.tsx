@@ -6,7 +6,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { ResendButton } from "./ResendButton";
 import { styles } from "./TicketActions.styles";
 import { TicketRecord } from "./TicketRecord";
-import { useGuestRecord } from "./use-guest-record";
+import { recordOf, useGuestRecord } from "./use-guest-record";
 import { useRefund } from "./use-refund";
 
 /** The part of a ticket's card that needs the server. */
@@ -16,9 +16,9 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
   const { eventId, guestId } = ticket;
   const guest = useGuestRecord(ticket);
   const reload = (): void => void guest.refetch();
-  const refund = useRefund(ticket, reload);
+  const refund = useRefund(ticket, guest);
 
-  const record = guest.data?.tickets.find(({ id }) => id === ticket.id);
+  const record = recordOf(guest.data, ticket);
   const isOpen = !isClosed(ticket.status);
   const isRefundPending = isOpen && record?.refundPending === true;
   const canResend = isOpen && may(event.role, "resend");
@@ -32,7 +32,14 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
         <Notice
           tone="warning"
           title="Refund pending"
-          message="The payment service has not confirmed it. A retry cannot pay twice."
+          message="The payment service has not confirmed it. The server keeps asking, and never pays twice. Until then the ticket still admits."
+        />
+      ) : null}
+      {canRefund && record?.refundDeclined && !refund.isBusy ? (
+        <Notice
+          tone="danger"
+          title="Refund declined"
+          message="The payment service paid nothing back. The ticket is unchanged."
         />
       ) : null}
       {canResend || canExchange || canRefund ? (

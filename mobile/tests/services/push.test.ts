@@ -15,11 +15,13 @@ jest.mock("expo-notifications", () => ({
   scheduleNotificationAsync: jest.fn(),
 }));
 
+const savedCursor = { read: jest.fn(async () => null), write: jest.fn(async () => {}) };
 const system = jest.mocked(Notifications);
 const sale = (id: string) => ({
   id,
   eventId: "festival",
   eventTitle: "Summer festival",
+  tickets: 1,
   amountMinor: 2450,
   currency: "EUR",
 });
@@ -65,12 +67,18 @@ test("the server's gateway keeps its place over an outage, and stops when told",
     .mockResolvedValueOnce({ notifications: [sale("b"), sale("c")], cursor: "4" })
     .mockReturnValue(new Promise(() => {}));
   const heard: string[] = [];
-  const gateway = createServerGateway({ deviceId: () => "phone", notifier, readSales });
+  const gateway = createServerGateway({
+    deviceId: () => "phone",
+    notifier,
+    readSales,
+    savedCursor,
+  });
   const stop = gateway.onReceive(({ id }) => heard.push(id));
-  await jest.advanceTimersByTimeAsync(10 * SECOND);
+  await jest.advanceTimersByTimeAsync(20 * SECOND);
   stop();
 
   expect(heard).toEqual(["a", "b", "c"]);
   expect(readSales.mock.calls.map(([since]) => since)).toEqual([undefined, "1", "2", "2", "4"]);
+  expect(savedCursor.write.mock.calls.flat()).toEqual(["1", "2", "4"]);
   expect(readSales.mock.lastCall[1].aborted).toBe(true);
 });
