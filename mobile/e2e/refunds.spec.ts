@@ -8,7 +8,7 @@ import {
   scanOf,
   underWay,
 } from "./support/fixtures";
-import { answer, expectToast, loseNextReply, openGuest } from "./support/organizer";
+import { answer, choose, expectToast, loseNextReply, openGuest } from "./support/organizer";
 import { test } from "./support/services";
 
 test("acceptance 9: a refunded ticket is paid back, and scans red", async ({
@@ -63,6 +63,7 @@ test("a used ticket asks twice, and an unconfirmed refund settles by itself", as
   server.clock.advance(3000);
   await phone.goOnline();
   await expect(status).toHaveText("Refunded");
+  await expect(phone.button("Undo check-in")).toHaveCount(0);
   expect(payments.payments.size).toBe(1);
 });
 
@@ -101,6 +102,13 @@ test("a passed-on ticket is refunded to its buyer, despite a lost reply", async 
   await answer(phone, "Refund €20.00");
   await expectToast(phone, "Refunded €20.00 to Sam Buyer");
   expect(payments.payments.size).toBe(1);
+
+  await phone.button("Back").click();
+  await choose(phone, "Refunded");
+  const row = page.getByTestId("guest-row").filter({ hasText: "Sam Buyer" });
+  await expect(row).toContainText(/Refunded$/);
+  await row.click();
+  await expect(page.getByText("“sam@example,test”. The ticket was not mailed")).toBeVisible();
 });
 
 test("acceptance 11: door staff have Guests and Scan, and no Refund", async ({

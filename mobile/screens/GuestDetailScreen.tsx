@@ -12,6 +12,7 @@ import {
 } from "@/components/common";
 import { ListNotice } from "@/components/guests/ListNotice";
 import { TicketCard } from "@/components/guests/TicketCard";
+import { UnusableContact } from "@/components/tickets/UnusableContact";
 import { useLocal } from "@/hooks/use-local";
 import { useScene } from "@/hooks/use-scene";
 import type { ScreenProps } from "@/navigation/routes";
@@ -30,6 +31,7 @@ function Identity({ guest }: { guest: LocalGuest }): ReactElement {
         </Text>
       ))}
       {tickets.length > 1 ? <Text variant="label">{arrivalMark(tickets)?.label}</Text> : null}
+      {tickets[0] ? <UnusableContact ticket={tickets[0]} /> : null}
       <ListNotice />
     </Column>
   );

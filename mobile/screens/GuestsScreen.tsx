@@ -71,8 +71,14 @@ export function GuestsScreen(): ReactElement {
   const { items } = pages;
   const renderGuest = useMemo((): ListRenderItem<LocalGuest> => {
     const alike = namesakes(items ?? []);
-    return ({ item }) => <GuestRow guest={item} hasNamesake={alike.has(item.id)} />;
-  }, [items]);
+    return ({ item }) => (
+      <GuestRow
+        guest={item}
+        hasNamesake={alike.has(item.id)}
+        showsRefunds={filter === "refunded"}
+      />
+    );
+  }, [items, filter]);
   // A keystroke's search starts only once this screen has rendered.
   const filters = useMemo(
     () => <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />,

@@ -16,15 +16,19 @@ import { styles } from "./GuestRow.styles";
 interface GuestRowProps {
   guest: LocalGuest;
   hasNamesake: boolean;
+  /** The row then speaks of the refunded tickets, whatever else the guest holds. */
+  showsRefunds: boolean;
 }
 
 export const GuestRow = memo(function GuestRow({
   guest,
   hasNamesake,
+  showsRefunds,
 }: GuestRowProps): ReactElement {
   const event = useEvent();
   const navigation = useNavigation();
-  const tickets = leadingTickets(guest.tickets);
+  const refunded = guest.tickets.filter(({ status }) => status === "refunded");
+  const tickets = showsRefunds && refunded.length > 0 ? refunded : leadingTickets(guest.tickets);
   const mark = arrivalMark(tickets);
   const isStruck = tickets.some(
     (ticket) => isClosed(ticket.status) && ticket.amountPaidMinor !== null

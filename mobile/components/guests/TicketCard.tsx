@@ -1,4 +1,4 @@
-import type { Ticket } from "@event-organizer/core";
+import { isClosed, type Ticket } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Badge, Button, Card, Column, Notice, Row, TapShield, Text } from "@/components/common";
@@ -55,7 +55,7 @@ export function TicketCard({ scene, ticket, label }: TicketCardProps): ReactElem
       {ticket.admissions.map((admission) => (
         <AdmissionLine key={admission.id} {...{ scene, ticket, admission }} />
       ))}
-      <UndoButton scene={scene} ticket={ticket} />
+      {isClosed(ticket.status) ? null : <UndoButton scene={scene} ticket={ticket} />}
       <TicketActions event={event} ticket={ticket} />
     </Card>
   );

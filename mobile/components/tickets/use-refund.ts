@@ -7,6 +7,7 @@ import { type Action, useAction } from "@/hooks/use-action";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
 import { showToast } from "@/stores/toast";
+import { codeEnding } from "@/utils/guest-words";
 import { recordOf } from "./use-guest-record";
 
 function confirmRefund(ticket: Ticket, amount: string, buyer: string | null): Promise<boolean> {
@@ -18,7 +19,7 @@ function confirmRefund(ticket: Ticket, amount: string, buyer: string | null): Pr
     : "The ticket stops working.";
   return confirm({
     title: `Refund ${amount} to ${buyer ?? ticket.guestName}?`,
-    message: `${ticket.paid ? money : "Nothing was paid."} ${effect}`,
+    message: `${codeEnding(ticket)}. ${ticket.paid ? money : "Nothing was paid."} ${effect}`,
     confirmLabel: `Refund ${amount}`,
     destructive: true,
   });
@@ -27,7 +28,7 @@ function confirmRefund(ticket: Ticket, amount: string, buyer: string | null): Pr
 function confirmUsed(ticket: Ticket): Promise<boolean> {
   return confirm({
     title: "This ticket was already used",
-    message: `${ticket.guestName} has been checked in with it.`,
+    message: `${codeEnding(ticket)}. ${ticket.guestName} has been checked in with it.`,
     confirmLabel: "Refund anyway",
     destructive: true,
   });
