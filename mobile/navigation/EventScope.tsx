@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useCallback, useRef } from "react";
-import { LoadingState, Screen } from "@/components/common";
+import { LoadingState, OfflineNotice, Screen } from "@/components/common";
 import { EventContext } from "@/hooks/use-event";
 import { getDoor, useDoorState } from "@/stores/door";
 import { showToast } from "@/stores/toast";
@@ -43,12 +43,14 @@ export function EventScope({ eventId, children }: EventScopeProps): ReactElement
     }, [eventId, isHeld, navigation])
   );
 
-  return event ? (
+  // The list has only an outline of a huge event. The feed brings the rest.
+  return event && !event.abridged ? (
     <EventContext key={eventId} value={event}>
       {children}
     </EventContext>
   ) : (
-    <Screen title="Event">
+    <Screen title={event?.title ?? "Event"}>
+      <OfflineNotice message="Opening this event for the first time needs a connection." />
       <LoadingState />
     </Screen>
   );

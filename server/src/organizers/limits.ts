@@ -23,7 +23,7 @@ function eventAddedTo(request: FastifyRequest): string | null {
   const route = routeOf(request);
   if (route === "POST /api/tickets") return (request.body as { eventId: string }).eventId;
   const adds =
-    route.startsWith("POST /api/events/:id/") ||
+    (route.startsWith("POST /api/events/:id/") && !route.endsWith("/stop")) ||
     (route === "PATCH /api/events/:id" && request.posterFile);
   return adds ? (request.params as { id: string }).id : null;
 }
