@@ -5,11 +5,15 @@ import {
   messageListSchema,
   messageSchema,
   recipientCountSchema,
+  type UnreachedPage,
+  unreachedPageSchema,
 } from "@event-organizer/core";
 import { eventPath } from "@event-organizer/door";
 import { api } from "./client";
 
 const messagesPath = (eventId: string): string => `${eventPath(eventId)}/messages`;
+const messagePath = ({ eventId, id }: Message): string =>
+  `${messagesPath(eventId)}/${encodeURIComponent(id)}`;
 
 export function listMessages(eventId: string): Promise<MessageList> {
   return api().read(messageListSchema, { url: messagesPath(eventId) });
@@ -28,7 +32,15 @@ export function sendMessage(eventId: string, data: MessageInput): Promise<Messag
   return api().read(messageSchema, { method: "POST", url: messagesPath(eventId), data });
 }
 
-export function retryMessage({ eventId, id }: Message): Promise<Message> {
-  const url = `${messagesPath(eventId)}/${encodeURIComponent(id)}/retry`;
-  return api().read(messageSchema, { method: "POST", url, data: {} });
+export function steerMessage(message: Message, way: "retry" | "stop"): Promise<Message> {
+  return api().read(messageSchema, {
+    method: "POST",
+    url: `${messagePath(message)}/${way}`,
+    data: {},
+  });
+}
+
+export function listUnreached(message: Message, after: string): Promise<UnreachedPage> {
+  const url = `${messagePath(message)}/unreached`;
+  return api().read(unreachedPageSchema, { url, params: { after } });
 }

@@ -1,5 +1,7 @@
 import {
   type Invitation,
+  type Invited,
+  invitedSchema,
   type Membership,
   membershipListSchema,
   membershipSchema,
@@ -17,8 +19,8 @@ export async function listTeam(eventId: string): Promise<Membership[]> {
   return (await api().read(membershipListSchema, { url: teamPath(eventId) })).memberships;
 }
 
-export function inviteMember(eventId: string, data: Invitation): Promise<Membership> {
-  return api().read(membershipSchema, { method: "POST", url: teamPath(eventId), data });
+export function inviteMember(eventId: string, data: Invitation): Promise<Invited> {
+  return api().read(invitedSchema, { method: "POST", url: teamPath(eventId), data });
 }
 
 export function changeRole(member: Membership, role: Invitation["role"]): Promise<Membership> {

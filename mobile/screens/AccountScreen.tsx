@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { SERVER_URL } from "@/api/server-url";
+import { SaleAlerts } from "@/components/account/SaleAlerts";
 import { Button, Card, ListRow, Screen, Text } from "@/components/common";
 import { LeaveTeamRow } from "@/components/team/LeaveTeamRow";
 import { signOut } from "@/services/session";
@@ -43,6 +44,7 @@ export function AccountScreen(): ReactElement {
         To join an event's team, give its owner the email address above.
       </Text>
       <LeaveTeamRow />
+      <SaleAlerts />
       <Button
         label="Sign out"
         icon="log-out-outline"

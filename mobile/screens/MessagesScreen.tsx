@@ -9,10 +9,13 @@ import type { ScrollView } from "react-native";
 import { listMessages } from "@/api/messages";
 import { Choice, EmptyState, OfflineNotice, Page, QueryState } from "@/components/common";
 import { ComposeForm } from "@/components/messages/ComposeForm";
-import { draftAbout } from "@/components/messages/drafts";
+import type { Draft } from "@/components/messages/drafts";
 import { MessageCard } from "@/components/messages/MessageCard";
+import { PausedChannels } from "@/components/messages/PausedChannels";
 import { useComposer } from "@/components/messages/use-composer";
+import { draftKey, useDraft } from "@/components/messages/use-draft";
 import { useEvent } from "@/hooks/use-event";
+import { useKeptInput } from "@/hooks/use-kept-input";
 import { useServerQuery } from "@/hooks/use-server-query";
 import type { TabProps, TabRoutes } from "@/navigation/routes";
 
@@ -21,7 +24,7 @@ const VIEWS = [
   { value: "sent", label: "Sent" },
 ] as const;
 
-export function MessagesScreen(): ReactElement {
+function Messages({ kept }: { kept: Draft | null }): ReactElement {
   const event = useEvent();
   const navigation = useNavigation<NavigationProp<TabRoutes, "Messages">>();
   const topic = useRoute<TabProps<"Messages">["route"]>().params?.about;
@@ -31,23 +34,20 @@ export function MessagesScreen(): ReactElement {
   const list = useServerQuery(["messages", event.id], () => listMessages(event.id), {
     isChanging: ({ messages }) => messages.some(({ status }) => status === "sending"),
   });
-  const composer = useComposer(event, list.data?.channels ?? [], async () => {
+  const draft = useDraft(event, kept);
+  const composer = useComposer(event, draft, list.data?.channels ?? [], async () => {
     await list.refetch();
     setView("sent");
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   });
 
-  const { getValues, reset } = composer.form;
   useFocusEffect(
     useCallback(() => {
+      void draft.follow(event, topic !== undefined);
       if (!topic) return;
-      const typed = getValues();
-      if (!typed.subject && !typed.body) {
-        reset({ ...typed, ...draftAbout(topic, event), audience: "all" });
-      }
       setView("write");
       navigation.setParams({ about: undefined });
-    }, [topic, event, getValues, reset, navigation])
+    }, [topic, event, draft, navigation])
   );
 
   if (!list.data) {
@@ -58,10 +58,11 @@ export function MessagesScreen(): ReactElement {
     );
   }
 
-  const { messages, channels } = list.data;
+  const { messages, channels, paused } = list.data;
   return (
     <Page scrollRef={scrollRef}>
       <OfflineNotice message="Sending needs a connection. Your text stays here." />
+      <PausedChannels paused={paused} />
       <Choice label="Messages" options={VIEWS} value={view} onChange={setView} />
       {view === "write" ? <ComposeForm composer={composer} available={channels} /> : null}
       {view === "sent" && messages.length === 0 ? (
@@ -73,9 +74,19 @@ export function MessagesScreen(): ReactElement {
       ) : null}
       {view === "sent"
         ? messages.map((message) => (
-            <MessageCard key={message.id} message={message} onRetried={() => list.refetch()} />
+            <MessageCard
+              key={message.id}
+              message={message}
+              isPaused={paused.some(({ channel }) => message.channels.includes(channel))}
+              onChanged={() => list.refetch()}
+            />
           ))
         : null}
     </Page>
   );
+}
+
+export function MessagesScreen(): ReactElement | null {
+  const kept = useKeptInput<Draft>(draftKey(useEvent().id));
+  return kept === undefined ? null : <Messages kept={kept} />;
 }

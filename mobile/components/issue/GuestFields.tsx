@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { Card, FormField } from "@/components/common";
+import { useOwnTelegram } from "@/hooks/use-own-telegram";
 import type { IssueValues } from "./form";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
 
 export function GuestFields(): ReactElement {
+  const hasBot = useOwnTelegram().data?.available;
   return (
     <Card>
       <FormField<IssueValues>
@@ -21,13 +23,15 @@ export function GuestFields(): ReactElement {
         inputMode="email"
       />
       <FormField<IssueValues> {...VERBATIM} name="phone" label="Phone (optional)" inputMode="tel" />
-      <FormField<IssueValues>
-        {...VERBATIM}
-        name="telegramHandle"
-        label="Telegram (optional)"
-        placeholder="@name"
-        hint="They get the ticket there after opening the link on the next screen."
-      />
+      {hasBot ? (
+        <FormField<IssueValues>
+          {...VERBATIM}
+          name="telegramHandle"
+          label="Telegram (optional)"
+          placeholder="@name"
+          hint="They get the ticket there after opening the link on the next screen."
+        />
+      ) : null}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { FormProvider, useController } from "react-hook-form";
+import { OutcomeUnknown } from "@/api/outcome";
 import {
   Button,
   Card,
@@ -82,7 +83,7 @@ export function ComposeForm({ composer, available }: ComposeFormProps): ReactEle
         {audience.value === "all" ? null : <UnsyncedDoorsNotice />}
         {send.error ? (
           <Notice
-            tone="danger"
+            tone={send.error instanceof OutcomeUnknown ? "warning" : "danger"}
             title={send.error.message}
             message="Sending again is safe: no one gets it twice."
           />

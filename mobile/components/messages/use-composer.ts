@@ -1,22 +1,17 @@
-import {
-  type Channel,
-  type Event,
-  type MessageInput,
-  messageInputSchema,
-} from "@event-organizer/core";
-import { zodResolver } from "@hookform/resolvers/zod";
+import type { Channel, Event, MessageInput } from "@event-organizer/core";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
-import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import { type UseFormReturn, useWatch } from "react-hook-form";
 import { countRecipients, sendMessage } from "@/api/messages";
+import { findOut } from "@/api/outcome";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useServerQuery } from "@/hooks/use-server-query";
 import { confirm } from "@/stores/confirm";
 import { showToast } from "@/stores/toast";
 import { countOf } from "@/utils/words";
+import { isBlank } from "./drafts";
 import { AUDIENCE_NAMES, CHANNEL_NAMES } from "./labels";
+import { type DraftKeeper, draftKey, NO_WORDS } from "./use-draft";
 
 export interface Composer {
   form: UseFormReturn<MessageInput>;
@@ -31,13 +26,10 @@ const contentOf = ({ subject, body, audience, channels }: MessageInput): string 
 
 export function useComposer(
   event: Event,
+  { form, read, startAnew }: DraftKeeper,
   available: readonly Channel[],
   onSent: () => Promise<void>
 ): Composer {
-  const form = useForm<MessageInput>({
-    defaultValues: { subject: "", body: "", audience: "all", channels: ["email"] },
-    resolver: zodResolver(messageInputSchema),
-  });
   const [audience, chosen, subject, body] = useWatch({
     control: form.control,
     name: ["audience", "channels", "subject", "body"],
@@ -48,31 +40,39 @@ export function useComposer(
     () => countRecipients(event.id, { audience, channels }),
     { enabled: channels.length > 0 }
   );
-  useLeaveGuard(subject !== "" || body !== "", {
-    title: "Discard your message?",
-    message: "The message that you began under Messages has not been sent.",
-  });
-
-  // Kept until the server has answered, so that a retry cannot mail everyone twice.
-  const id = useRef(randomUUID());
 
   async function submit(typed: MessageInput): Promise<void> {
-    const input = { ...typed, channels, id: id.current };
+    const begun = read();
+    const input = { ...typed, channels, id: begun.id };
     const by = channels.map((channel) => CHANNEL_NAMES[channel]).join(" and ");
     // Counted afresh, since guests may be arriving.
     const count = await countRecipients(event.id, input);
     const isSure = await confirm({
       title: `Send to ${countOf(count, "guest")}?`,
-      message: `${AUDIENCE_NAMES[audience]}, by ${by}. A message cannot be taken back.`,
+      message: `${AUDIENCE_NAMES[audience]}, by ${by}. What has gone out cannot be taken back.`,
       confirmLabel: "Send now",
     });
     if (!isSure) return;
-    const sent = await sendMessage(event.id, input);
-    id.current = randomUUID();
-    if (contentOf(sent) === contentOf(input)) form.reset({ ...typed, subject: "", body: "" });
+    if (read().basis !== begun.basis) {
+      return showToast("The event has just changed. Read the message again first.", "accent");
+    }
+
+    const sent = await findOut(`the message “${input.subject}”`, () =>
+      sendMessage(event.id, input)
+    );
+    const wasThisText = contentOf(sent) === contentOf(input);
+    // Whatever was typed during the wait stays.
+    startAnew(wasThisText && contentOf(read()) === contentOf(begun) ? NO_WORDS : {});
+    if (wasThisText) showToast("The message is on its way");
     else showToast("Your first try had gone out already. The edited text was not sent.", "accent");
     await onSent();
   }
 
-  return { form, channels, recipients, send: useAction(submit, { errorInline: true }) };
+  const send = useAction(submit, { errorInline: true, notDone: "The message was not sent" });
+  useLeaveGuard(
+    !send.isBusy && !isBlank({ subject, body }),
+    { title: "Discard your message?", message: "You began a message under Messages." },
+    draftKey(event.id)
+  );
+  return { form, channels, recipients, send };
 }

@@ -35,9 +35,12 @@ export function InviteForm({ eventId, onInvited }: InviteFormProps): ReactElemen
 
   const invite = useAction(async (invitation: Invitation) => {
     try {
-      const { status } = await inviteMember(eventId, invitation);
+      const { status, mailed } = await inviteMember(eventId, invitation);
       form.reset({ email: "", role: invitation.role });
-      showToast(status === "active" ? "Added to the team" : "Invited. Ask them to sign in.");
+      const done = status === "active" ? "Added to the team." : "Invited.";
+      showToast(
+        `${done} ${mailed ? "A mail is on its way." : "No mail went out, so ask them to sign in."}`
+      );
     } catch (error) {
       form.setError("email", { message: messageOf(error) });
     }
