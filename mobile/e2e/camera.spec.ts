@@ -1,4 +1,5 @@
 import { HOUR } from "@event-organizer/core";
+import { printOf } from "./support/barcodes";
 import { qrPrint, show } from "./support/camera";
 import { expectArrived, expectBanner } from "./support/door";
 import { bodyOf, buyTickets, createEvent, expect, test, underWay } from "./support/fixtures";
@@ -33,7 +34,8 @@ test("only the code that is aimed at counts, and a small phone keeps its camera"
     await expectArrived(phone, "1/4");
   });
 
-  await test.step("a refusal is not hidden by the valid ticket beside it", async () => {
+  await test.step("a resting camera wakes, and a valid ticket does not hide a refusal", async () => {
+    await page.waitForFunction(() => document.querySelector("video")!.paused);
     await show(page, [at(3, -140), at(5, 10)]);
     await expectBanner(phone, "red", "Refunded");
     await page.waitForTimeout(HELD_MS);
@@ -80,4 +82,23 @@ test("a first visit that loses the signal fetches the decoder and the offline co
   await phone.restart(`/events/${event.id}/scan`);
   await phone.holdUp(y.code);
   await expectBanner(phone, "green", "Guest 2");
+});
+
+test("a browser with no frames of the camera's own reads other sellers' formats too", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const formats = ["Code128", "Aztec", "PDF417", "DataMatrix", "QRCode"] as const;
+  const tickets = await buyTickets(server, event, formats.length);
+  await server.context.db.updateTable("events").set({ hasSellerCodes: 1 }).execute();
+  const phone = await newPhone({ as: owner });
+  await phone.context.addInitScript("delete window.MediaStreamTrackProcessor");
+  await phone.openScanner(event);
+  for (const [at, format] of formats.entries()) {
+    if (format === "QRCode") await phone.page.evaluate("delete window.VideoFrame");
+    await show(phone.page, [await printOf(format, tickets[at].code)]);
+    await expectBanner(phone, "green", `Guest ${at + 1}`);
+  }
 });

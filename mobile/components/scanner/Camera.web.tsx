@@ -31,8 +31,8 @@ function Live({ stream, allFormats, torch, onTorch, onFrame }: LiveProps): React
   }, [stream]);
 
   useEffect(() => {
-    if (video.current) return readVideo(video.current, allFormats, onFrame);
-  }, [allFormats, onFrame]);
+    if (video.current && track) return readVideo(video.current, track, allFormats, onFrame);
+  }, [track, allFormats, onFrame]);
 
   useEffect(() => {
     const advanced = [{ torch } as MediaTrackConstraintSet];

@@ -4,6 +4,7 @@ import { keepTrying } from "@/services/keep-trying";
 import { useAppParts } from "@/stores/app-parts";
 import type { SeenCode, Size } from "./aim";
 import type { FrameRequest, Reading } from "./decoder.worker";
+import { openFrames } from "./frames";
 
 const WASM = Asset.fromModule(require("zxing-wasm/reader/zxing_reader.wasm")).uri;
 /** A download that takes longer has hung. */
@@ -43,22 +44,11 @@ export function loadDecoder(): Promise<Worker> {
   return (decoder ??= keepTrying(startWorker));
 }
 
-/** A `VideoFrame` costs no copy, but not every browser has it. */
-async function currentFrame(video: HTMLVideoElement): Promise<FrameRequest["frame"]> {
-  return typeof VideoFrame === "undefined" ? createImageBitmap(video) : new VideoFrame(video);
-}
-
-/** Null where there was no frame to read. A decoder that fails is replaced. */
-async function readFrame(video: HTMLVideoElement, allFormats: boolean): Promise<Reading | null> {
+/** A decoder that fails is replaced. */
+async function readFrame(request: FrameRequest): Promise<Reading | null> {
   const worker = await loadDecoder();
-  const { clientWidth, clientHeight } = video;
-  if (clientWidth * clientHeight === 0) return null;
-  // A video that is starting or ending has none.
-  const frame = await currentFrame(video).catch(() => null);
-  if (!frame) return null;
-  const request: FrameRequest = { frame, aspect: clientWidth / clientHeight, allFormats };
   try {
-    return await ask<Reading>(worker, request, [frame]);
+    return await ask<Reading>(worker, request, [request.frame]);
   } catch {
     worker.terminate();
     decoder = null;
@@ -67,34 +57,39 @@ async function readFrame(video: HTMLVideoElement, allFormats: boolean): Promise<
   }
 }
 
-/** Reads each new frame of the video, as far as it is visible, until the result is called. */
+/** Reads each new frame of the camera that the video shows, until the result is called. */
 export function readVideo(
   video: HTMLVideoElement,
+  track: MediaStreamTrack,
   allFormats: boolean,
   onFrame: (codes: SeenCode[], preview: Size) => void
 ): () => void {
-  let isReading = true;
-  let [isBusy, hasNewFrame] = [false, false];
+  const frames = openFrames(video, track);
+  let isOpen = true;
+  // Not read for each frame, which would lay the page out each time.
+  let aspect = 1;
+  const observer = new ResizeObserver(() => {
+    aspect = Math.max(1, video.clientWidth) / Math.max(1, video.clientHeight);
+  });
+  observer.observe(video);
 
-  async function catchUp(): Promise<void> {
-    isBusy = true;
-    while (isReading && hasNewFrame) {
-      hasNewFrame = false;
-      const reading = await (lastRead = lastRead.then(() => readFrame(video, allFormats)));
-      if (isReading && reading) onFrame(reading.codes, reading.preview);
+  async function readAll(): Promise<void> {
+    while (isOpen) {
+      await loadDecoder();
+      const frame = await frames.next();
+      if (!frame) continue;
+      lastRead = lastRead.then(() => readFrame({ frame, aspect, allFormats }));
+      const reading = await lastRead;
+      if (!isOpen || !reading) continue;
+      frames.rest(reading.isResting);
+      onFrame(reading.codes, reading.preview);
     }
-    isBusy = false;
   }
 
-  function onVideoFrame(): void {
-    if (!isReading) return;
-    video.requestVideoFrameCallback(onVideoFrame);
-    hasNewFrame = true;
-    if (!isBusy) void catchUp();
-  }
-
-  onVideoFrame();
+  void readAll();
   return () => {
-    isReading = false;
+    isOpen = false;
+    observer.disconnect();
+    frames.close();
   };
 }

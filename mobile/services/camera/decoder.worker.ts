@@ -1,9 +1,10 @@
 import { prepareZXingModule, readBarcodes, type ReaderOptions } from "zxing-wasm/reader";
 import type { SeenCode, Size } from "./aim";
+import type { Frame } from "./frames";
 import { hasMoved, thumbnailOf } from "./motion";
 
 export interface FrameRequest {
-  frame: VideoFrame | ImageBitmap;
+  frame: Frame;
   /** The preview's width over its height. It shows the middle of the frame. */
   aspect: number;
   allFormats: boolean;
@@ -12,6 +13,8 @@ export interface FrameRequest {
 export interface Reading {
   codes: SeenCode[];
   preview: Size;
+  /** Nothing has moved for a while, and this frame was not decoded. */
+  isResting: boolean;
 }
 
 type Effort = ReaderOptions & { scale: number };
@@ -45,7 +48,7 @@ const pen = canvas.getContext("2d", { willReadFrequently: true, alpha: false });
 let bytes = new Uint8Array();
 
 /** Without turning the frame into RGB, which costs more than all the rest of a resting camera. */
-async function glanceAt(frame: FrameRequest["frame"]): Promise<Uint8Array | null> {
+async function glanceAt(frame: Frame): Promise<Uint8Array | null> {
   if (frame instanceof ImageBitmap || !frame.format || !frame.visibleRect) return null;
   if (bytes.length !== frame.allocationSize()) bytes = new Uint8Array(frame.allocationSize());
   const [plane] = await frame.copyTo(bytes);
@@ -86,12 +89,13 @@ async function decode(request: FrameRequest, { scale, ...options }: Effort): Pro
       text: isValid ? text : null,
       corners: Object.values(position).map(({ x, y }) => ({ x: x - hidden.x, y: y - hidden.y })),
     }));
-  return { codes, preview };
+  return { codes, preview, isResting: false };
 }
 
 let last: { thumbnail: Uint8Array | null; reading: Reading; at: number } | null = null;
 let turn = 0;
 let triesLeft = 0;
+let movedAt = 0;
 
 /**
  * A picture that moves is decoded every time. Once it is still, each effort gets one more try, and
@@ -103,8 +107,9 @@ async function read(request: FrameRequest): Promise<Reading> {
   if (!last?.thumbnail || !thumbnail || hasMoved(last.thumbnail, thumbnail)) {
     if (triesLeft === 0 && !last?.reading.codes.length) turn = 0;
     triesLeft = EFFORTS.length;
+    movedAt = at;
   } else if (triesLeft === 0 && at - last.at < RESTING_MS) {
-    return last.reading;
+    return { ...last.reading, isResting: at - movedAt > RESTING_MS };
   }
 
   const reading = await decode(request, EFFORTS[turn] ?? QUICK);
