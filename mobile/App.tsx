@@ -11,16 +11,12 @@ import { CrashGuard } from "@/components/common/CrashGuard";
 import { OutcomeHost } from "@/components/common/OutcomeHost";
 import { ToastHost } from "@/components/common/ToastHost";
 import { RootNavigator } from "@/navigation/RootNavigator";
-import { fetchRemainingParts } from "@/services/app-parts";
 import { startOnce, useStartupStore } from "@/services/startup";
 import { useStyles } from "./App.styles";
 
 function Startup(): ReactElement {
   const { stage, failure } = useStartupStore();
   useEffect(startOnce, []);
-  useEffect(() => {
-    if (stage === "ready") void fetchRemainingParts();
-  }, [stage]);
 
   if (failure !== null) {
     return (

@@ -47,7 +47,7 @@ export function SignInScreen(): ReactElement {
           <Button
             key={provider}
             label={`Continue with ${PROVIDER_NAMES[provider]}`}
-            icon={`logo-${provider}`}
+            icon={provider === "apple" ? "logo-apple" : "logo-google"}
             tone="text"
             weight={provider === "apple" ? "filled" : "outlined"}
             busy={busyWith === provider}

@@ -2,21 +2,35 @@
 import { execFileSync } from "node:child_process";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { join, resolve } from "node:path";
+import { join, resolve, sep } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress } from "node:zlib";
 import { generateSW } from "workbox-build";
+import { writeIconFont } from "./icon-font.mjs";
 
 const app = join(import.meta.dirname, "..");
 const [target, outDir] = process.argv.slice(2);
 
-function exportApp(folder, ...flags) {
+function exportApp(folder, flags, env) {
   const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
   execFileSync(process.execPath, [expo, "export", "--output-dir", folder, ...flags], {
     cwd: app,
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, ...env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
+}
+
+/** What the first screen waits for comes beside the app's script, rather than after it has run. */
+async function preloadFirstParts(folder) {
+  const names = await readdir(folder, { recursive: true });
+  const links = names
+    .filter((name) => /(?:worker-|wa-sqlite\.|Ionicons\.)[0-9a-f]{32}\./.test(name))
+    .map(
+      (name) => `<link rel="preload" as="fetch" crossorigin href="/${name.replaceAll(sep, "/")}">`
+    );
+  const path = join(folder, "index.html");
+  const page = await readFile(path, "utf8");
+  await writeFile(path, page.replace("</head>", `${links.join("")}</head>`));
 }
 
 async function addServiceWorker(folder) {
@@ -52,7 +66,10 @@ async function precompress(folder) {
 
 if (target === "web") {
   const folder = outDir ? resolve(process.env.INIT_CWD ?? ".", outDir) : join(app, "dist");
-  exportApp(folder, "--platform", "web");
+  const ICON_FONT = join(app, "assets", "dist", "Ionicons.ttf");
+  await writeIconFont(app, ICON_FONT);
+  exportApp(folder, ["--platform", "web"], { ICON_FONT });
+  await preloadFirstParts(folder);
   await addServiceWorker(folder);
   await precompress(folder);
 } else {
@@ -60,5 +77,5 @@ if (target === "web") {
   const folder = outDir
     ? resolve(process.env.INIT_CWD ?? ".", outDir)
     : join(app, ".expo", "native");
-  exportApp(folder, "--platform", "ios", "--platform", "android", "--no-bytecode");
+  exportApp(folder, ["--platform", "ios", "--platform", "android", "--no-bytecode"]);
 }

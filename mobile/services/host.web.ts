@@ -1,5 +1,6 @@
 import { SECOND } from "@event-organizer/core";
 import { askToKeepStorage, hasFileStorage } from "./browser-storage";
+import { fetchFirstParts, fetchRemainingParts } from "./app-parts";
 import type { Obstacle } from "./host";
 
 /** A reload waits this long for the page before it to let go. */
@@ -57,4 +58,6 @@ export async function claimHost(report: (obstacle: Obstacle) => void): Promise<v
   clearTimeout(timer);
   void askToKeepStorage();
   await takeNewRelease();
+  await fetchFirstParts();
+  void fetchRemainingParts();
 }

@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { type ComponentProps, memo, type ReactElement } from "react";
 import { type Tone, useColors } from "@/theme";
 
+/** Write a name out in full: the web build keeps only the icons that it finds in the source. */
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
 export const ICON_FONT = Ionicons.font;
