@@ -1,27 +1,28 @@
-import type { Admission, Ticket } from "./schemas/tickets";
-import { isStanding, winnerOf } from "./settle";
+import type { Passage, Ticket } from "./schemas/tickets";
+import { isStanding } from "./settle";
+import type { JudgedPassage } from "./visits";
 
 export type ConflictKind = "admittedTwice" | "admittedButRefunded" | "sentAfterRemoval";
 
 export interface Conflict {
   kind: ConflictKind;
-  admission: Admission;
+  passage: Passage;
+  day: string;
 }
 
-export function conflictsOf({
-  admissions,
-  closedAt,
-  closedAfterUse,
-}: Pick<Ticket, "admissions" | "closedAt" | "closedAfterUse">): Conflict[] {
-  const winner = winnerOf(admissions);
+export function conflictsOf(
+  { closedAt, closedAfterUse }: Pick<Ticket, "closedAt" | "closedAfterUse">,
+  passages: readonly JudgedPassage[]
+): Conflict[] {
   const conflicts: Conflict[] = [];
-  for (const admission of admissions) {
-    if (!isStanding(admission)) continue;
-    if (admission !== winner) conflicts.push({ kind: "admittedTwice", admission });
-    if (closedAt !== null && (closedAt <= admission.scannedAt || !closedAfterUse)) {
-      conflicts.push({ kind: "admittedButRefunded", admission });
-    }
-    if (admission.afterRemoval) conflicts.push({ kind: "sentAfterRemoval", admission });
+  for (const { passage, day, isRepeat } of passages) {
+    if (!isStanding(passage)) continue;
+    const add = (kind: ConflictKind): number => conflicts.push({ kind, passage, day });
+    const wasClosedUnaware =
+      closedAt !== null && (closedAt <= passage.scannedAt || !closedAfterUse);
+    if (isRepeat) add("admittedTwice");
+    if (wasClosedUnaware && passage.direction === "in") add("admittedButRefunded");
+    if (passage.afterRemoval) add("sentAfterRemoval");
   }
   return conflicts;
 }

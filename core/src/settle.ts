@@ -1,93 +1,112 @@
+import type { Entry } from "./entry";
 import { MINUTE } from "./limits";
-import type { Admission, ScanResult, Ticket, TicketStatus } from "./schemas/tickets";
+import type { Passage, Ticket, TicketStatus } from "./schemas/tickets";
 
 // Instants here are all UTC with milliseconds, so they compare as text.
 
 export const UNDO_WINDOW_MS = 10 * MINUTE;
 
-type Settleable = Pick<Ticket, "status" | "admissions">;
-export type Settlement = Pick<Ticket, "status" | "checkedInAt" | "checkedInBy">;
+export type ClosedStatus = "refunded" | "void";
+export type TicketState = Pick<
+  Ticket,
+  "status" | "checkedInAt" | "checkedInBy" | "admissions" | "exits"
+>;
 
-export interface Undo {
-  scanId: string;
-  undoneAt: string;
-}
-
-export function isClosed(status: TicketStatus): status is "refunded" | "void" {
+export function isClosed(status: TicketStatus): status is ClosedStatus {
   return status === "refunded" || status === "void";
 }
 
-export function isStanding(admission: Admission): boolean {
-  return admission.undoneAt === null;
+export function isStanding(passage: Passage): boolean {
+  return passage.undoneAt === null;
 }
 
-export function compareAdmissions(a: Admission, b: Admission): number {
+/** The log's order, which is the same wherever and whenever the entries arrive. */
+export function comparePassages(a: Passage, b: Passage): number {
   if (a.scannedAt !== b.scannedAt) return a.scannedAt < b.scannedAt ? -1 : 1;
+  if (a.madeAt !== b.madeAt) return a.madeAt < b.madeAt ? -1 : 1;
   if (a.id === b.id) return 0;
   return a.id < b.id ? -1 : 1;
 }
 
-export function winnerOf(admissions: readonly Admission[]): Admission | null {
-  let winner: Admission | null = null;
-  for (const admission of admissions) {
-    if (isStanding(admission) && (!winner || compareAdmissions(admission, winner) < 0)) {
-      winner = admission;
-    }
-  }
-  return winner;
+/** The ticket's check-in: the first of its admissions that stands. */
+export function winnerOf(admissions: readonly Passage[]): Passage | null {
+  return admissions.find(isStanding) ?? null;
 }
 
-export function settleTicket({ status, admissions }: Settleable): Settlement {
-  const winner = winnerOf(admissions);
-  const openStatus = winner ? "used" : "valid";
+/** Admissions and exits together, oldest first. */
+export function passagesOf({ admissions, exits }: Pick<Ticket, "admissions" | "exits">): Passage[] {
+  return exits.length === 0 ? admissions : [...admissions, ...exits].sort(comparePassages);
+}
+
+/** Of two undos of one passage the earlier stands. */
+function undoTimes(entries: readonly Entry[]): Map<string | null, string> {
+  const times = new Map<string | null, string>();
+  for (const { kind, undoes, countsAt } of entries) {
+    const earlier = times.get(undoes);
+    if (kind === "undo" && !(earlier && earlier < countsAt)) times.set(undoes, countsAt);
+  }
+  return times;
+}
+
+/**
+ * A ticket's state, from how the office closed it, if it did, and the log's entries for its code in
+ * any order. Phone and server both call this, so that equal entries give equal tickets.
+ */
+export function settleTicket(
+  closedAs: ClosedStatus | null,
+  entries: readonly Entry[]
+): TicketState {
+  const state: TicketState = {
+    status: closedAs ?? "valid",
+    checkedInAt: null,
+    checkedInBy: null,
+    admissions: [],
+    exits: [],
+  };
+  if (entries.length === 0) return state;
+
+  const undoneAt = undoTimes(entries);
+  for (const entry of entries) {
+    const { id, kind: direction } = entry;
+    if (entry.refusal !== null || (direction !== "in" && direction !== "out")) continue;
+    (direction === "in" ? state.admissions : state.exits).push({
+      id,
+      direction,
+      scannedAt: entry.countsAt,
+      madeAt: entry.madeAt,
+      deviceId: entry.deviceId,
+      doorName: entry.doorName,
+      userId: entry.userId,
+      manual: entry.manual,
+      undoneAt: undoneAt.get(id) ?? null,
+      afterRemoval: entry.afterRemoval,
+      unverified: entry.unverified,
+    });
+  }
+  state.exits.sort(comparePassages);
+  const winner = winnerOf(state.admissions.sort(comparePassages));
+  if (!winner) return state;
+  const status = closedAs ?? "used";
+  return { ...state, status, checkedInAt: winner.scannedAt, checkedInBy: winner.userId };
+}
+
+export type Counts = Record<"total" | "sold" | "arrived", number>;
+
+/** What a ticket of this status adds to its type's counters. Null is no ticket. */
+export function countsOf(status: TicketStatus | null): Counts {
   return {
-    status: isClosed(status) ? status : openStatus,
-    checkedInAt: winner?.scannedAt ?? null,
-    checkedInBy: winner?.userId ?? null,
+    total: Number(status !== null),
+    sold: Number(status !== null && !isClosed(status)),
+    arrived: Number(status === "used"),
   };
 }
 
-/** The day is not judged again: that guest is already inside. */
-export function settleAdmission(
-  ticket: Pick<Ticket, "closedAt" | "admissions"> | null,
-  admission: Admission
-): ScanResult {
-  if (!ticket) return "unknown";
-  if (ticket.closedAt !== null && ticket.closedAt <= admission.scannedAt) return "refunded";
-  const winner = winnerOf(ticket.admissions);
-  return winner && compareAdmissions(winner, admission) < 0 ? "used" : "ok";
-}
-
-/** The union, oldest first. For an id in both, `known` wins; of two undos the earlier stands. */
-export function mergeAdmissions(
-  known: readonly Admission[],
-  added: readonly Admission[],
-  undos: readonly Undo[]
-): Admission[] {
-  const byId = new Map([...added, ...known].map((admission) => [admission.id, admission]));
-  for (const { scanId, undoneAt } of undos) {
-    const admission = byId.get(scanId);
-    if (admission && (admission.undoneAt === null || undoneAt < admission.undoneAt)) {
-      byId.set(scanId, { ...admission, undoneAt });
-    }
-  }
-  return [...byId.values()].sort(compareAdmissions);
-}
-
-export function isInUndoWindow(admission: Admission, undoneAt: string): boolean {
+/** Ten minutes, or any time for what a former member sent. */
+export function isInUndoWindow(
+  passage: Pick<Passage, "scannedAt" | "afterRemoval">,
+  undoneAt: string
+): boolean {
   return (
-    admission.afterRemoval ||
-    Date.parse(undoneAt) - Date.parse(admission.scannedAt) <= UNDO_WINDOW_MS
-  );
-}
-
-/** What a phone offers to undo: the winner for ten minutes, a former member's at any time. */
-export function undoableAdmissions(admissions: readonly Admission[], now: string): Admission[] {
-  const winner = winnerOf(admissions);
-  return admissions.filter(
-    (admission) =>
-      isStanding(admission) &&
-      (admission === winner || admission.afterRemoval) &&
-      isInUndoWindow(admission, now)
+    passage.afterRemoval || Date.parse(undoneAt) - Date.parse(passage.scannedAt) <= UNDO_WINDOW_MS
   );
 }

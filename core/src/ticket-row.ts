@@ -1,14 +1,13 @@
-import type { Ticket, TicketRow } from "./schemas/tickets";
-import { isClosed, settleTicket } from "./settle";
+import type { Entry } from "./entry";
+import { may, type Role } from "./roles";
+import type { Ticket, TicketRow, TicketSource } from "./schemas/tickets";
+import { type ClosedStatus, isClosed, settleTicket } from "./settle";
 
-export const ROW_FLAGS = { telegramLinked: 1, paid: 2, refundable: 4, closedAfterUse: 8 } as const;
+const FLAGS = { telegramLinked: 1, paid: 2, refundable: 4, closedAfterUse: 8 } as const;
 
-/**
- * The feed's compact form, which is also how a phone stores a ticket. Nothing is lost in it.
- * The two amounts and the admissions come last, so that they can be stored apart from the rest.
- */
+/** What the office decides of a ticket, as the ticket list carries it and a phone stores it. */
 export function packTicket(ticket: Ticket): TicketRow {
-  return [
+  const row: TicketRow = [
     ticket.id,
     ticket.code,
     ticket.guestId,
@@ -19,26 +18,29 @@ export function packTicket(ticket: Ticket): TicketRow {
     ticket.source,
     ticket.currency,
     ticket.issuedAt,
-    (ticket.telegramLinked ? ROW_FLAGS.telegramLinked : 0) |
-      (ticket.paid ? ROW_FLAGS.paid : 0) |
-      (ticket.refundable ? ROW_FLAGS.refundable : 0) |
-      (ticket.closedAfterUse ? ROW_FLAGS.closedAfterUse : 0),
+    (ticket.telegramLinked ? FLAGS.telegramLinked : 0) |
+      (ticket.paid ? FLAGS.paid : 0) |
+      (ticket.refundable ? FLAGS.refundable : 0) |
+      (ticket.closedAfterUse ? FLAGS.closedAfterUse : 0),
     isClosed(ticket.status) ? ticket.status : null,
     ticket.closedAt,
     ticket.replacesTicketId,
     ticket.amountPaidMinor,
     ticket.paymentRef,
-    ticket.admissions,
   ];
+  if (ticket.guestNote !== null) row.push(ticket.guestNote);
+  return row;
 }
 
-export function unpackTicket(row: TicketRow, eventId: string): Ticket {
+/** A way of closing that a later version adds must not open the door. */
+function readClosing(status: string | null): ClosedStatus | null {
+  return status === null || status === "refunded" ? status : "void";
+}
+
+/** The whole ticket, from its row in the list and its entries in the door log. */
+export function unpackTicket(row: TicketRow, eventId: string, entries: readonly Entry[]): Ticket {
   const flags = row[10];
-  const admissions = row[16];
-  const { status, checkedInAt, checkedInBy } = settleTicket({
-    status: row[11] ?? "valid",
-    admissions,
-  });
+  const state = settleTicket(readClosing(row[11]), entries);
   return {
     id: row[0],
     eventId,
@@ -47,26 +49,28 @@ export function unpackTicket(row: TicketRow, eventId: string): Ticket {
     guestName: row[3],
     guestEmail: row[4],
     guestPhone: row[5],
+    guestNote: row[16] ?? null,
     ticketTypeId: row[6],
-    source: row[7],
+    source: row[7] as TicketSource,
     amountPaidMinor: row[14],
     currency: row[8],
     paymentRef: row[15],
     issuedAt: row[9],
-    telegramLinked: (flags & ROW_FLAGS.telegramLinked) !== 0,
-    paid: (flags & ROW_FLAGS.paid) !== 0,
-    refundable: (flags & ROW_FLAGS.refundable) !== 0,
-    closedAfterUse: (flags & ROW_FLAGS.closedAfterUse) !== 0,
+    telegramLinked: (flags & FLAGS.telegramLinked) !== 0,
+    paid: (flags & FLAGS.paid) !== 0,
+    refundable: (flags & FLAGS.refundable) !== 0,
+    closedAfterUse: (flags & FLAGS.closedAfterUse) !== 0,
     closedAt: row[12],
     replacesTicketId: row[13],
-    admissions,
-    status,
-    checkedInAt,
-    checkedInBy,
+    status: state.status,
+    checkedInAt: state.checkedInAt,
+    checkedInBy: state.checkedInBy,
+    admissions: state.admissions,
+    exits: state.exits,
   };
 }
 
-/** Door staff get no amounts, because the rows would add up to the revenue. */
-export function withoutAmounts<T extends Ticket>(ticket: T): T {
-  return { ...ticket, amountPaidMinor: null, paymentRef: null };
+/** Door staff get no amounts, because the tickets would add up to the revenue. */
+export function asSeenBy<T extends Ticket>(role: Role, ticket: T): T {
+  return may(role, "seeFigures") ? ticket : { ...ticket, amountPaidMinor: null, paymentRef: null };
 }

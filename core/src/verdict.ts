@@ -1,24 +1,39 @@
-import { type EventDay, openDays } from "./days";
-import type { ScanResult, TicketStatus } from "./schemas/tickets";
+import { openDays } from "./days";
+import type { Event } from "./schemas/events";
+import type { Direction, ScanResult, Ticket } from "./schemas/tickets";
 import { isClosed } from "./settle";
+import {
+  allowsAdmission,
+  dayOfAdmission,
+  type EventRules,
+  judgePassages,
+  rulesOf,
+  type VisitedTicket,
+} from "./visits";
 
-interface JudgedEvent {
-  days: readonly EventDay[];
-  ticketTypes: readonly { id: string; validDates: readonly string[] }[];
+export interface Gate {
+  direction?: Direction;
+  /** The ticket types that this door takes, if not all. */
+  entrance?: readonly string[] | null;
 }
 
-export function validDays(event: JudgedEvent, ticketTypeId: string): readonly EventDay[] {
-  const dates = event.ticketTypes.find((type) => type.id === ticketTypeId)?.validDates;
-  return dates?.length ? event.days.filter((day) => dates.includes(day.date)) : event.days;
-}
-
+/** What a door shows. It takes the new scan as the ticket's last, whatever the others' times. */
 export function verdictFor(
-  ticket: { status: TicketStatus; ticketTypeId: string } | null,
-  event: JudgedEvent,
-  scannedAt: string
+  ticket: (VisitedTicket & Pick<Ticket, "status">) | null,
+  event: EventRules & Pick<Event, "status">,
+  at: string,
+  { direction = "in", entrance }: Gate = {}
 ): ScanResult {
   if (!ticket) return "unknown";
+  if (event.status === "cancelled") return "cancelled";
   if (isClosed(ticket.status)) return "refunded";
-  if (openDays(validDays(event, ticket.ticketTypeId), scannedAt).length === 0) return "wrongDay";
-  return ticket.status === "used" ? "used" : "ok";
+  // The door that let this guest in may be offline.
+  if (direction === "out") return "ok";
+
+  const { ticketTypeId } = ticket;
+  const rules = rulesOf(event, ticketTypeId);
+  if (openDays(rules.days, at).length === 0) return "wrongDay";
+  if (entrance && !entrance.includes(ticketTypeId)) return "wrongDoor";
+  const { visits } = judgePassages(ticket, event);
+  return allowsAdmission(rules, visits, dayOfAdmission(event, ticketTypeId, at)) ? "ok" : "used";
 }

@@ -4,10 +4,12 @@ import {
   eventInputSchema,
   guestInputSchema,
   packTicket,
+  settleTicket,
   ticketRowSchema,
   unpackTicket,
   uploadSchema,
 } from "../src";
+import { entry } from "./entries";
 import { CLUB } from "./events";
 
 const wave = { priceMinor: 2000, currency: "EUR" };
@@ -73,15 +75,7 @@ test("a malformed scan is kept under its id, beside the good ones", () => {
 });
 
 test("the compact row loses nothing", () => {
-  const admission = {
-    id: "scan",
-    scannedAt: CLUB.startsAt,
-    deviceId: "door",
-    userId: "user",
-    manual: true,
-    undoneAt: null,
-    afterRemoval: false,
-  };
+  const entries = [entry("scan", "in", CLUB.startsAt)];
   const ticket = {
     id: "ticket",
     eventId: "event",
@@ -92,10 +86,7 @@ test("the compact row loses nothing", () => {
     amountPaidMinor: 850,
     currency: "EUR",
     paymentRef: "payment",
-    status: "refunded",
     replacesTicketId: "old",
-    checkedInAt: CLUB.startsAt,
-    checkedInBy: "user",
     issuedAt: "2027-06-01T00:00:00.000Z",
     guestName: "Ana",
     guestEmail: "ana@example.com",
@@ -105,7 +96,8 @@ test("the compact row loses nothing", () => {
     refundable: false,
     closedAt: CLUB.endsAt,
     closedAfterUse: true,
-    admissions: [admission],
+    guestNote: "Plus one",
+    ...settleTicket("refunded", entries),
   };
-  expect(unpackTicket(ticketRowSchema.parse(packTicket(ticket)), "event")).toEqual(ticket);
+  expect(unpackTicket(ticketRowSchema.parse(packTicket(ticket)), "event", entries)).toEqual(ticket);
 });

@@ -4,34 +4,31 @@ import { rememberTicket } from "./actions/remember-ticket";
 import { scan } from "./actions/scan";
 import { undo } from "./actions/undo";
 import type { Engine } from "./engine";
-import type { Clock, Sql } from "./ports";
+import type { DoorPorts, Sql } from "./ports";
 import { Database, PRIORITY } from "./store/database";
+import { Entrances } from "./store/entrances";
 import { Events } from "./store/events";
 import { Phone } from "./store/phone";
+import { discardQueue } from "./store/queue";
+import { tidyUp } from "./store/tidy-up";
 import { dropEvent } from "./sync/event-list";
 import { Sync } from "./sync/sync";
 import type { Door } from "./types";
+import { ticketByCode } from "./views/answering";
 import { markConflictsSeen, readConflicts } from "./views/conflicts";
 import { readGuests, searchGuests } from "./views/guests";
-import { readHistory, readRejectedUndos } from "./views/history";
+import { markRejectedUndosSeen, readHistory, readRejectedUndos } from "./views/history";
 import { StateView } from "./views/state";
 
-export interface DoorPorts {
-  sql: Sql;
-  clock: Clock;
-  /** Unique across phones, and at most 64 characters. */
-  newId(): string;
-}
-
-export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> {
-  const database = await Database.open(sql);
+export async function openDoor(ports: DoorPorts): Promise<Door> {
+  const database = await Database.open(ports.sql);
   const engine: Engine = {
     database,
-    phone: await Phone.load(database, clock, newId),
+    phone: await Phone.load(database, ports),
     events: await database.alone(PRIORITY.screen, Events.load),
-    clock,
-    newId,
-    ticketsAhead: new Map(),
+    entrances: await database.alone(PRIORITY.screen, Entrances.load),
+    clock: ports.clock,
+    newId: ports.newId,
     announce: (change) => state.announce(change),
   };
   const sync = new Sync(engine);
@@ -53,6 +50,8 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
   };
   state.announce("status");
   await state.settled();
+  // What a migration or a killed app left undone. If it fails, the next change of events tries again.
+  tidyUp(engine).catch(() => {});
 
   return {
     getState: () => state.get(),
@@ -84,6 +83,17 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
       await publish("status");
     },
 
+    async limitEntrance(eventId, ticketTypeIds) {
+      await database.write(PRIORITY.screen, (tx) =>
+        engine.entrances.save(tx, eventId, ticketTypeIds)
+      );
+      await publish("status");
+    },
+    async discardQueue(eventId) {
+      await database.write(PRIORITY.screen, (tx) => discardQueue(tx, eventId));
+      await publish("records");
+    },
+
     async refreshEvents() {
       await sync.refreshEvents();
       await state.settled();
@@ -92,6 +102,7 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
       await database.write(PRIORITY.screen, (tx) => engine.events.save(tx, event));
       sync.eventsChanged();
       await publish("status");
+      await tidyUp(engine);
     },
     async dropEvent(eventId) {
       await dropEvent(engine, eventId);
@@ -102,26 +113,39 @@ export async function openDoor({ sql, clock, newId }: DoorPorts): Promise<Door> 
       await publish("records");
     },
 
-    async scan(eventId, input, { manual = false } = {}) {
-      const outcome = await scan(engine, eventId, input, manual);
+    async scan(eventId, input, options) {
+      const { followed, freshness } = sync.status();
+      const isCatchingUp = followed === eventId && freshness === "behind";
+      const outcome = await scan(engine, eventId, input, { ...options, isCatchingUp });
       if (outcome.kind === "verdict") {
         sync.queued();
         state.announceScan();
       }
       return outcome;
     },
-    async undo({ eventId, code }, admission) {
-      await undo(engine, eventId, code, admission.id);
+    async recheck(eventId, input) {
+      if (sync.status().followed !== eventId || !(await sync.askFeed())) return "unanswered";
+      return (await read((sql) => ticketByCode(engine, sql, eventId, input)))
+        ? "arrived"
+        : "absent";
+    },
+    async undo({ eventId, code }, passage) {
+      await undo(engine, eventId, code, passage.id);
       sync.queued();
       await publish("records");
     },
 
+    ticket: (eventId, input) => read((sql) => ticketByCode(engine, sql, eventId, input)),
     searchGuests: (eventId, search) => read((sql) => searchGuests(engine, sql, eventId, search)),
     guest: async (eventId, guestId) =>
       (await read((sql) => readGuests(engine, sql, eventId, [guestId])))[0] ?? null,
     history: (eventId, page = {}) => read((sql) => readHistory(engine, sql, eventId, page)),
     rejectedUndos: (eventId) => read((sql) => readRejectedUndos(engine, sql, eventId)),
-    conflicts: (eventId) => read((sql) => readConflicts(engine, sql, eventId)),
+    async markRejectedUndosSeen(eventId) {
+      await database.write(PRIORITY.screen, (tx) => markRejectedUndosSeen(tx, eventId));
+      await publish("status");
+    },
+    conflicts: (eventId, page = {}) => read((sql) => readConflicts(engine, sql, eventId, page)),
     async markConflictsSeen(eventId) {
       await database.write(PRIORITY.screen, (tx) => markConflictsSeen(tx, eventId));
       await publish("status");

@@ -1,4 +1,4 @@
-import type { Bulletin, Event, FeedQuery, Receipt, RowFeed, Upload } from "@event-organizer/core";
+import type { Event, FeedPage, FeedQuery, Receipt, Upload } from "@event-organizer/core";
 
 export type SqlValue = string | number | null;
 
@@ -13,14 +13,12 @@ export interface Sql {
   query<Row = never>(statement: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
-export type PageRequest = Omit<FeedQuery, "format" | "brief">;
+export type PageRequest = Omit<FeedQuery, "format">;
 
 /** The server, as one signed-in user. Every failure is an `ApiFailure`. */
 export interface DoorApi {
   listEvents(signal: AbortSignal): Promise<Event[]>;
-  readFeed(eventId: string, request: PageRequest, signal: AbortSignal): Promise<RowFeed>;
-  /** The same call, for a phone that holds the page before. */
-  readNews(eventId: string, request: PageRequest, signal: AbortSignal): Promise<RowFeed | Bulletin>;
+  readFeed(eventId: string, request: PageRequest, signal: AbortSignal): Promise<FeedPage>;
   sendScans(eventId: string, upload: Upload, signal: AbortSignal): Promise<Receipt>;
 }
 
@@ -43,3 +41,12 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+export interface DoorPorts {
+  sql: Sql;
+  clock: Clock;
+  /** Unique across phones, and at most 64 characters. */
+  newId(): string;
+  /** Something of this phone that no backup carries to another. */
+  installId?: string | null;
+}

@@ -1,24 +1,31 @@
 import type {
-  Admission,
   Conflict,
+  ConflictKind,
+  Direction,
   DoorStatus,
   Event,
   GuestFilter,
-  Member,
-  ScanRejection,
+  Passage,
+  Rejection,
   ScanResult,
+  Team,
   Ticket,
-  UndoRejection,
 } from "@event-organizer/core";
 import type { DoorApi } from "./ports";
 
-// Every `Ticket` here is the server's, merged with this phone's own admissions and undos.
+// Every `Ticket` here is settled with all the entries that this phone holds, sent or not.
+
+export interface ScanOptions {
+  manual?: boolean;
+  direction?: Direction;
+}
 
 export type ScanOutcome =
   /** Committed and queued. `ticket` is as it stands after the scan. */
   | {
       kind: "verdict";
       result: ScanResult;
+      direction: Direction;
       scanId: string;
       scannedAt: string;
       ticket: Ticket | null;
@@ -36,13 +43,14 @@ export interface HistoryEntry {
   position: number;
   code: string;
   scannedAt: string;
+  direction: Direction;
   manual: boolean;
   /** What the banner showed. */
   shown: ScanResult;
   /** As it stands now. A green that lost to an earlier admission is `used`. */
   result: ScanResult;
   delivery: "pending" | "sent" | "rejected";
-  rejection: ScanRejection | null;
+  rejection: Rejection | null;
   undoneAt: string | null;
   ticket: Ticket | null;
 }
@@ -50,7 +58,7 @@ export interface HistoryEntry {
 export interface RejectedUndo {
   scanId: string;
   undoneAt: string;
-  rejection: UndoRejection;
+  rejection: Rejection;
   ticket: Ticket | null;
 }
 
@@ -58,6 +66,13 @@ export interface TicketConflicts {
   ticket: Ticket;
   conflicts: Conflict[];
   isNew: boolean;
+}
+
+export interface ConflictPage {
+  /** Only tickets that have a conflict of this kind. */
+  kind?: ConflictKind;
+  offset?: number;
+  limit?: number;
 }
 
 export interface LocalGuest {
@@ -84,28 +99,52 @@ export interface LocalGuestPage {
 
 export interface Queue {
   eventId: string;
-  /** Kept with the queue, which can outlive the event on this phone. */
-  title: string;
-  /** Scans, and the signed-in user's undos. */
+  /** Null once the user has changed, unless the event is the new user's too. */
+  title: string | null;
+  /** Entries that the server has not confirmed. */
   pending: number;
+  /** Those of them that are another person's undos, made before the phone had that person's key. */
+  awaitingAuthor: number;
   /** Why the server refuses the whole queue. It is kept and tried again. */
   parked: "not_member" | "not_found" | null;
+}
+
+/**
+ * `current`: both streams were read to their end just now. `behind`: the server has said that there
+ * is more. `unknown`: no answer lately.
+ */
+export type Freshness = "current" | "behind" | "unknown";
+
+/** A day of a several-day event. A ticket that admits once and was used earlier is in neither count. */
+export interface DayCounts {
+  date: string;
+  admitted: number;
+  valid: number;
 }
 
 export interface OpenEvent {
   eventId: string;
   /** A whole list is on the phone. It stays true while a fresh one downloads. */
   ready: boolean;
-  /** The download under way, if there is one. */
+  freshness: Freshness;
+  /** How far the phone is, while it is known to lack tickets. */
   download: { loaded: number; total: number } | null;
   /** When the list last caught up with the server. */
   listTime: string | null;
   sold: number;
   arrived: number;
+  today: DayCounts | null;
+  /** These two are for today where there is one. `inside` is null at an event without re-entry. */
+  inside: number | null;
+  admittedByDevice: Record<string, number>;
+  /** The ticket types that this phone takes, if not all. */
+  entrance: string[] | null;
   /** Tickets in conflict, and those of them that have changed since `markConflictsSeen`. */
   conflicts: number;
   newConflicts: number;
-  members: Member[];
+  /** Undos that the server has refused since `markRejectedUndosSeen`. */
+  newRejectedUndos: number;
+  members: Team["members"];
   doors: DoorStatus[];
 }
 
@@ -114,9 +153,12 @@ export interface DoorState {
   deviceName: string | null;
   /** Null until this user's events have been loaded once. */
   events: Event[] | null;
-  /** From the last call. `failing`: the server refuses, or the phone cannot store its reply. */
-  link: "unknown" | "online" | "offline" | "failing";
-  /** The cause, while the link is `offline` or `failing`. */
+  /**
+   * From the last call. `failing`: the server refuses, or the phone cannot store its reply.
+   * `outdated`: the server takes this app's uploads, but no longer serves its feed.
+   */
+  link: "unknown" | "online" | "offline" | "failing" | "outdated";
+  /** The cause, while the link is in one of the last three states. */
   linkProblem: string | null;
   /** The server's time less the phone's. */
   clockOffsetMs: number;
@@ -143,6 +185,10 @@ export interface Door {
   /** Wipes the events and ticket copies. The queue stays. */
   signOut(): Promise<void>;
   nameDevice(name: string): Promise<void>;
+  /** Makes this phone take only these ticket types, or with null all. */
+  limitEntrance(eventId: string, ticketTypeIds: string[] | null): Promise<void>;
+  /** Gives up the queue of an event that the server no longer has. */
+  discardQueue(eventId: string): Promise<void>;
 
   /** Loads the user's events, and drops those that are gone. A failure keeps the stored ones. */
   refreshEvents(): Promise<void>;
@@ -150,21 +196,26 @@ export interface Door {
   rememberEvent(event: Event): Promise<void>;
   /** Drops an event and its ticket copy. Its queue stays. */
   dropEvent(eventId: string): Promise<void>;
-  /** Puts a ticket that was just issued or refunded into the copy, ahead of the feed. */
+  /** Puts a ticket that was just issued or closed into the list, before the feed brings it. */
   rememberTicket(ticket: Ticket): Promise<void>;
 
   /** Never throws, and never waits for the network. */
-  scan(eventId: string, input: string, options?: { manual?: boolean }): Promise<ScanOutcome>;
+  scan(eventId: string, input: string, options?: ScanOptions): Promise<ScanOutcome>;
+  /** After an unknown code: has the sync loop ask the feed at once, and says what came of it. */
+  recheck(eventId: string, input: string): Promise<"absent" | "arrived" | "unanswered">;
   /** Throws an error fit to show when the role or the time does not allow it. */
-  undo(ticket: Pick<Ticket, "eventId" | "code">, admission: Pick<Admission, "id">): Promise<void>;
+  undo(ticket: Pick<Ticket, "eventId" | "code">, passage: Pick<Passage, "id">): Promise<void>;
 
+  /** A lookup that records nothing. */
+  ticket(eventId: string, input: string): Promise<Ticket | null>;
   searchGuests(eventId: string, search: GuestSearch): Promise<LocalGuestPage>;
   guest(eventId: string, guestId: string): Promise<LocalGuest | null>;
   /** This phone's scans, newest first. */
   history(eventId: string, page?: { before?: number; limit?: number }): Promise<HistoryEntry[]>;
   rejectedUndos(eventId: string): Promise<RejectedUndo[]>;
+  markRejectedUndosSeen(eventId: string): Promise<void>;
   /** New ones first, then the latest. */
-  conflicts(eventId: string): Promise<TicketConflicts[]>;
+  conflicts(eventId: string, page?: ConflictPage): Promise<TicketConflicts[]>;
   markConflictsSeen(eventId: string): Promise<void>;
 
   /** Starts the sync loop. Without it, nothing is sent or fetched except by the two rounds below. */

@@ -4,6 +4,9 @@ import { buyTickets } from "../../server/tests/support/builders";
 import { bodyOf } from "../../server/tests/support/caller";
 import { backUp } from "./support/backup";
 import { at, startNight } from "./support/night";
+import { LINKS } from "./support/phone";
+
+const ticketIn = async (feed, { id }) => (await feed()).tickets.find((ticket) => ticket.id === id);
 
 test.each(["earlier", "later"])("two doors agree when the %s one syncs first", async (first) => {
   const { server, event, tickets, phone } = await startNight();
@@ -56,6 +59,30 @@ test("a conflict that was seen is new again when a third door joins it", async (
   expect((await a.state()).open).toMatchObject({ conflicts: 1, newConflicts: 1 });
 });
 
+test("check-ins and conflicts keep the name that their door had", async () => {
+  const { event, tickets, phone } = await startNight();
+  const [a, b] = [await phone(), await phone()];
+  await a.door.nameDevice("North gate");
+  for (const door of [a, b]) await door.verdict(event, tickets[0]);
+  await a.door.nameDevice("Cloakroom");
+  for (const door of [a, b]) await door.sync(event);
+  const [{ ticket }] = await b.door.conflicts(event.id);
+  expect(ticket.admissions.map(({ doorName }) => doorName).sort()).toEqual(["North gate", null]);
+});
+
+test("conflicts come in pages, the latest first", async () => {
+  const { server, event, tickets, phone } = await startNight();
+  const [a, b] = [await phone(), await phone()];
+  for (const ticket of tickets) {
+    server.clock.advance(MINUTE);
+    for (const door of [a, b]) await door.verdict(event, ticket);
+  }
+  for (const door of [a, b]) await door.sync(event);
+  const page = await b.door.conflicts(event.id, { offset: 1, limit: 2 });
+  expect(page.map(({ ticket }) => ticket.guestName)).toEqual(["Guest 4", "Guest 3"]);
+  expect(await b.door.conflicts(event.id, { kind: "sentAfterRemoval" })).toEqual([]);
+});
+
 describe("undo", () => {
   test("works offline, is measured by when it was made, and lets the ticket in again", async () => {
     const { server, event, tickets, phone, feed } = await startNight();
@@ -68,7 +95,7 @@ describe("undo", () => {
     server.clock.set(at("01:00"));
     expect(await a.verdict(event, ticket)).toBe("ok");
     await a.sync(event);
-    expect((await feed()).tickets[0]).toMatchObject({
+    expect(await ticketIn(feed, tickets[0])).toMatchObject({
       checkedInAt: at("01:00"),
       admissions: [{ manual: true, undoneAt: at("22:10") }, { undoneAt: null }],
     });
@@ -99,6 +126,26 @@ describe("undo", () => {
     expect(await a.door.rejectedUndos(event.id)).toMatchObject([
       { scanId, rejection: "forbidden" },
     ]);
+    expect((await a.state()).open.newRejectedUndos).toBe(1);
+    await a.door.markRejectedUndosSeen(event.id);
+    expect((await a.state()).open.newRejectedUndos).toBe(0);
+  });
+
+  test.each([0, 1])("takes back either of two doors' admissions (%i)", async (which) => {
+    const { server, event, tickets, phone, feed } = await startNight();
+    const doors = [await phone(), await phone()];
+    const scans = [];
+    for (const { door } of doors) {
+      server.clock.advance(MINUTE);
+      scans.push(await door.scan(event.id, tickets[0].code));
+    }
+    for (const door of [...doors, doors[0]]) await door.sync(event);
+    await doors[0].door.undo(scans[0].ticket, { id: scans[which].scanId });
+    await doors[0].sync(event);
+    expect(await doors[0].conflicts(event)).toEqual([]);
+    expect(await ticketIn(feed, tickets[0])).toMatchObject({
+      checkedInAt: scans[1 - which].scannedAt,
+    });
   });
 });
 
@@ -114,8 +161,42 @@ describe("a server restored from a backup", () => {
     for (let sale = 0; sale < 5; sale++) await buyTickets(server, event, 1);
     expect(await serverScans()).toEqual([]);
     await a.sync(event);
-    expect((await serverScans()).map(({ shown }) => shown).sort()).toEqual(["ok", "used"]);
+    expect((await serverScans()).map(({ refusal }) => refusal ?? "ok").sort()).toEqual([
+      "ok",
+      "used",
+    ]);
     expect([await a.count(), await a.pending()]).toEqual(["1/10", 0]);
+  });
+
+  test("gets back a scan whose receipt was lost, though the log had named it", async () => {
+    const { server, event, tickets, phone, serverScans } = await startNight({ storage: "file" });
+    const a = await phone();
+    await a.door.upload();
+    const restore = backUp(server);
+    await a.verdict(event, tickets[0]);
+    a.link = LINKS.losingReplies;
+    await expect(a.door.upload()).rejects.toThrow("cannot be reached");
+    a.link = LINKS.up;
+    await a.door.download(event.id);
+    expect(await a.pending()).toBe(0);
+    await restore();
+    await a.sync(event);
+    expect([await a.count(), (await serverScans()).length]).toEqual(["1/5", 1]);
+  });
+
+  test("makes a phone forget another door's entry only once the log has been read again", async () => {
+    const { server, event, tickets, phone } = await startNight({ storage: "file" });
+    const [a, lost] = [await phone(), await phone()];
+    const restore = backUp(server);
+    await lost.verdict(event, tickets[0]);
+    await lost.sync(event);
+    await a.sync(event);
+    await restore();
+    a.link = LINKS.cutAfter(1);
+    await expect(a.door.download(event.id)).rejects.toThrow("cannot be reached");
+    expect(await a.count()).toBe("1/5");
+    await a.sync(event);
+    expect(await a.count()).toBe("0/5");
   });
 
   test("takes back a refund that the phone had applied ahead of the feed", async () => {
@@ -166,6 +247,8 @@ describe("a server restored from a backup", () => {
     await a.door.download(event.id);
     expect(await a.count()).toBe("0/5");
     await a.sync(event);
-    expect((await feed()).tickets[0].admissions).toMatchObject([{ undoneAt: at("22:00") }]);
+    expect((await ticketIn(feed, tickets[0])).admissions).toMatchObject([
+      { undoneAt: at("22:00") },
+    ]);
   });
 });

@@ -1,17 +1,21 @@
 import { expect, test } from "vitest";
 import { bodyOf } from "../../server/tests/support/caller";
 import { createEvent } from "../../server/tests/support/builders";
+import { held } from "../../server/tests/support/holds";
 import { startNight } from "./support/night";
 import { LINKS, startPhone } from "./support/phone";
 
+/** A poll that the phone gives up on is followed by one that needs no wake-up. */
+const BEFORE_THE_TIME_OUT = { timeout: 10_000 };
+
 test("a scan at one door reaches another by itself, and so does the door's name", async () => {
-  const { event, tickets, phone } = await startNight();
+  const { server, event, tickets, phone } = await startNight();
   const [a, b] = [await phone(), await phone()];
+  await held(server, async () => b.door.start());
   a.door.start();
-  b.door.start();
   await a.door.nameDevice("  North gate ");
   await a.verdict(event, tickets[0]);
-  await expect.poll(b.count).toBe("1/5");
+  await expect.poll(b.count, BEFORE_THE_TIME_OUT).toBe("1/5");
   expect(await b.verdict(event, tickets[0])).toBe("used");
   expect((await b.state()).open.doors).toContainEqual(
     expect.objectContaining({ deviceId: a.door.getState().deviceId, name: "North gate" })
@@ -58,12 +62,12 @@ test("a stream of network hints does not keep cutting off a slow upload", async 
 });
 
 test("a removal reaches a phone that is waiting on the feed", async () => {
-  const { owner, path, phone, member } = await startNight();
+  const { server, owner, path, phone, member } = await startNight();
   const staff = await member("door");
   const a = await phone(staff);
-  a.door.start();
+  await held(server, async () => a.door.start());
   await bodyOf(owner.delete(`${path}/memberships/${staff.membershipId}`));
-  await expect.poll(async () => (await a.state()).events).toEqual([]);
+  await expect.poll(async () => (await a.state()).events, BEFORE_THE_TIME_OUT).toEqual([]);
 });
 
 test("a failed first load is not an empty list, and a slow one does not drop a newer event", async () => {

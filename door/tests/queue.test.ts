@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { DAY, MINUTE } from "@event-organizer/core";
+import { DAY, MINUTE, unpackFacts } from "@event-organizer/core";
 import { describe, expect, test } from "vitest";
 import { addMember, buyTickets, createEvent } from "../../server/tests/support/builders";
 import { bodyOf } from "../../server/tests/support/caller";
@@ -55,11 +55,7 @@ test("a scan that the receipt does not name stays queued", async () => {
   const { event, tickets, phone } = await startNight();
   const a = await phone();
   for (const ticket of tickets.slice(0, 2)) await a.verdict(event, ticket);
-  a.link = async (config, send) => {
-    const response = await send(config);
-    const receipt = JSON.parse(response.data);
-    return { ...response, data: JSON.stringify({ ...receipt, scans: receipt.scans.slice(1) }) };
-  };
+  a.link = LINKS.rewriting((receipt) => receipt.entries.shift());
   await expect(a.door.upload()).rejects.toThrow("leaves out");
   expect(await a.pending()).toBe(1);
 });
@@ -68,7 +64,7 @@ test("one bad item is rejected alone and stays in the history with its reason", 
   const { event, tickets, phone } = await startNight();
   const a = await phone();
   for (const ticket of tickets.slice(0, 3)) await a.verdict(event, ticket);
-  a.sqlite.exec("UPDATE scans SET scanned_at = 'damaged' WHERE position = 2");
+  a.sqlite.exec("UPDATE entries SET data = json_set(data, '$[3]', 'damaged') WHERE key = 2");
   await a.sync(event);
   expect([await a.pending(), await a.count()]).toEqual([0, "2/5"]);
   expect((await a.door.history(event.id)).map(({ rejection }) => rejection)).toEqual([
@@ -90,13 +86,12 @@ test("a long queue goes oldest first, in batches that the server accepts", async
   const uploads = [];
   a.link = (config, send) => uploads.push(JSON.parse(config.data)) && send(config);
   await a.door.upload();
-  expect(uploads.flatMap(({ scans }) => scans.map(({ id }) => id))).toEqual(scanIds);
-  expect(uploads.map(({ scans, undos, pending }) => [scans.length, undos.length, pending])).toEqual(
-    [
-      [1000, 0, 101],
-      [100, 1, 0],
-    ]
-  );
+  const sent = uploads.flatMap(({ entries }) => entries.map(unpackFacts));
+  expect(sent.map(({ id, undoes }) => undoes ?? id)).toEqual([...scanIds, scanIds.at(-1)]);
+  expect(uploads.map(({ entries, pending }) => [entries.length, pending])).toEqual([
+    [1000, 101],
+    [101, 0],
+  ]);
 });
 
 describe("when the user changes", () => {
@@ -132,27 +127,79 @@ describe("when the user changes", () => {
     }
   });
 
-  test("a stranger's sign-in parks the queue; the next member sends the scans, not the undos", async () => {
-    const { server, owner, event, tickets, phone, member, feed } = await startNight();
+  test("a stranger's sign-in parks the queue, and shows no title", async () => {
+    const { server, event, tickets, phone } = await startNight();
     const a = await phone();
-    const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code);
-    await a.door.undo(ticket, { id: scanId });
-
+    await a.verdict(event, tickets[0]);
     await a.signIn(await server.signIn("stranger@example.com"));
     await a.door.upload();
-    expect((await a.state()).queues).toEqual([
-      { eventId: event.id, title: event.title, pending: 1, parked: "not_member" },
+    expect((await a.state()).queues).toMatchObject([
+      { title: null, pending: 1, parked: "not_member" },
     ]);
     expect((await a.door.searchGuests(event.id, { query: "", filter: "all" })).guests).toEqual([]);
+    await expect(a.door.discardQueue(event.id)).rejects.toThrow("deleted event");
+    expect(readFileSync(a.file, "latin1")).not.toContain(event.title);
+  });
 
-    await a.signIn(await member("editor"));
-    await a.door.refreshEvents();
+  test("the next member sends a scan as its author's, who has been removed meanwhile", async () => {
+    const { owner, event, path, tickets, phone, member, serverScans } = await startNight();
+    const first = await member("door");
+    const a = await phone(first);
+    await a.verdict(event, tickets[0]);
+    await a.door.signOut();
+    await bodyOf(owner.delete(`${path}/memberships/${first.membershipId}`));
+    await a.signIn(await member("door"));
     await a.door.upload();
-    expect([await a.pending(), (await feed()).event.arrived]).toEqual([0, 1]);
+    expect(await serverScans()).toMatchObject([{ userId: first.user.id, afterRemoval: true }]);
+  });
 
-    await a.signIn(owner);
+  test("door staff send the owner's undo, and show it until then", async () => {
+    const { event, tickets, phone, member, feed } = await startNight();
+    const a = await phone();
+    const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code);
+    await a.sync(event);
+    await a.door.undo(ticket, { id: scanId });
+    await a.door.signOut();
+    await a.signIn(await member("door"));
+    expect(await a.pending()).toBe(1);
     await a.door.upload();
-    expect((await feed()).event.arrived).toBe(0);
+    await a.open(event);
+    expect([await a.pending(), await a.count(), (await feed()).event.arrived]).toEqual([
+      0,
+      "0/5",
+      0,
+    ]);
+  });
+
+  test("signing out wipes the keys and other doors' entries", async () => {
+    const { event, tickets, phone } = await startNight();
+    const [a, b] = [await phone(), await phone()];
+    await b.verdict(event, tickets[1]);
+    await b.sync(event);
+    await a.sync(event);
+    const keys = JSON.parse(a.sqlite.prepare("SELECT keys FROM events").pluck().get());
+    await a.door.signOut();
+    const file = readFileSync(a.file, "latin1") + readFileSync(`${a.file}-wal`, "latin1");
+    for (const secret of [keys.member, keys.team, tickets[1].code])
+      expect(file).not.toContain(secret);
+  });
+
+  test("a phone made from another's backup is a door of its own, and keeps the queue", async () => {
+    const { owner, event, tickets, phone, serverScans } = await startNight();
+    const a = await phone(owner, { installId: "first" });
+    await a.door.nameDevice("North gate");
+    await a.verdict(event, tickets[0]);
+    const { deviceId } = await a.state();
+    await a.restart(event);
+    expect((await a.state()).deviceId).toBe(deviceId);
+    a.installId = "second";
+    await a.restart(event);
+    expect(await a.state()).toMatchObject({
+      deviceId: expect.not.stringMatching(deviceId),
+      deviceName: null,
+    });
+    await a.door.upload();
+    expect(await serverScans()).toMatchObject([{ deviceId, doorName: "North gate" }]);
   });
 });
 
@@ -173,7 +220,7 @@ describe("when access ends", () => {
     await a.sync(event);
     const [{ ticket, conflicts }] = await a.door.conflicts(event.id);
     expect(conflicts.map(({ kind }) => kind)).toEqual(["sentAfterRemoval"]);
-    await a.door.undo(ticket, conflicts[0].admission);
+    await a.door.undo(ticket, conflicts[0].passage);
     await a.sync(event);
     expect([await a.count(), await a.conflicts(event)]).toEqual(["0/5", []]);
   });
@@ -196,22 +243,15 @@ describe("when access ends", () => {
     await expect.poll(a.pending).toBe(0);
   });
 
-  test("a former member who signs in leaves another's scans for a member to send", async () => {
-    const { owner, event, path, tickets, phone, member, feed } = await startNight();
+  test("a former member who signs in sends another's scans as that person's", async () => {
+    const { owner, event, path, tickets, phone, member, serverScans } = await startNight();
     const staff = await member("door");
     await bodyOf(owner.delete(`${path}/memberships/${staff.membershipId}`));
     const a = await phone();
     await a.verdict(event, tickets[0]);
     await a.signIn(staff);
-    await a.door.refreshEvents();
     await a.door.upload();
-    expect((await a.state()).queues).toMatchObject([{ pending: 1, parked: "not_member" }]);
-
-    await a.signIn(owner);
-    a.door.start();
-    await a.door.refreshEvents();
-    await expect.poll(a.pending).toBe(0);
-    expect((await feed()).tickets[0].admissions).toMatchObject([{ afterRemoval: false }]);
+    expect(await serverScans()).toMatchObject([{ userId: owner.user.id, afterRemoval: false }]);
   });
 
   test("a week after the event a former member's scans are rejected, and kept", async () => {
@@ -240,5 +280,7 @@ describe("when access ends", () => {
       events: [{ id: event.id }],
       queues: [{ title: "Free entry", pending: 1, parked: "not_found" }],
     });
+    await a.door.discardQueue(free.id);
+    expect((await a.state()).queues).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from "@event-organizer/core";
 import { expect, test } from "vitest";
 import { buyTickets, FEST } from "../../server/tests/support/builders";
+import { bodyOf } from "../../server/tests/support/caller";
 import { at, berlin, startNight } from "./support/night";
 import { LINKS } from "./support/phone";
 
@@ -32,8 +33,8 @@ test("any text is unknown, and reaches the server as history", async () => {
   for (const code of texts) expect(await a.verdict(event, { code })).toBe("unknown");
   await a.sync(event);
   expect(await a.pending()).toBe(0);
-  expect((await serverScans()).map(({ ticketCode }) => ticketCode).sort()).toEqual(
-    ["", "'); DROP TABLE scans;--", "ab", "🎫".repeat(200), "%", "null"].sort()
+  expect((await serverScans()).map(({ code }) => code).sort()).toEqual(
+    ["", "'); DROP TABLE scans;--", "ab", `${"🎫".repeat(500)}🚫`, "%", "null"].sort()
   );
 });
 
@@ -83,6 +84,58 @@ test("a clock that jumps back does not date a scan before the last contact", asy
     result: "ok",
     scannedAt: at("22:00"),
   });
+});
+
+test("a clock that is set back offline brings back no undo, and wins no conflict", async () => {
+  const { server, event, tickets, phone } = await startNight();
+  const [a, b] = [await phone(), await phone()];
+  server.clock.set(at("23:00"));
+  const { scanId, ticket } = await a.door.scan(event.id, tickets[0].code);
+  server.clock.set(at("23:15"));
+  await b.verdict(event, tickets[1]);
+  server.clock.set(at("23:20"));
+  a.skewMs = -15 * MINUTE;
+  await expect(a.door.undo(ticket, { id: scanId })).rejects.toThrow("within 10 minutes");
+  await a.verdict(event, tickets[1]);
+  server.clock.set(at("23:21"));
+  await a.restart(event);
+  expect(a.door.now()).toBe(at("23:21"));
+  for (const door of [b, a]) await door.sync(event);
+  expect((await a.door.history(event.id))[0]).toMatchObject({
+    scannedAt: at("23:20"),
+    result: "used",
+  });
+});
+
+test("a clock that is set back while the app is closed stops at the phone's last scan", async () => {
+  const { server, event, tickets, phone } = await startNight();
+  const a = await phone();
+  server.clock.set(at("23:00"));
+  await a.verdict(event, tickets[0]);
+  a.skewMs = -15 * MINUTE;
+  await a.restart(event);
+  expect(a.door.now()).toBe(at("23:00"));
+});
+
+test("a clock that slips a year ahead offline and is put back admits again", async () => {
+  const { event, tickets, phone } = await startNight();
+  const a = await phone();
+  a.skewMs = 365 * DAY;
+  expect(await a.verdict(event, tickets[0])).toBe("wrongDay");
+  a.skewMs = 0;
+  expect(await a.verdict(event, tickets[0])).toBe("ok");
+});
+
+test("a cancelled event admits no one, by camera or by hand", async () => {
+  const { owner, event, path, tickets, phone, feed } = await startNight();
+  const a = await phone();
+  await bodyOf(owner.patch(path, { status: "cancelled" }));
+  await a.sync(event);
+  for (const manual of [false, true]) {
+    expect(await a.verdict(event, tickets[0], { manual })).toBe("cancelled");
+  }
+  await a.sync(event);
+  expect([await a.count(), await a.pending(), (await feed()).event.arrived]).toEqual(["0/5", 0, 0]);
 });
 
 test("a club night scans past midnight, and a door may sync on Sunday", async () => {
@@ -135,7 +188,7 @@ test("a rollback that fails does not cost the next guest their verdict", async (
     throw new Error("disk I/O error");
   };
   const refused = a.door.undo({ eventId: event.id, code: tickets[0].code }, { id: "none" });
-  await expect(refused).rejects.toThrow("first check-in");
+  await expect(refused).rejects.toThrow("no longer has that check-in");
   expect(await a.verdict(event, tickets[0])).toBe("ok");
 });
 

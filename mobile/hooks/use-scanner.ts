@@ -1,4 +1,4 @@
-import { isTicketCode, type Ticket } from "@event-organizer/core";
+import type { Ticket } from "@event-organizer/core";
 import { createSightingFilter, type ScanOutcome } from "@event-organizer/door";
 import { useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
@@ -6,7 +6,7 @@ import { signalBanner } from "@/services/feedback";
 import { createFinder, type Finder } from "@/services/finder";
 import type { TicketList } from "@/services/typed-code";
 import { getDoor } from "@/stores/door";
-import type { Banner } from "@/utils/banner";
+import { afterRecheck, type Banner } from "@/utils/banner";
 import { bannerForAll } from "@/utils/order";
 import { useEvent } from "./use-event";
 
@@ -16,6 +16,8 @@ export interface LastScan {
   banner: Banner;
   at: string;
   guestId: string | null;
+  /** Of a scan that stands, and so may yet be undone. */
+  scanId: string | null;
 }
 
 export interface Scanner {
@@ -40,16 +42,29 @@ function createScanner(eventId: string): Scanner {
     const now = door.now();
     const banner = bannerForAll([first, ...others], { event, state, now });
     const guestId = first.kind === "verdict" ? (first.ticket?.guestId ?? null) : null;
-    last.setState({ number: (last.getState()?.number ?? 0) + 1, banner, at: now, guestId }, true);
+    const number = (last.getState()?.number ?? 0) + 1;
+    const scanId = first.kind === "verdict" && first.result === "ok" ? first.scanId : null;
+    last.setState({ number, banner, at: now, guestId, scanId }, true);
     signalBanner(banner);
   }
 
+  async function recheck(text: string): Promise<void> {
+    const shown = last.getState();
+    const answer = await door.recheck(eventId, text);
+    if (!shown || shown !== last.getState() || answer === "unanswered") return;
+    last.setState({ ...shown, banner: afterRecheck(shown.banner, answer) }, true);
+  }
+
   function scan(text: string): void {
-    void door.scan(eventId, text).then((outcome) => show([outcome]));
+    void door.scan(eventId, text).then((outcome) => {
+      show([outcome]);
+      // If it fails, the banner keeps the list's age.
+      if (outcome.kind === "verdict" && outcome.result === "unknown") recheck(text).catch(() => {});
+    });
   }
 
   const list: TicketList = {
-    hasCode: async (code) => isTicketCode(code),
+    hasCode: async (code) => (await door.ticket(eventId, code)) !== null,
     countMatches: async (query) =>
       (await door.searchGuests(eventId, { query, filter: "all", limit: 2 })).guests.length,
   };

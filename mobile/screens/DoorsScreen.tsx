@@ -1,57 +1,55 @@
-import { SECOND } from "@event-organizer/core";
+import { type DoorStatus, MINUTE, SECOND } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { Badge, Card, ListRow, Screen, Text } from "@/components/common";
+import { Card, Screen, Text } from "@/components/common";
 import { DeviceNameForm } from "@/components/door/DeviceNameForm";
+import { DoorRow } from "@/components/door/DoorRow";
 import { useScene } from "@/hooks/use-scene";
 import { usePending } from "@/stores/door";
+import { useSessionStore } from "@/stores/session";
 import { formatAge, formatMoment } from "@/utils/dates";
-import { doorName } from "@/utils/door-words";
-import { syncWords } from "@/utils/sync-words";
-import { formatCount } from "@/utils/words";
+import { doorName, type Scene } from "@/utils/door-words";
+import { isUpToDate, syncWords } from "@/utils/sync-words";
 
-function DoorRow({
-  name,
-  detail,
-  pending,
-}: {
-  name: string;
-  detail: string;
-  pending: number;
-}): ReactElement {
+/** A phone with the event open calls every few seconds. */
+const SILENT_AFTER_MS = MINUTE;
+
+function OtherDoor({ scene, door }: { scene: Scene; door: DoorStatus }): ReactElement {
+  const { event, state, now } = scene;
+  const { lastSeenAt } = door;
+  const isSilent = Date.parse(now) - Date.parse(lastSeenAt) > SILENT_AFTER_MS;
+  // While this phone hears nothing itself, it cannot tell who else does.
+  const lead = isUpToDate(state) ? "Silent since" : "Last contact";
+  const since = `${lead} ${formatMoment(event, lastSeenAt, now)}, ${formatAge(lastSeenAt, now)}`;
   return (
-    <ListRow
-      testID="door-row"
-      icon="phone-portrait-outline"
-      title={name}
-      detail={detail}
-      trailing={
-        pending > 0 ? <Badge label={`${formatCount(pending)} pending`} tone="warning" /> : null
-      }
+    <DoorRow
+      {...door}
+      {...{ scene, isSilent }}
+      name={doorName(scene, door)}
+      contact={isSilent || !isUpToDate(state) ? since : "Connected"}
     />
   );
 }
 
 export function DoorsScreen(): ReactElement {
   const scene = useScene(5 * SECOND);
-  const { event, state, now } = scene;
+  const { event, state } = scene;
   const pending = usePending(event.id);
+  const userId = useSessionStore((session) => session.user?.id);
   const others = state.open?.doors.filter(({ deviceId }) => deviceId !== state.deviceId) ?? [];
+  others.sort((a, b) => doorName(scene, a).localeCompare(doorName(scene, b)));
   return (
     <Screen title="Doors" subtitle={event.title}>
       <DeviceNameForm />
       <Card rows>
         <DoorRow
-          name={doorName(scene, state.deviceId)}
-          detail={syncWords(scene, pending)}
-          pending={pending}
+          {...{ scene, userId, pending }}
+          name={doorName(scene, state)}
+          deviceId={state.deviceId}
+          contact={syncWords(scene, pending)}
+          isSilent={state.link === "offline"}
         />
         {others.map((door) => (
-          <DoorRow
-            key={door.deviceId}
-            name={doorName(scene, door.deviceId)}
-            detail={`Last contact ${formatMoment(event, door.lastSeenAt, now)}, ${formatAge(door.lastSeenAt, now)}`}
-            pending={door.pending}
-          />
+          <OtherDoor key={door.deviceId} scene={scene} door={door} />
         ))}
       </Card>
       <Text variant="caption" tone="muted">

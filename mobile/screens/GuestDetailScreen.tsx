@@ -7,18 +7,21 @@ import {
   EmptyState,
   ErrorState,
   LoadingState,
+  Notice,
   Screen,
   Text,
 } from "@/components/common";
 import { ListNotice } from "@/components/guests/ListNotice";
 import { TicketCard } from "@/components/guests/TicketCard";
 import { UnusableContact } from "@/components/tickets/UnusableContact";
+import { useEvent } from "@/hooks/use-event";
 import { useLocal } from "@/hooks/use-local";
 import { useScene } from "@/hooks/use-scene";
 import type { ScreenProps } from "@/navigation/routes";
 import { arrivalMark, leadingTickets, ticketLabel } from "@/utils/guest-words";
 
 function Identity({ guest }: { guest: LocalGuest }): ReactElement {
+  const { status } = useEvent();
   const tickets = leadingTickets(guest.tickets);
   return (
     <Column gap="xs">
@@ -33,6 +36,9 @@ function Identity({ guest }: { guest: LocalGuest }): ReactElement {
       {tickets.length > 1 ? <Text variant="label">{arrivalMark(tickets)?.label}</Text> : null}
       {tickets[0] ? <UnusableContact ticket={tickets[0]} /> : null}
       <ListNotice />
+      {status === "cancelled" ? (
+        <Notice tone="danger" title="Event cancelled" message="Its tickets no longer admit." />
+      ) : null}
     </Column>
   );
 }

@@ -1,12 +1,14 @@
 import { MINUTE } from "@event-organizer/core";
 import type { HistoryEntry } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Badge, Column, EmptyState, ListRow, Notice, PagedList, Screen } from "@/components/common";
 import { useLocal, useLocalPages } from "@/hooks/use-local";
 import { useScene } from "@/hooks/use-scene";
+import { getDoor } from "@/stores/door";
+import { showError } from "@/stores/toast";
 import { exactMoment, type Scene } from "@/utils/door-words";
-import { aftermath, historyMark, UNDO_REJECTIONS } from "@/utils/history-words";
+import { aftermath, historyMark, REJECTIONS } from "@/utils/history-words";
 import { joinParts } from "@/utils/words";
 import { styles } from "./HistoryScreen.styles";
 
@@ -46,19 +48,20 @@ function HistoryRow({ scene, entry }: { scene: Scene; entry: HistoryEntry }): Re
 function RefusedUndos({ scene }: { scene: Scene }): ReactElement | null {
   const { id } = scene.event;
   const { data: undos } = useLocal(["rejected-undos", id], (door) => door.rejectedUndos(id));
+  useEffect(() => void getDoor().markRejectedUndosSeen(id).catch(showError), [id, undos?.length]);
   if (!undos?.length) return null;
   return (
     <Column gap="sm" style={styles.refused}>
       {undos.map((undo) => (
         <Notice
-          key={undo.scanId}
+          key={undo.scanId + undo.undoneAt}
           tone="warning"
           title={joinParts(
             "Undo refused",
             undo.ticket?.guestName,
             exactMoment(scene, undo.undoneAt)
           )}
-          message={UNDO_REJECTIONS[undo.rejection]}
+          message={`${REJECTIONS[undo.rejection]}.`}
         />
       ))}
     </Column>

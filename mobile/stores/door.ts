@@ -1,5 +1,6 @@
 import type { Door, DoorState } from "@event-organizer/door";
 import { createStore, useStore } from "zustand";
+import { showToast } from "./toast";
 
 const store = createStore<{ door: Door; state: DoorState } | null>(() => null);
 
@@ -10,7 +11,15 @@ function opened<T>(value: T | null): T {
 
 /** Screens are shown only after this. */
 export function attachDoor(door: Door): void {
-  const publish = (): void => store.setState({ door, state: door.getState() });
+  const publish = (): void => {
+    const state = door.getState();
+    const told = store.getState()?.state.open?.newRejectedUndos ?? 0;
+    // The answer to an undo can come on any screen, and long after it was made.
+    if ((state.open?.newRejectedUndos ?? 0) > told) {
+      showToast("An undo was refused, so that check-in stands", "danger");
+    }
+    store.setState({ door, state });
+  };
   door.subscribe(publish);
   publish();
 }

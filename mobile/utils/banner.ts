@@ -1,4 +1,10 @@
-import { MINUTE, type ScanResult, type Ticket, validDays, winnerOf } from "@event-organizer/core";
+import {
+  admissionBefore,
+  MINUTE,
+  type ScanResult,
+  type Ticket,
+  validDays,
+} from "@event-organizer/core";
 import type { ScanOutcome } from "@event-organizer/door";
 import type { Signal } from "@/theme";
 import { formatAge, formatDate, formatMoment } from "./dates";
@@ -21,25 +27,25 @@ const SIGNALS: Record<ScanResult, Signal> = {
   ok: "green",
   used: "yellow",
   wrongDay: "red",
+  wrongDoor: "red",
   refunded: "red",
+  cancelled: "red",
   unknown: "red",
 };
 const JUST_NOW_MS = 10 * MINUTE;
 const DAYS_NAMED = 3;
 
-function firstEntry(scene: Scene, ticket: Ticket): string {
-  const winner = winnerOf(ticket.admissions);
-  if (!winner) return "";
+function earlierEntry(scene: Scene, ticket: Ticket): string {
   const { event, state, now } = scene;
+  const entry = admissionBefore(ticket, event, now);
+  if (!entry) return "";
   const isJustNowHere =
-    winner.deviceId === state.deviceId &&
-    Date.parse(now) - Date.parse(winner.scannedAt) < JUST_NOW_MS;
+    entry.deviceId === state.deviceId &&
+    Date.parse(now) - Date.parse(entry.scannedAt) < JUST_NOW_MS;
   return joinParts(
-    formatMoment(event, winner.scannedAt, now),
-    isJustNowHere
-      ? `This phone, ${formatAge(winner.scannedAt, now)}`
-      : doorName(scene, winner.deviceId),
-    memberName(scene, winner.userId)
+    formatMoment(event, entry.scannedAt, now),
+    isJustNowHere ? `This phone, ${formatAge(entry.scannedAt, now)}` : doorName(scene, entry),
+    memberName(scene, entry.userId)
   );
 }
 
@@ -49,26 +55,38 @@ function goodDays({ event }: Scene, ticket: Ticket): string {
   return `Valid ${days.slice(0, DAYS_NAMED).join(", ")}${further > 0 ? ` and ${further} more` : ""}`;
 }
 
+/** All that is known until the feed has been asked again: a link can hang without a sign. */
 function notOnList({ event, state, now }: Scene): string {
   const listTime = state.open?.listTime;
-  if (state.link === "online" || !listTime) return "This code is not a ticket for this event";
+  if (!listTime) return "Not on this phone's list";
   return `Not on the list from ${formatMoment(event, listTime, now)} (${formatAge(listTime, now)}). A newer ticket needs a connection`;
 }
 
 function detailOf(scene: Scene, result: ScanResult, ticket: Ticket): string {
   if (result === "ok") return "";
-  if (result === "used") return firstEntry(scene, ticket);
+  if (result === "used") return earlierEntry(scene, ticket);
   if (result === "wrongDay") return goodDays(scene, ticket);
+  if (result === "wrongDoor") return "This door does not take that ticket type";
+  if (result === "cancelled") return "Its tickets no longer admit";
   return ticket.status === "void" ? "Replaced by a newer ticket" : "This ticket no longer admits";
 }
 
+function noVerdict(word: string, detail: string): Banner {
+  return { signal: "none", word, subject: null, detail };
+}
+
+/** What an unknown code's banner becomes once the feed has answered. */
+export function afterRecheck(banner: Banner, answer: "absent" | "arrived"): Banner {
+  return answer === "absent"
+    ? { ...banner, detail: "This code is not a ticket for this event" }
+    : noVerdict("Ticket just in", "It has now reached this phone. Scan it again");
+}
+
+export function afterUndo({ subject }: Banner): Banner {
+  return { ...noVerdict("Undone", "That scan no longer counts"), subject };
+}
+
 export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {
-  const noVerdict = (word: string, detail: string): Banner => ({
-    signal: "none",
-    word,
-    subject: null,
-    detail,
-  });
   switch (outcome.kind) {
     case "noList":
       return noVerdict(
@@ -78,7 +96,7 @@ export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {
     case "listLoading":
       return noVerdict(
         "List still loading",
-        `${formatCount(outcome.loaded)} of ${formatCount(outcome.total)} tickets. Scan again in a moment`
+        `${formatCount(outcome.loaded)} of ${formatCount(outcome.total)} tickets. Scan again once it is complete`
       );
     case "notSaved":
       return noVerdict("Scan not saved", `Free some storage and scan again. ${outcome.reason}`);
@@ -89,6 +107,7 @@ export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {
         word: resultWord(result, ticket),
         subject: ticket?.guestName ?? null,
         type: ticket ? typeName(scene.event, ticket) : undefined,
+        note: ticket?.guestNote,
         detail: ticket ? detailOf(scene, result, ticket) : notOnList(scene),
       };
     }

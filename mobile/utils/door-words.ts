@@ -1,4 +1,4 @@
-import type { Admission, Event, ScanResult, Ticket } from "@event-organizer/core";
+import type { Event, Passage, ScanResult, Ticket } from "@event-organizer/core";
 import type { DoorState } from "@event-organizer/door";
 import type { Tone } from "@/theme";
 import { formatMoment } from "./dates";
@@ -14,6 +14,8 @@ export const RESULT_WORDS: Record<ScanResult, { word: string; tone: Tone }> = {
   ok: { word: "Valid", tone: "success" },
   used: { word: "Already used", tone: "warning" },
   wrongDay: { word: "Wrong day", tone: "danger" },
+  wrongDoor: { word: "Wrong entrance", tone: "danger" },
+  cancelled: { word: "Event cancelled", tone: "danger" },
   refunded: { word: "Refunded", tone: "danger" },
   unknown: { word: "Unknown ticket", tone: "danger" },
 };
@@ -33,12 +35,17 @@ export function unnamedDoor(deviceId: string): string {
   return `Phone ${deviceId.slice(-4).toUpperCase()}`;
 }
 
-export function doorName({ state }: Scene, deviceId: string): string {
+/** The name that a scan was made under. A door that had none then goes by the one it has now. */
+export function doorName(
+  { state }: Scene,
+  { deviceId, doorName: nameThen }: { deviceId: string; doorName?: string | null }
+): string {
   if (deviceId === state.deviceId) {
-    return state.deviceName ? `${state.deviceName} (this phone)` : "This phone";
+    const name = nameThen ?? state.deviceName;
+    return name ? `${name} (this phone)` : "This phone";
   }
   const door = state.open?.doors.find((candidate) => candidate.deviceId === deviceId);
-  return door?.name ?? unnamedDoor(deviceId);
+  return nameThen ?? door?.name ?? unnamedDoor(deviceId);
 }
 
 export function memberName({ state }: Scene, userId: string): string | undefined {
@@ -50,7 +57,14 @@ export function exactMoment({ event, now }: Scene, instant: string): string {
   return formatMoment(event, instant, now, "HH:mm:ss");
 }
 
-export function admittedBy(scene: Scene, admission: Admission): string {
-  const name = memberName(scene, admission.userId);
-  return `${admission.manual ? "Checked in by hand" : "Scanned"}${name ? ` by ${name}` : ""}`;
+const DEEDS = {
+  in: { scanned: "Scanned", manual: "Checked in by hand" },
+  out: { scanned: "Scanned out", manual: "Checked out by hand" },
+};
+
+export function madeBy(scene: Scene, { direction, manual, userId, unverified }: Passage): string {
+  const name = memberName(scene, userId);
+  const deed = DEEDS[direction][manual ? "manual" : "scanned"];
+  if (unverified) return `${deed}, author not verified${name ? `, sent by ${name}` : ""}`;
+  return name ? `${deed} by ${name}` : deed;
 }

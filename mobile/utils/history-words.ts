@@ -1,34 +1,32 @@
-import { type ScanRejection, type UndoRejection, winnerOf } from "@event-organizer/core";
+import { admissionBefore, type Rejection } from "@event-organizer/core";
 import type { HistoryEntry } from "@event-organizer/door";
 import type { Tone } from "@/theme";
 import { doorName, exactMoment, RESULT_WORDS, resultWord, type Scene } from "./door-words";
 
-const SCAN_REJECTIONS: Record<ScanRejection, string> = {
-  invalid: "The server could not read this scan",
+export const REJECTIONS: Record<Rejection, string> = {
+  invalid: "The server could not read it",
   access_ended: "The server refused it: your access to the event had ended",
-};
-
-export const UNDO_REJECTIONS: Record<UndoRejection, string> = {
-  invalid: "The server could not read it.",
-  forbidden: "Your role does not allow it.",
-  too_late: "It came more than 10 minutes after the check-in.",
-  unknown_scan: "The server does not have that check-in yet.",
+  forbidden: "Your role does not allow it",
+  too_late: "It came more than 10 minutes after the check-in",
+  unknown_scan: "The server does not have that check-in yet",
 };
 
 export function historyMark(entry: HistoryEntry): { label: string; tone: Tone } {
   if (entry.rejection) return { label: "Rejected", tone: "danger" };
   if (entry.undoneAt) return { label: "Undone", tone: "muted" };
+  if (entry.direction === "out" && entry.result === "ok") return { label: "Out", tone: "accent" };
   return { label: resultWord(entry.result, entry.ticket), tone: RESULT_WORDS[entry.result].tone };
 }
 
 /** What happened to a scan after its banner, if anything did. */
 export function aftermath(scene: Scene, entry: HistoryEntry): string | null {
-  if (entry.rejection) return SCAN_REJECTIONS[entry.rejection];
+  if (entry.rejection) return REJECTIONS[entry.rejection];
   if (entry.undoneAt) return `Undone at ${exactMoment(scene, entry.undoneAt)}`;
   if (entry.result === entry.shown) return null;
-  const winner = winnerOf(entry.ticket?.admissions ?? []);
-  if (entry.result === "used" && winner) {
-    return `Showed green here, but entered first at ${exactMoment(scene, winner.scannedAt)}, ${doorName(scene, winner.deviceId)}`;
+  const { ticket, scannedAt } = entry;
+  const earlier = ticket && admissionBefore(ticket, scene.event, scannedAt, entry.id);
+  if (entry.result === "used" && earlier) {
+    return `Showed green here, but entered first at ${exactMoment(scene, earlier.scannedAt)}, ${doorName(scene, earlier)}`;
   }
   return entry.result === "refunded"
     ? "Showed green here, before this phone heard that the ticket was closed"

@@ -2,19 +2,29 @@ import { formatMoment } from "./dates";
 import type { Scene } from "./door-words";
 import { formatCount } from "./words";
 
-export function syncWords({ event, state: { link, open }, now }: Scene, pending: number): string {
-  if (link !== "online") {
-    const lead = { offline: "Offline", failing: "Not syncing", unknown: "Connecting" }[link];
-    if (open?.ready && open.listTime) {
-      return `${lead}, list from ${formatMoment(event, open.listTime, now)}`;
-    }
-    return link === "unknown"
-      ? lead
-      : `${lead}, ${open?.download?.loaded ? "part of the list" : "no list yet"}`;
+const LEADS: Record<Scene["state"]["link"], string> = {
+  outdated: "Update the app",
+  offline: "Offline",
+  failing: "Not syncing",
+  // An upload that got through says nothing about the list.
+  online: "Connecting",
+  unknown: "Connecting",
+};
+
+export function isUpToDate({ link, open }: Scene["state"]): boolean {
+  return link === "online" && open?.freshness === "current";
+}
+
+export function syncWords({ event, state, now }: Scene, pending: number): string {
+  const { link, open } = state;
+  if (isUpToDate(state)) return pending > 0 ? "Sending" : "Up to date";
+  const part = open?.download;
+  const progress = part && `${formatCount(part.loaded)} of ${formatCount(part.total)}`;
+  if (link === "online" && open?.freshness === "behind") {
+    return progress ? `Downloading ${progress}` : "Catching up";
   }
-  if (open?.download) {
-    return `Downloading ${formatCount(open.download.loaded)} of ${formatCount(open.download.total)}`;
+  if (open?.ready && open.listTime) {
+    return `${LEADS[link]}, list from ${formatMoment(event, open.listTime, now)}`;
   }
-  if (!open?.ready) return "Downloading the list";
-  return pending > 0 ? "Sending" : "Up to date";
+  return `${LEADS[link]}, ${progress ? `${progress} tickets` : "no list yet"}`;
 }

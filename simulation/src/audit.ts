@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Feed, Ticket } from "@event-organizer/core";
 import { bodyOf } from "../../server/tests/support/caller";
+import { entriesOn } from "../../server/tests/support/door";
 import { expectedResult, expectedTicket, type ModelScan, type ModelTicket } from "./model";
 import type { Phone } from "./phone";
 import type { Venue } from "./venue";
@@ -21,14 +22,17 @@ export async function audit(venue: Venue): Promise<Findings> {
     findings.diverged.push(`${what}: ${JSON.stringify(found)}, not ${JSON.stringify(expected)}`);
   };
 
-  const rows = await server.context.db.selectFrom("scans").selectAll().execute();
-  const scans: ModelScan[] = rows.map(({ id, ticketCode, scannedAt, shown, undoneAt }) => ({
-    id,
-    code: ticketCode,
-    time: scannedAt,
-    shown,
-    undone: undoneAt !== null,
-  }));
+  const entries = await entriesOn(server);
+  const scans: ModelScan[] = entries
+    .filter(({ kind }) => kind !== "undo")
+    .map(({ id, code, countsAt, madeAt, refusal }) => ({
+      id,
+      code,
+      time: countsAt,
+      madeAt,
+      shown: refusal ?? "ok",
+      undone: entries.some(({ undoes }) => undoes === id),
+    }));
   const feed: Feed = await bodyOf(owner.get(`/events/${event.id}/tickets`));
   const sold: ModelTicket[] = feed.tickets.map(({ code, closedAt }) => ({ code, closedAt }));
   const expected = new Map(sold.map((ticket) => [ticket.code, expectedTicket(ticket, scans)]));
@@ -96,7 +100,7 @@ export async function audit(venue: Venue): Promise<Findings> {
 
     const listed = (await door.conflicts(event.id))
       .flatMap(({ conflicts }) => conflicts.filter(({ kind }) => kind === "admittedTwice"))
-      .map(({ admission }) => admission.id);
+      .map(({ passage }) => passage.id);
     const doubles = [...expected.values()].flatMap(({ admittedTwice }) => admittedTwice);
     check(`${who} conflicts`, listed.sort(), doubles.sort());
 

@@ -5,6 +5,7 @@ export interface ModelScan {
   id: string;
   code: string;
   time: string;
+  madeAt: string;
   shown: string;
   undone: boolean;
 }
@@ -22,7 +23,7 @@ export interface Expected {
   admittedTwice: string[];
 }
 
-const rank = (scan: ModelScan): string => `${scan.time} ${scan.id}`;
+const rank = (scan: ModelScan): string => `${scan.time} ${scan.madeAt} ${scan.id}`;
 
 function standingOn(code: string, scans: ModelScan[]): ModelScan[] {
   return scans

@@ -1,4 +1,4 @@
-import { LIMITS, type Receipt, SECOND } from "@event-organizer/core";
+import { LIMITS, type Receipt, SECOND, type Upload } from "@event-organizer/core";
 import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios";
 import type { TestServer } from "../../server/tests/support/server";
 import type { Chance } from "./chance";
@@ -100,24 +100,27 @@ export class Network {
   }
 
   private async serve({ radio, request }: Exchange): Promise<Reply> {
-    const isUpload = request.method === "POST";
-    const { since, deviceId, format } = request.params ?? {};
+    const isUpload = request.method === "post";
+    const { format } = request.params ?? {};
+    const query = JSON.parse(JSON.stringify({ ...request.params, wait: 0 }));
     // Short pages, so that a small list still comes in several.
     const limit = String(this.chance.between(10, 60));
     const { statusCode: status, body: data } = await this.server.app.inject({
       method: isUpload ? "POST" : "GET",
       url: `/api${request.url}`,
-      query: format ? { ...(since && { since }), deviceId, format, limit } : {},
+      query: format ? { ...query, limit } : {},
       headers: request.headers.toJSON(true) as Record<string, string>,
       payload: request.data,
     });
     if (format) radio.writesSeen = this.writes;
     if (isUpload && status === 200) {
-      const { scans, undos }: Receipt = JSON.parse(data);
-      if (scans.length + undos.length > 0) this.writes++;
-      for (const { scanId, rejected } of undos) {
-        if (scanId && rejected && rejected !== "unknown_scan") this.refusedUndos.add(scanId);
-      }
+      const { entries }: Receipt = JSON.parse(data);
+      const sent: Upload = JSON.parse(request.data);
+      if (entries.length > 0) this.writes++;
+      entries.forEach(({ rejected }, index) => {
+        const undoes = sent.entries?.[index]?.[9];
+        if (undoes && rejected && rejected !== "unknown_scan") this.refusedUndos.add(undoes);
+      });
     }
     return { status, data };
   }

@@ -19,10 +19,9 @@ export function describeIssues({ issues: [issue] }: z.ZodError): string {
 
 /** One bad item must not block the rest, so it is kept, under its id, to be rejected alone. */
 export function batchOf<T extends z.ZodType>(item: T, idKey: string) {
-  const named = z.object({ [idKey]: z.string() });
   const malformed = z.unknown().transform((raw): MalformedItem => {
     const { error } = item.safeParse(raw);
-    const id = named.safeParse(raw).data?.[idKey] ?? null;
+    const id = z.string().safeParse(Object(raw)[idKey]).data ?? null;
     return { malformed: true, id, message: error ? describeIssues(error) : "" };
   });
   return z.array(z.union([item, malformed])).max(LIMITS.batchItems);

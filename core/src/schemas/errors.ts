@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   no_contact: 409,
   conflict: 409,
   too_large: 413,
+  update_app: 426,
   rate_limited: 429,
   internal: 500,
   payment_failed: 502,

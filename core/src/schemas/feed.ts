@@ -1,18 +1,22 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { eventSchema } from "./events";
+import { entryRowSchema } from "./entries";
+import { admitsSchema, eventSchema, roleSchema, ticketTypeSchema } from "./events";
 import { clampedCount, idField, waitField } from "./fields";
 import { ticketRowSchema, ticketSchema } from "./tickets";
+
+/** The number of the app's own format, `FeedPage`. It rises only when an older app would misread. */
+export const FEED_FORMAT = "2";
 
 export const feedQuerySchema = z.object({
   since: z.string().max(512).optional(),
   limit: clampedCount(1, LIMITS.feedPage).default(LIMITS.feedPage),
   wait: waitField,
   deviceId: idField.optional(),
-  /** `compact` asks for a `RowFeed`. */
-  format: z.enum(["objects", "compact"]).default("objects"),
-  /** Lets a held poll end with a `Bulletin`. */
-  brief: z.stringbool().optional(),
+  pending: clampedCount(0, LIMITS.quantity).optional().describe("What that phone holds unsent"),
+  format: z.string().default("objects").describe(`\`${FEED_FORMAT}\` is the app's own`),
+  tags: z.string().max(512).optional().describe("In the app's format, those of the last reply"),
+  relist: z.stringbool().optional().describe("In the app's format, starts the ticket list afresh"),
 });
 export type FeedQuery = z.output<typeof feedQuerySchema>;
 
@@ -22,42 +26,61 @@ export type Member = z.infer<typeof memberSchema>;
 export const doorStatusSchema = z.object({
   deviceId: z.string(),
   name: z.string().nullable(),
+  /** Who was signed in at its last contact. */
+  userId: z.string().nullable(),
   lastSeenAt: z.string(),
   pending: z.number(),
 });
 export type DoorStatus = z.infer<typeof doorStatusSchema>;
 
-export const feedSchema = z.object({
-  tickets: z.array(ticketSchema),
+const progressSchema = z.object({
   cursor: z.string(),
   more: z.boolean(),
-  /** The cursor is not of this database's history, and this page is the list's first. */
+  /** The cursor is not of this database's history, and this page is the first. */
   reset: z.boolean(),
   /** Tickets of every status, as of this reply. */
   total: z.number(),
-  event: eventSchema,
   serverTime: z.iso.datetime(),
+});
+
+export const feedSchema = progressSchema.extend({
+  tickets: z.array(ticketSchema),
+  event: eventSchema,
   members: z.array(memberSchema),
   doors: z.array(doorStatusSchema),
 });
 export type Feed = z.infer<typeof feedSchema>;
 
-const checkInSchema = z.tuple([ticketSchema.shape.id, ticketSchema.shape.admissions]);
-export type CheckIn = z.infer<typeof checkInSchema>;
-
-export const rowFeedSchema = feedSchema.extend({
-  tickets: z.array(ticketRowSchema),
-  checkIns: z
-    .array(checkInSchema)
-    .describe("The id and all admissions of each ticket of which nothing else has changed"),
+/** As an app reads it, which may be older than the server. An unknown word gets the safest meaning. */
+export const tolerantEventSchema = eventSchema.extend({
+  status: eventSchema.shape.status.catch("published"),
+  role: roleSchema.catch("door"),
+  ticketTypes: z.array(ticketTypeSchema.extend({ admits: admitsSchema.catch("once") })),
 });
-export type RowFeed = z.infer<typeof rowFeedSchema>;
 
-/** What one upload changed, when that is all that has changed since the poll's cursor. */
-export const bulletinSchema = rowFeedSchema
-  .pick({ checkIns: true, cursor: true, serverTime: true })
-  .extend({
-    arrivedSince: z.number().describe("To be added to the event's `arrived`"),
-    senders: z.array(doorStatusSchema).describe("These replace their entries in `doors`"),
-  });
-export type Bulletin = z.infer<typeof bulletinSchema>;
+export const teamSchema = z.object({
+  /** A former member's role is null. */
+  members: z.array(memberSchema.extend({ role: roleSchema.nullable().catch("door") })),
+  keys: z.object({
+    /** The caller's own, which signs their entries. */
+    member: z.string(),
+    /** The whole team's, for what goes from phone to phone. */
+    team: z.string(),
+  }),
+});
+export type Team = z.infer<typeof teamSchema>;
+
+/** The door log and the ticket list, each from its own position in the cursor. */
+export const feedPageSchema = progressSchema.extend({
+  entries: z.array(entryRowSchema),
+  tickets: z.array(ticketRowSchema),
+  /** These tickets are the first of a list that replaces the phone's. */
+  isNewList: z.boolean(),
+  arrived: z.number(),
+  /** Names the state of the three parts below. Each is left out while it matches the request's. */
+  tags: z.string(),
+  event: tolerantEventSchema.optional(),
+  team: teamSchema.optional(),
+  doors: z.array(doorStatusSchema).optional(),
+});
+export type FeedPage = z.infer<typeof feedPageSchema>;

@@ -3,7 +3,7 @@ import { latinDigits } from "../digits";
 import { LIMITS } from "../limits";
 import { clampedCount, emailField, optionalText, requiredText, text } from "./fields";
 import { channelSchema } from "./messages";
-import { scanResultSchema, ticketSchema } from "./tickets";
+import { directionSchema, scanResultSchema, ticketSchema } from "./tickets";
 
 export const guestFilterSchema = z.enum(["all", "checkedIn", "notCheckedIn", "refunded"]);
 export type GuestFilter = z.infer<typeof guestFilterSchema>;
@@ -72,6 +72,8 @@ export const deliverySchema = z.object({
 });
 export type Delivery = z.infer<typeof deliverySchema>;
 
+export const guestDetailQuerySchema = z.object({ before: z.string().max(512).optional() });
+
 export const guestDetailSchema = guestSchema.extend({
   tickets: z.array(
     ticketSchema.extend({
@@ -85,13 +87,15 @@ export const guestDetailSchema = guestSchema.extend({
       deliveries: z.array(deliverySchema),
     })
   ),
-  /** Oldest first, refusals included. */
+  /** The latest 1,000 to arrive, oldest first, refusals included. */
   scans: z.array(
     z.object({
       id: z.string(),
       eventId: z.string(),
       ticketCode: z.string(),
+      direction: directionSchema,
       deviceId: z.string(),
+      doorName: z.string().nullable(),
       userId: z.string(),
       scannedAt: z.string(),
       result: scanResultSchema,
@@ -101,6 +105,8 @@ export const guestDetailSchema = guestSchema.extend({
       undoneAt: z.string().nullable(),
     })
   ),
+  /** Pass it as `before` for the scans before these. */
+  earlierScans: z.string().nullable(),
   /** What the shop sent as a contact that could not be used, until the guest has a usable one. */
   unusableEmail: z.string().nullable(),
   unusablePhone: z.string().nullable(),

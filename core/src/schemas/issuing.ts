@@ -34,6 +34,8 @@ export type Issue = z.output<typeof issueSchema>;
 
 export const issuedSchema = z.object({
   ticket: ticketSchema,
+  /** The ticket that an exchange voided. */
+  replaced: ticketSchema.nullable(),
   guest: guestSchema,
   changeMinor: z.number().nullable(),
   telegramLink: z.string().nullable(),

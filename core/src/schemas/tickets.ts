@@ -1,7 +1,18 @@
 import { z } from "zod";
 
-export const scanResultSchema = z.enum(["ok", "used", "wrongDay", "refunded", "unknown"]);
+export const scanResultSchema = z.enum([
+  "ok",
+  "used",
+  "wrongDay",
+  "wrongDoor",
+  "refunded",
+  "cancelled",
+  "unknown",
+]);
 export type ScanResult = z.infer<typeof scanResultSchema>;
+
+export const directionSchema = z.enum(["in", "out"]);
+export type Direction = z.infer<typeof directionSchema>;
 
 export const ticketStatusSchema = z.enum(["valid", "used", "refunded", "void"]);
 export type TicketStatus = z.infer<typeof ticketStatusSchema>;
@@ -9,17 +20,24 @@ export type TicketStatus = z.infer<typeof ticketStatusSchema>;
 export const ticketSourceSchema = z.enum(["online", "invitation", "exchange", "cash", "import"]);
 export type TicketSource = z.infer<typeof ticketSourceSchema>;
 
-/** A scan to which a door answered `ok`. */
-export const admissionSchema = z.object({
+/** An admission or an exit: a scan to which a door answered `ok`. */
+export const passageSchema = z.object({
   id: z.string(),
+  direction: directionSchema,
+  /** When it counts: `madeAt`, but no later than its arrival at the server. */
   scannedAt: z.string(),
+  madeAt: z.string(),
   deviceId: z.string(),
+  /** The door's name at that time. */
+  doorName: z.string().nullable(),
   userId: z.string(),
   manual: z.boolean(),
   undoneAt: z.string().nullable(),
   afterRemoval: z.boolean(),
+  /** Its signature did not hold, so `userId` is who sent it. */
+  unverified: z.boolean(),
 });
-export type Admission = z.infer<typeof admissionSchema>;
+export type Passage = z.infer<typeof passageSchema>;
 
 export const ticketSchema = z.object({
   id: z.string(),
@@ -39,36 +57,44 @@ export const ticketSchema = z.object({
   guestName: z.string(),
   guestEmail: z.string().nullable(),
   guestPhone: z.string().nullable(),
+  guestNote: z.string().nullable(),
   telegramLinked: z.boolean(),
   paid: z.boolean(),
   refundable: z.boolean(),
   closedAt: z.string().nullable(),
-  /** The server knew the ticket as used when it was closed. */
+  /** The server knew the ticket as used when its closing was asked for. */
   closedAfterUse: z.boolean(),
-  admissions: z.array(admissionSchema),
+  /** Both oldest first, with those that were undone. */
+  admissions: z.array(passageSchema),
+  exits: z.array(passageSchema),
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 
 const field = ticketSchema.shape;
 
-/** See `packTicket`. Phones store these rows, so a change here needs a phone migration. */
-export const ticketRowSchema = z.tuple([
-  field.id,
-  field.code,
-  field.guestId,
-  field.guestName,
-  field.guestEmail,
-  field.guestPhone,
-  field.ticketTypeId,
-  field.source,
-  field.currency,
-  field.issuedAt,
-  z.number().describe("Sum of telegramLinked 1, paid 2, refundable 4, closedAfterUse 8"),
-  ticketStatusSchema.extract(["refunded", "void"]).nullable(),
-  field.closedAt,
-  field.replacesTicketId,
-  field.amountPaidMinor,
-  field.paymentRef,
-  field.admissions,
-]);
+/**
+ * See `packTicket`. Server and phones store these rows, so items are only ever added at the end,
+ * and a reader passes over those that it does not know.
+ */
+export const ticketRowSchema = z
+  .tuple([
+    field.id,
+    field.code,
+    field.guestId,
+    field.guestName,
+    field.guestEmail,
+    field.guestPhone,
+    field.ticketTypeId,
+    z.string().describe("source"),
+    field.currency,
+    field.issuedAt,
+    z.number().describe("Sum of telegramLinked 1, paid 2, refundable 4, closedAfterUse 8"),
+    z.string().nullable().describe("The status of a closed ticket"),
+    field.closedAt,
+    field.replacesTicketId,
+    field.amountPaidMinor,
+    field.paymentRef,
+    field.guestNote.optional(),
+  ])
+  .rest(z.unknown());
 export type TicketRow = z.infer<typeof ticketRowSchema>;

@@ -1,7 +1,7 @@
 import type { Engine } from "../engine";
 import { PRIORITY } from "../store/database";
 
-/** Wipes what the last user could see, and keeps every scan and undo. */
+/** Wipes what the last user could see, keys included, and keeps every entry that this phone has to send. */
 export async function changeUser(engine: Engine, userId: string | null): Promise<void> {
   const { database, events, phone } = engine;
   const wiped = await database.write(PRIORITY.screen, async (tx) => {
@@ -12,9 +12,11 @@ export async function changeUser(engine: Engine, userId: string | null): Promise
       DELETE FROM tickets;
       DELETE FROM parts;
       DELETE FROM lists;
-      DELETE FROM queues WHERE event_id NOT IN (SELECT event_id FROM scans)
-        AND event_id NOT IN (SELECT event_id FROM undos);
-      UPDATE queues SET parked = NULL;
+      DELETE FROM counters;
+      DELETE FROM provisional_tickets;
+      DELETE FROM entries WHERE origin = 'heard';
+      DELETE FROM queues WHERE event_id NOT IN (SELECT event_id FROM entries);
+      UPDATE queues SET title = '', parked = NULL;
     `);
     await phone.save(tx, { userId, eventsLoaded: 0 });
     return phone.record.userId !== null;

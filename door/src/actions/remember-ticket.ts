@@ -1,40 +1,22 @@
 import { isClosed, packTicket, type Ticket } from "@event-organizer/core";
-import { copyOf, type Engine } from "../engine";
+import type { Engine } from "../engine";
 import { PRIORITY } from "../store/database";
 import { listsOf } from "../store/lists";
-import { storeRows } from "../store/pages";
-import { selectTickets } from "../store/tickets";
+import { findInList, storeTickets } from "../store/ticket-list";
 
-/** A reply can be older than the copy, so of a known ticket it gives only the closing. */
-function combine(known: Ticket | undefined, replied: Ticket): Ticket | null {
-  if (!known) return replied;
-  if (isClosed(known.status) || !isClosed(replied.status)) return null;
-  return { ...replied, admissions: known.admissions };
-}
-
-export function rememberTicket(engine: Engine, ticket: Ticket): Promise<void> {
-  const { eventId, replacesTicketId } = ticket;
-  const copy = copyOf(engine, eventId);
-  return engine.database.write(PRIORITY.screen, async (tx) => {
-    const ahead = engine.ticketsAhead.get(eventId) ?? new Set<string>();
-    engine.ticketsAhead.set(eventId, ahead);
-    for (const list of await listsOf(tx, eventId)) {
-      const find = async (id: string): Promise<Ticket | undefined> =>
-        (await selectTickets(tx, copy, "l.id = ? AND t.id = ?", [list.id, id]))[0]?.known;
-      const replaced = replacesTicketId ? await find(replacesTicketId) : undefined;
-      const changed = [
-        combine(await find(ticket.id), ticket),
-        replaced &&
-          combine(replaced, {
-            ...replaced,
-            status: "void",
-            closedAt: ticket.issuedAt,
-            refundable: false,
-          }),
-      ].flatMap((each) => each ?? []);
-      if (!list.cursor) continue;
-      await storeRows(tx, copy, list, changed.map(packTicket));
-      tx.afterCommit(() => changed.forEach(({ id }) => ahead.add(id)));
+/** A call's reply can be older than the list, so of a known ticket it gives only the closing. */
+export function rememberTicket({ database, events }: Engine, ticket: Ticket): Promise<void> {
+  return database.write(PRIORITY.screen, async (tx) => {
+    const event = events.get(ticket.eventId);
+    if (!event) return;
+    for (const list of await listsOf(tx, event.id)) {
+      const [known] = await findInList(tx, event.id, list, [ticket.id]);
+      if (known && (isClosed(known.ticket.status) || !isClosed(ticket.status))) continue;
+      await storeTickets(tx, event, list, [packTicket(ticket)]);
+      await tx.query("INSERT OR IGNORE INTO provisional_tickets VALUES (?, ?)", [
+        list.id,
+        ticket.id,
+      ]);
     }
   });
 }

@@ -1,27 +1,33 @@
-import { may, MINUTE, UNDO_WINDOW_MS, undoableAdmissions } from "@event-organizer/core";
-import { copyOf, type Engine } from "../engine";
+import {
+  isInUndoWindow,
+  isStanding,
+  may,
+  MINUTE,
+  passagesOf,
+  UNDO_WINDOW_MS,
+} from "@event-organizer/core";
+import type { Engine } from "../engine";
 import { PRIORITY } from "../store/database";
-import { queueUndo } from "../store/queue";
-import { findByCode, restate } from "../store/tickets";
+import { findByCode } from "../store/tickets";
+import { record } from "./record";
 
 export function undo(engine: Engine, eventId: string, code: string, scanId: string): Promise<void> {
-  const copy = copyOf(engine, eventId);
   return engine.database.write(PRIORITY.screen, async (tx) => {
     const event = engine.events.get(eventId);
     const { userId } = engine.phone.record;
     if (!event || !userId || !may(event.role, "undo")) {
       throw new Error("Only the owner or an editor can undo a check-in");
     }
-    const [stored] = await findByCode(tx, copy, code);
-    const admissions = stored?.ticket.admissions ?? [];
-    if (admissions.some(({ id, undoneAt }) => id === scanId && undoneAt !== null)) return;
+    const found = await findByCode(tx, eventId, code);
+    const passage = found[0] && passagesOf(found[0].ticket).find(({ id }) => id === scanId);
+    if (!passage) throw new Error("This phone no longer has that check-in");
+    if (!isStanding(passage)) return;
 
-    const undoneAt = engine.phone.now();
-    if (!undoableAdmissions(admissions, undoneAt).some(({ id }) => id === scanId)) {
-      const minutes = UNDO_WINDOW_MS / MINUTE;
-      throw new Error(`Only a ticket's first check-in can be undone, within ${minutes} minutes`);
+    const madeAt = engine.phone.now();
+    if (!isInUndoWindow(passage, madeAt)) {
+      throw new Error(`A check-in can only be undone within ${UNDO_WINDOW_MS / MINUTE} minutes`);
     }
-    await queueUndo(tx, eventId, userId, { code, scanId, undoneAt });
-    await restate(tx, copy, [code]);
+    const deed = { code, madeAt, userId, manual: false, refusal: null, undoes: scanId };
+    await record(engine, tx, event, found, { ...deed, kind: "undo" });
   });
 }

@@ -1,8 +1,13 @@
 import { ERROR_STATUS, errorReplySchema, LIMITS, SECOND } from "@event-organizer/core";
-import type { AxiosRequestConfig } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
 import { ApiFailure } from "./failure";
-import { type Call, createHttp, type Reply } from "./http";
+
+export interface Call extends Pick<AxiosRequestConfig, "method" | "url" | "params" | "data"> {
+  signal?: AbortSignal;
+}
+
+type Reply = AxiosResponse<unknown>;
 
 export interface ClientOptions {
   /** The server's address, without `/api`. */
@@ -15,7 +20,7 @@ export interface ClientOptions {
 
 export interface ApiClient {
   /** A call whose reply has a body, which must fit the schema. */
-  read<T>(schema: z.ZodType<T, T>, call: Call): Promise<T>;
+  read<T>(schema: z.ZodType<T>, call: Call): Promise<T>;
   /** A call that answers 204. */
   send(call: Call): Promise<void>;
 }
@@ -24,7 +29,13 @@ const unreadable = (): ApiFailure =>
   new ApiFailure("unreadable", "The network answered, but not with the server's reply");
 
 export function createApiClient(options: ClientOptions): ApiClient {
-  const http = createHttp(`${options.serverUrl}/api`, options.accessToken, options.transport);
+  const http = axios.create({
+    baseURL: `${options.serverUrl}/api`,
+    headers: options.accessToken ? { Authorization: `Bearer ${options.accessToken}` } : {},
+    validateStatus: null,
+    maxRedirects: 0,
+    ...options.transport,
+  });
 
   // axios's own time-out measures only idle time on some platforms.
   async function exchange({ signal, ...call }: Call): Promise<Reply> {
@@ -59,9 +70,9 @@ export function createApiClient(options: ClientOptions): ApiClient {
 
   return {
     async read(schema, call) {
-      const { data } = await succeed(call);
-      if (!schema.validate(data)) throw unreadable();
-      return data;
+      const parsed = schema.safeParse((await succeed(call)).data);
+      if (!parsed.success) throw unreadable();
+      return parsed.data;
     },
     async send(call) {
       if ((await succeed(call)).status !== 204) throw unreadable();

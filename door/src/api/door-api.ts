@@ -1,17 +1,17 @@
 import {
-  bulletinSchema,
-  eventListSchema,
+  FEED_FORMAT,
+  feedPageSchema,
   receiptSchema,
-  rowFeedSchema,
+  tolerantEventSchema,
 } from "@event-organizer/core";
 import { z } from "zod";
 import type { DoorApi } from "../ports";
 import type { ApiClient } from "./client";
 
 // Where code cannot be generated, as under the web app's content policy, these stay as they are.
-const pageSchema = z.compile(rowFeedSchema);
-const newsSchema = z.compile(bulletinSchema.or(rowFeedSchema));
+const pageSchema = z.compile(feedPageSchema);
 const answerSchema = z.compile(receiptSchema);
+const eventListSchema = z.object({ events: z.array(tolerantEventSchema) });
 
 export function eventPath(eventId: string): string {
   return `/events/${encodeURIComponent(eventId)}`;
@@ -24,13 +24,7 @@ export function createDoorApi(client: ApiClient): DoorApi {
     readFeed: (eventId, request, signal) =>
       client.read(pageSchema, {
         url: `${eventPath(eventId)}/tickets`,
-        params: { ...request, format: "compact" },
-        signal,
-      }),
-    readNews: (eventId, request, signal) =>
-      client.read(newsSchema, {
-        url: `${eventPath(eventId)}/tickets`,
-        params: { ...request, format: "compact", brief: true },
+        params: { ...request, format: FEED_FORMAT },
         signal,
       }),
     sendScans: (eventId, data, signal) =>

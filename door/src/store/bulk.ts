@@ -7,7 +7,7 @@ const MOST_ROWS = 512;
  * Binding them takes half the time of having SQLite parse them from JSON. `params` are for
  * placeholders that come before the table.
  */
-export async function overRows<Item>(
+export async function runOverRows<Item>(
   sql: Sql,
   statement: (table: string) => string,
   params: SqlValue[],

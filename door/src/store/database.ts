@@ -34,8 +34,12 @@ export class Database {
       throw new Error("This phone's tickets and scans are from a newer version. Update the app.");
     }
     if (version < MIGRATIONS.length) {
-      const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
-      await database.write(PRIORITY.screen, (tx) => tx.exec(steps.join(";")));
+      await database.write(PRIORITY.screen, async (tx) => {
+        for (const step of MIGRATIONS.slice(version)) {
+          await (typeof step === "string" ? tx.exec(step) : step(tx));
+        }
+        await tx.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+      });
     }
     return database;
   }

@@ -1,35 +1,37 @@
-import type { Role, RowFeed } from "@event-organizer/core";
+import type { FeedPage } from "@event-organizer/core";
 import type { Sql } from "../ports";
-import { type Database, PRIORITY, type Transaction } from "./database";
+import type { Transaction } from "./database";
 
 export interface List {
   id: number;
   state: "loading" | "live";
-  /** The role that its rows were made for. Null, like the cursor, until the first page. */
-  role: Role | null;
-  cursor: string | null;
+  cursor: string;
+  /** When both streams were last read to their end. */
   caughtUpAt: string | null;
   /** The server's count of tickets, and this list's. */
   expected: number;
   total: number;
-  sold: number;
-  arrived: number;
+  /** Names the reading of the log that the cursor continues: the list with which that began. */
+  logId: number;
 }
 
-const COLUMNS =
-  "id, state, role, cursor, caught_up_at AS caughtUpAt, expected, total, sold, arrived";
-const SWEEP_ROWS = 1000;
-
-/** The list that answers for an event: the live one, else the part that has come so far. */
+/** The list that screens read for an event: the live one, else the part that has come so far. */
 export const ANSWERING_LIST =
   "(SELECT min(id) FROM lists WHERE event_id = ? AND state <> 'dropped')";
 
 /** The live list first. Pages go into the last. */
 export function listsOf(sql: Sql, eventId: string): Promise<List[]> {
   return sql.query<List>(
-    `SELECT ${COLUMNS} FROM lists WHERE event_id = ? AND state <> 'dropped' ORDER BY id`,
+    `SELECT id, state, cursor, caught_up_at AS caughtUpAt, expected, ifnull(log_id, id) AS logId,
+      (SELECT ifnull(sum(count), 0) FROM counters
+        WHERE list_id = lists.id AND day = '' AND name = 'total') AS total
+    FROM lists WHERE event_id = ? AND state <> 'dropped' ORDER BY id`,
     [eventId]
   );
+}
+
+export async function newestList(sql: Sql, eventId: string): Promise<List | undefined> {
+  return (await listsOf(sql, eventId)).at(-1);
 }
 
 export async function dropLists(
@@ -44,51 +46,30 @@ export async function dropLists(
   );
 }
 
-/** The live list goes on answering until this one is complete. */
-export async function startFreshList(tx: Transaction, eventId: string): Promise<List> {
+/** The live list goes on answering until this one is complete. Without `logId` the log starts anew. */
+export async function startList(
+  tx: Transaction,
+  eventId: string,
+  logId: number | null
+): Promise<List> {
   await dropLists(tx, eventId, "loading");
-  const [list] = await tx.query<List>(
-    `INSERT INTO lists (event_id, state) VALUES (?, 'loading') RETURNING ${COLUMNS}`,
-    [eventId]
-  );
-  return list as List;
+  await tx.query("INSERT INTO lists (event_id, state, log_id) VALUES (?, 'loading', ?)", [
+    eventId,
+    logId,
+  ]);
+  return (await newestList(tx, eventId)) as List;
 }
 
-/** Moves the cursor past a stored page. The last page of a fresh list puts it in service. */
-export async function advanceList(tx: Transaction, list: List, page: RowFeed): Promise<List> {
-  const caughtUp = !page.more;
-  if (caughtUp && list.state === "loading") await dropLists(tx, page.event.id, "live");
-  const [advanced] = await tx.query<List>(
-    `UPDATE lists SET state = ?, role = ?, cursor = ?, expected = ?, caught_up_at = ?
-    WHERE id = ? RETURNING ${COLUMNS}`,
-    [
-      caughtUp ? "live" : list.state,
-      page.event.role,
-      page.cursor,
-      page.total,
-      caughtUp ? page.serverTime : list.caughtUpAt,
-      list.id,
-    ]
+/** Moves the cursor past a stored page. The last page of a new list puts it in service. */
+export async function advanceList(
+  tx: Transaction,
+  eventId: string,
+  list: List,
+  { more, cursor, total, serverTime }: FeedPage
+): Promise<void> {
+  if (!more && list.state === "loading") await dropLists(tx, eventId, "live");
+  await tx.query(
+    "UPDATE lists SET state = ?, cursor = ?, expected = ?, caught_up_at = ? WHERE id = ?",
+    [more ? list.state : "live", cursor, total, more ? list.caughtUpAt : serverTime, list.id]
   );
-  return advanced as List;
-}
-
-/** Deletes dropped lists a few rows at a time, so that no verdict waits long behind it. */
-export async function sweepDroppedLists(database: Database): Promise<void> {
-  const sweepSome = async (tx: Transaction): Promise<boolean> => {
-    const [list] = await tx.query<{ id: number }>("SELECT id FROM lists WHERE state = 'dropped'");
-    if (!list) return false;
-    const deleted = await tx.query(
-      `DELETE FROM tickets WHERE key IN (
-        SELECT key FROM tickets INDEXED BY tickets_by_id WHERE list_id = ? LIMIT ${SWEEP_ROWS}
-      ) RETURNING 1`,
-      [list.id]
-    );
-    if (deleted.length < SWEEP_ROWS) {
-      await tx.query("DELETE FROM parts WHERE list_id = ?", [list.id]);
-      await tx.query("DELETE FROM lists WHERE id = ?", [list.id]);
-    }
-    return true;
-  };
-  while (await database.write(PRIORITY.cleanup, sweepSome));
 }

@@ -1,22 +1,38 @@
-import type { Event, Receipt, ScanResult, Undo, UploadedScan } from "@event-organizer/core";
+import {
+  type Event,
+  type EntryRow,
+  type Receipt,
+  type SignedEntry,
+  unpackFacts,
+  withSignature,
+} from "@event-organizer/core";
 import type { Sql } from "../ports";
 import type { Queue } from "../types";
-import { overRows } from "./bulk";
+import { runOverRows } from "./bulk";
 import type { Transaction } from "./database";
-import { BY_CODE } from "./tickets";
+
+/**
+ * `logged`: the server's log names it, but only a receipt's mark would reveal its loss in a restore,
+ * so it is still sent. `waiting`: an undo whose scan the server lacks; it goes with every upload.
+ */
+export type Delivery = "pending" | "logged" | "waiting" | "sent" | "rejected";
 
 export interface StoredQueue extends Queue {
   mark: string | null;
-  /** Of the latest scan or undo. */
+  /** Entries that a round would send. */
+  due: number;
+  /** Of the latest entry. */
   lastUsedAt: string;
 }
 
-export interface Batch {
-  scans: { position: number; scan: UploadedScan }[];
-  undos: (Undo & { code: string; delivery: "pending" | "waiting" })[];
+export interface QueuedEntry {
+  key: number;
+  delivery: Delivery;
+  signed: SignedEntry;
 }
 
-type QueuedScan = [number, string, string, string, ScanResult, 0 | 1];
+/** For `entries`, with the term that their partial index needs. */
+export const QUEUED = "delivery <> 'sent' AND delivery";
 
 /** Called with each page of the feed, which also proves that the user may send to the event. */
 export async function openQueue(tx: Transaction, event: Event): Promise<void> {
@@ -36,171 +52,112 @@ export async function parkQueue(
   await tx.query("UPDATE queues SET parked = ? WHERE event_id = ?", [reason, eventId]);
 }
 
-/** Undos count only for their author, who alone can send them. */
-export function readQueues(
+/** Only where the server has said that the event is gone. */
+export async function discardQueue(tx: Transaction, eventId: string): Promise<void> {
+  const gone = await tx.query(
+    "DELETE FROM queues WHERE event_id = ? AND parked = 'not_found' RETURNING 1",
+    [eventId]
+  );
+  if (gone.length === 0) throw new Error("Only the scans of a deleted event can be discarded");
+  await tx.query("DELETE FROM entries WHERE event_id = ? AND origin <> 'heard'", [eventId]);
+}
+
+export async function readQueues(
   sql: Sql,
   userId: string | null,
   onlyEventId: string | null = null
 ): Promise<StoredQueue[]> {
-  return sql.query<StoredQueue>(
-    `SELECT event_id AS eventId, title, mark, parked,
-      (SELECT count(*) FROM scans s WHERE s.event_id = q.event_id AND s.delivery = 'pending') +
-      (SELECT count(*) FROM undos u
-        WHERE u.event_id = q.event_id AND u.delivery = 'pending' AND u.user_id = ?) AS pending,
-      max(
-        ifnull((SELECT scanned_at FROM scans s WHERE s.event_id = q.event_id
-          ORDER BY position DESC LIMIT 1), ''),
-        ifnull((SELECT max(undone_at) FROM undos u WHERE u.event_id = q.event_id), '')
-      ) AS lastUsedAt
+  const count = (delivery: Delivery): string =>
+    `(SELECT count(*) FROM entries WHERE event_id = q.event_id AND ${QUEUED} = '${delivery}')`;
+  const queues = await sql.query<Omit<StoredQueue, "due"> & { logged: number }>(
+    `SELECT event_id AS eventId, nullif(title, '') AS title, mark, parked,
+      ${count("pending")} AS pending, ${count("logged")} AS logged,
+      (SELECT count(*) FROM entries INDEXED BY entries_unsigned
+        WHERE event_id = q.event_id AND origin <> 'heard' AND signature IS NULL
+          AND delivery = 'pending' AND data ->> 1 = 'undo' AND data ->> 6 IS NOT ?) AS awaitingAuthor,
+      ifnull((SELECT data ->> 3 FROM entries INDEXED BY entries_held
+        WHERE event_id = q.event_id AND origin <> 'heard' ORDER BY key DESC LIMIT 1), '') AS lastUsedAt
     FROM queues q WHERE event_id = ifnull(?, event_id) ORDER BY event_id`,
     [userId, onlyEventId]
   );
-}
-
-export async function queueScan(
-  tx: Transaction,
-  eventId: string,
-  userId: string,
-  scan: UploadedScan
-): Promise<void> {
-  await tx.query(
-    `INSERT INTO scans (id, event_id, code, scanned_at, shown, manual, user_id)
-    VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [scan.id, eventId, scan.ticketCode, scan.scannedAt, scan.result, Number(scan.manual), userId]
-  );
-}
-
-/** Replaces only an undo that the server rejected: any other would still be in force. */
-export async function queueUndo(
-  tx: Transaction,
-  eventId: string,
-  userId: string,
-  undo: Undo & { code: string }
-): Promise<void> {
-  await tx.query(
-    `INSERT OR REPLACE INTO undos (event_id, code, scan_id, undone_at, user_id)
-    VALUES (?, ?, ?, ?, ?)`,
-    [eventId, undo.code, undo.scanId, undo.undoneAt, userId]
-  );
+  return queues.map(({ logged, ...queue }) => ({
+    ...queue,
+    due: queue.pending + logged - queue.awaitingAuthor,
+  }));
 }
 
 /**
- * Oldest first. Undos go only with the last scans, so that none overtakes the one it cancels.
- * A former member sends only their own scans: the server would mark or refuse the others' too.
+ * Oldest first, so that no undo overtakes its scan. The server takes an unsigned entry as its
+ * sender's. So another's unsigned undo waits for its author, and another's unsigned scan for a member.
  */
 export async function nextBatch(
   sql: Sql,
   eventId: string,
   { userId, isMember }: { userId: string; isMember: boolean },
   size: number
-): Promise<Batch> {
+): Promise<QueuedEntry[]> {
   // As one value they cross from SQLite in half the time. For `+ 0`, see `Sql.query`.
-  const [found] = await sql.query<{ scans: string }>(
-    `SELECT json_group_array(json_array(position, id, code, scanned_at, shown, manual)) AS scans
-    FROM (
-      SELECT * FROM scans WHERE event_id = ? AND delivery = 'pending' AND (? OR user_id = ?)
-      ORDER BY scanned_at, position LIMIT ? + 0
+  const [found] = await sql.query<{ entries: string }>(
+    `SELECT json_group_array(json_array(key, delivery, signature, json(data))) AS entries FROM (
+      SELECT * FROM entries INDEXED BY entries_queued
+      WHERE event_id = ? AND ${QUEUED} IN ('pending', 'logged', 'waiting')
+        AND (signature NOT NULL OR data ->> 6 = ? OR (? AND data ->> 1 <> 'undo'))
+      ORDER BY delivery = 'waiting', key LIMIT ? + 0
     )`,
-    [eventId, Number(isMember), userId, size]
+    [eventId, userId, Number(isMember), size]
   );
-  const scans = (JSON.parse(found?.scans ?? "[]") as QueuedScan[]).map(
-    ([position, id, ticketCode, scannedAt, result, manual]) => ({
-      position,
-      scan: { id, ticketCode, scannedAt, result, manual: manual === 1 },
-    })
-  );
-  if (scans.length === size) return { scans, undos: [] };
-  const undos = await sql.query<Batch["undos"][number]>(
-    `SELECT scan_id AS scanId, undone_at AS undoneAt, code, delivery FROM undos
-    WHERE event_id = ? AND user_id = ? AND delivery IN ('pending', 'waiting')
-    ORDER BY delivery, undone_at LIMIT ? + 0`,
-    [eventId, userId, size]
-  );
-  return { scans, undos };
+  const rows = JSON.parse(found?.entries ?? "[]") as [number, Delivery, string | null, EntryRow][];
+  return rows.map(([key, delivery, signature, row]) => ({
+    key,
+    delivery,
+    signed: withSignature(unpackFacts(row), signature),
+  }));
 }
 
-/** The server was restored from a backup, and may have lost anything that it acknowledged. */
-async function requeueSent(tx: Transaction, eventId: string): Promise<void> {
-  for (const table of ["scans", "undos"]) {
-    await tx.query(
-      `UPDATE ${table} SET delivery = 'pending' WHERE event_id = ? AND delivery = 'sent'`,
-      [eventId]
-    );
-  }
-}
-
-/** Gives undos that met `unknown_scan` another try once the feed has brought their scan. */
-export async function requeueWaitingUndos(
-  tx: Transaction,
-  eventId: string,
-  listId: number
-): Promise<boolean> {
-  const requeued = await tx.query(
-    `UPDATE undos SET delivery = 'pending'
-    WHERE event_id = ? AND delivery = 'waiting' AND EXISTS (
-      SELECT 1 FROM lists l CROSS JOIN tickets t ON t.list_id = l.id
-      CROSS JOIN states state ON state.ticket = t.key, json_each(state.admissions) AS admission
-      WHERE l.id = ? AND ${BY_CODE} = undos.code
-        AND admission.value ->> 'id' = undos.scan_id
-    ) RETURNING 1`,
-    [eventId, listId]
-  );
-  return requeued.length > 0;
+function deliveryAfter({ rejected }: Receipt["entries"][number]): Delivery {
+  if (rejected === null) return "sent";
+  return rejected === "unknown_scan" ? "waiting" : "rejected";
 }
 
 /**
- * An item leaves the queue only when the receipt names it. Returns how many of the batch it does
- * not name, and the codes of the tickets on which something was rejected.
+ * An entry leaves the queue only when the receipt names it. Returns how many of the batch it does
+ * not name, and the codes on which something was rejected.
  */
 export async function storeReceipt(
   tx: Transaction,
   eventId: string,
-  batch: Batch,
+  batch: QueuedEntry[],
   receipt: Receipt
 ): Promise<{ unanswered: number; rejectedCodes: string[] }> {
-  if (receipt.forgotten) await requeueSent(tx, eventId);
-  const rejectedCodes: string[] = [];
-
-  const scanAnswers = new Map(receipt.scans.map((answer) => [answer.id, answer]));
-  const scans = batch.scans.flatMap(({ position, scan }) => {
-    const answer = scanAnswers.get(scan.id);
-    if (answer?.rejected) rejectedCodes.push(scan.ticketCode);
-    return answer ? { position, answer } : [];
-  });
-  await overRows(
-    tx,
-    (answers) => `UPDATE scans SET result = column2, rejection = column3,
-        delivery = iif(column3 IS NULL, 'sent', 'rejected')
-      FROM ${answers} WHERE position = column1`,
-    [],
-    scans,
-    ({ position, answer }) => [position, answer.result, answer.rejected]
-  );
-
-  const undoAnswers = new Map(receipt.undos.map(({ scanId, rejected }) => [scanId, rejected]));
-  const undos = batch.undos.flatMap(({ scanId, code }) => {
-    const rejected = undoAnswers.get(scanId);
-    if (rejected === undefined) return [];
-    if (rejected === null) return [[code, scanId, "sent", null]];
-    if (rejected === "unknown_scan") return [[code, scanId, "waiting", null]];
-    rejectedCodes.push(code);
-    return [[code, scanId, "rejected", rejected]];
-  });
-  if (undos.length > 0) {
+  if (receipt.forgotten) {
+    // The server was restored from a backup, and may have lost anything that it acknowledged.
     await tx.query(
-      `UPDATE undos SET delivery = answer.value ->> 2, rejection = answer.value ->> 3
-      FROM json_each(?) AS answer WHERE undos.rowid = (
-        SELECT rowid FROM undos
-        WHERE event_id = ? AND code = answer.value ->> 0 AND scan_id = answer.value ->> 1
-      )`,
-      [JSON.stringify(undos), eventId]
+      `UPDATE entries SET delivery = 'pending'
+      WHERE event_id = ? AND origin <> 'heard' AND delivery = 'sent'`,
+      [eventId]
     );
   }
-
+  const answers = new Map(receipt.entries.map((answer) => [answer.id, answer]));
+  const answered = batch.flatMap(({ key, delivery, signed: [id, , code] }) => {
+    const answer = answers.get(id);
+    return answer ? { key, code, answer, before: delivery, after: deliveryAfter(answer) } : [];
+  });
+  // If the log has named an entry since the batch left, a rejection is out of date.
+  await runOverRows(
+    tx,
+    (rows) => `UPDATE entries SET delivery = column3, result = column4,
+        rejection = iif(column3 = 'rejected', column5, NULL)
+      FROM ${rows} WHERE key = column1 AND (column3 = 'sent' OR delivery = column2)`,
+    [],
+    answered,
+    ({ key, before, after, answer }) => [key, before, after, answer.result, answer.rejected]
+  );
   await tx.query("UPDATE queues SET mark = ?, parked = NULL WHERE event_id = ?", [
     receipt.mark,
     eventId,
   ]);
-  const unanswered = batch.scans.length + batch.undos.length - scans.length - undos.length;
-  return { unanswered, rejectedCodes };
+  return {
+    unanswered: batch.length - answered.length,
+    rejectedCodes: answered.filter(({ after }) => after === "rejected").map(({ code }) => code),
+  };
 }

@@ -1,51 +1,47 @@
-import type { RowFeed } from "@event-organizer/core";
+import type { FeedPage } from "@event-organizer/core";
 import { failedWith } from "../api/failure";
-import { type Connection, copyOf, type Engine } from "../engine";
-import { PRIORITY, type Transaction } from "../store/database";
-import { saveTeam } from "../store/events";
-import { advanceList, type List, listsOf, startFreshList, sweepDroppedLists } from "../store/lists";
-import { storeCheckIns, storeRows } from "../store/pages";
-import { openQueue, requeueWaitingUndos } from "../store/queue";
+import type { Connection, Engine } from "../engine";
+import type { PageRequest, Sql } from "../ports";
+import { isTimely, type TimeReading } from "../server-clock";
+import { PRIORITY } from "../store/database";
+import { readTags } from "../store/events";
+import { newestList } from "../store/lists";
+import { readQueues } from "../store/queue";
+import { provisionalTickets } from "../store/ticket-list";
+import { tidyUp } from "../store/tidy-up";
+import type { Freshness } from "../types";
 import { dropEvent } from "./event-list";
 import { PageSize } from "./page-size";
-import { PageSource } from "./page-source";
+import { type FetchedPage, storePage } from "./store-page";
 
-interface Fetched {
-  page: RowFeed;
-  sentAt: number;
-  receivedAt: number;
-  /** `engine.ticketsAhead` when the request began. The feed must bring these before it is level. */
-  due: string[];
-}
+type Start = Pick<PageRequest, "since" | "tags" | "pending"> & { provisional: string[] };
 
 export interface DownloadListener {
   /** A page has come, so the server is in reach. */
   onPage(): void;
+  onStored(eventId: string, freshness: Freshness): void;
   /** The server was restored, or has at last got a scan that an undo waits for. */
   onResendDue(): void;
 }
 
-function changesIn({ tickets, checkIns }: RowFeed): number {
-  return tickets.length + checkIns.length;
+function rowsIn({ tickets, entries }: FeedPage): number {
+  return tickets.length + entries.length;
 }
 
-/** Keeps an event's ticket copy level with the server's feed. */
+/** Keeps the phone's copy of an event's ticket list and door log up to date. */
 export class Downloader {
   private readonly pageSize = new PageSize();
-  private readonly pages: PageSource;
 
   constructor(
     private readonly engine: Engine,
     private readonly listener: DownloadListener
-  ) {
-    this.pages = new PageSource(engine.clock);
-  }
+  ) {}
 
-  /** With `wait`, a copy that is already level waits up to that many seconds for a change. */
+  /** With `wait`, a copy that is up to date waits up to that many seconds for a change. */
   async catchUp(connection: Connection, eventId: string, wait = 0): Promise<void> {
     try {
-      let isLevel = await this.followPages(connection, eventId, wait);
-      while (!isLevel) isLevel = await this.followPages(connection, eventId, 0);
+      let next = await this.readToEnd(connection, eventId, { wait });
+      while (next) next = await this.readToEnd(connection, eventId, next);
     } catch (error) {
       if (connection.signal.aborted) throw error;
       if (failedWith(error, "not_member", "not_found")) return dropEvent(this.engine, eventId);
@@ -54,108 +50,88 @@ export class Downloader {
     }
   }
 
-  /** False when the list has to be started again. */
-  private async followPages(
+  /**
+   * Reads pages until the last, storing each while the next is fetched, and returns how to ask again
+   * if that was not the end. The list is whole when it has as many tickets as the server, and the
+   * feed has brought every ticket that was provisional when the reading began. If not, a restore
+   * has taken back something that only this phone had heard of, and the list starts afresh.
+   */
+  private async readToEnd(
     connection: Connection,
     eventId: string,
-    wait: number
-  ): Promise<boolean> {
+    how: Pick<PageRequest, "wait" | "relist">
+  ): Promise<typeof how | null> {
     const { database, events, clock } = this.engine;
-    let list = await database.write(PRIORITY.sync, async (tx) => {
-      if (connection.signal.aborted || !events.get(eventId)) return null;
-      return (await listsOf(tx, eventId)).at(-1) ?? startFreshList(tx, eventId);
-    });
-    if (!list) return true;
+    const start = await database.alone(PRIORITY.sync, (sql) =>
+      this.startOf(sql, connection, eventId)
+    );
+    if (connection.signal.aborted || !events.get(eventId)) return null;
 
-    const wasLoading = list.state === "loading";
-    let coming = this.fetch(connection, eventId, list.cursor, wasLoading ? 0 : wait);
+    const { provisional, ...position } = start;
+    // Without tags, the event that the phone holds may be out of date.
+    const wait = position.tags ? how.wait : 0;
+    let coming = this.fetch(connection, eventId, { ...position, ...how, wait });
+    let wasRelisted = false;
     for (;;) {
       const fetched = await coming;
-      const { page } = fetched;
+      const { page, time } = fetched;
       if (page.more) {
-        // The server prepares the next page while this one is written.
-        coming = this.fetch(connection, eventId, page.cursor, 0);
+        const next = { since: page.cursor, tags: page.tags, pending: start.pending, wait: 0 };
+        coming = this.fetch(connection, eventId, next);
         coming.catch(() => {});
         await new Promise<void>((resolve) => clock.after(0, resolve));
       }
 
-      const expected: List = list;
       let writeStart = 0;
-      list = await database.write(PRIORITY.sync, async (tx) => {
+      const stored = await database.write(PRIORITY.sync, async (tx) => {
         writeStart = clock.now();
-        return connection.signal.aborted ? null : this.store(tx, eventId, expected, fetched);
+        return connection.signal.aborted ? null : storePage(this.engine, tx, connection, fetched);
       });
+      if (!stored) return { wait: 0 };
+      if (stored.isResendDue) this.listener.onResendDue();
+      wasRelisted ||= page.isNewList;
+      const wasLost = !page.more && provisional.some((id) => stored.provisional.includes(id));
+      const isWhole = !wasLost && (stored.total === page.total || stored.provisional.length > 0);
+      const reached = isTimely(time) ? "current" : "unknown";
+      this.listener.onStored(eventId, page.more || !isWhole ? "behind" : reached);
+      this.engine.announce(rowsIn(page) > 0 || stored.isNewlyLive ? "records" : "status");
+
+      if (page.event || stored.isNewlyLive) await tidyUp(this.engine);
       if (page.more) {
         this.pageSize.measured(
-          changesIn(page),
-          fetched.receivedAt - fetched.sentAt,
+          rowsIn(page),
+          time.receivedAt - time.sentAt,
           clock.now() - writeStart
         );
-      }
-      const wasReplaced = list?.state !== expected.state || list.id !== expected.id;
-      this.engine.announce(changesIn(page) > 0 || wasReplaced ? "records" : "status");
-      if (!list) return false;
-      if (page.more) continue;
-
-      if (wasReplaced) await sweepDroppedLists(database);
-      const ahead = this.engine.ticketsAhead.get(eventId);
-      const wasLost = fetched.due.some((id) => ahead?.has(id));
-      if (!wasLost && (list.total === page.total || ahead?.size)) return true;
-      if (wasLoading) throw new Error(`The list has ${list.total} of ${page.total} tickets`);
-      await database.write(PRIORITY.sync, async (tx) => {
-        if (events.get(eventId)) await startFreshList(tx, eventId);
-        tx.afterCommit(() => ahead?.clear());
-      });
-      return false;
+      } else if (isWhole) return null;
+      else if (wasRelisted)
+        throw new Error(`The list has ${stored.total} of ${page.total} tickets`);
+      else return { wait: 0, relist: true };
     }
+  }
+
+  private async startOf(sql: Sql, { userId }: Connection, eventId: string): Promise<Start> {
+    const list = await newestList(sql, eventId);
+    const [queue] = await readQueues(sql, userId, eventId);
+    return {
+      since: list?.cursor,
+      tags: (await readTags(sql, eventId)) ?? undefined,
+      pending: queue?.pending ?? 0,
+      provisional: list ? await provisionalTickets(sql, list.id) : [],
+    };
   }
 
   private async fetch(
-    connection: Connection,
+    { api, signal }: Connection,
     eventId: string,
-    cursor: string | null,
-    wait: number
-  ): Promise<Fetched> {
+    asked: Omit<PageRequest, "limit" | "deviceId">
+  ): Promise<FetchedPage> {
     const { clock, phone } = this.engine;
-    const due = [...(this.engine.ticketsAhead.get(eventId) ?? [])];
+    const request = { ...asked, limit: this.pageSize.limit, deviceId: phone.record.deviceId };
     const sentAt = clock.now();
-    const { deviceId } = phone.record;
-    const request = { since: cursor ?? undefined, limit: this.pageSize.limit, wait, deviceId };
-    const page = await this.pages.read(connection, eventId, request);
-    const receivedAt = clock.now();
+    const page = await api.readFeed(eventId, request, signal);
+    const time: TimeReading = { serverTime: page.serverTime, sentAt, receivedAt: clock.now() };
     this.listener.onPage();
-    return { page, sentAt, receivedAt, due };
-  }
-
-  /** The page and its cursor, together. Null when the page does not belong in any list. */
-  private async store(
-    tx: Transaction,
-    eventId: string,
-    expected: List,
-    { page, sentAt, receivedAt }: Fetched
-  ): Promise<List | null> {
-    const { events, phone } = this.engine;
-    const current = (await listsOf(tx, eventId)).at(-1);
-    if (current?.id !== expected.id || current.cursor !== expected.cursor) return null;
-
-    await events.save(tx, page.event);
-    await saveTeam(tx, eventId, page);
-    await openQueue(tx, page.event);
-    await phone.setClock(tx, { serverTime: page.serverTime, sentAt, receivedAt });
-
-    const list = page.reset ? await startFreshList(tx, eventId) : current;
-    if (list.role !== null && list.role !== page.event.role) {
-      await startFreshList(tx, eventId);
-      return null;
-    }
-    const copy = copyOf(this.engine, eventId);
-    await storeRows(tx, copy, list, page.tickets);
-    await storeCheckIns(tx, copy, list, page.checkIns);
-    const ahead = this.engine.ticketsAhead.get(eventId);
-    if (ahead?.size) tx.afterCommit(() => page.tickets.forEach(([id]) => ahead.delete(id)));
-    const hasUndosToRetry =
-      changesIn(page) > 0 && (await requeueWaitingUndos(tx, eventId, list.id));
-    if (page.reset || hasUndosToRetry) tx.afterCommit(() => this.listener.onResendDue());
-    return advanceList(tx, list, page);
+    return { eventId, request, page, time };
   }
 }

@@ -1,11 +1,11 @@
 import type { Connection, Engine } from "../engine";
 import { PRIORITY } from "../store/database";
-import { sweepDroppedLists } from "../store/lists";
+import { tidyUp } from "../store/tidy-up";
 
 export async function dropEvent(engine: Engine, eventId: string): Promise<void> {
   await engine.database.write(PRIORITY.screen, (tx) => engine.events.drop(tx, eventId));
   engine.announce("records");
-  await sweepDroppedLists(engine.database);
+  await tidyUp(engine);
 }
 
 export async function refreshEvents(engine: Engine, { api, signal }: Connection): Promise<void> {
@@ -24,5 +24,5 @@ export async function refreshEvents(engine: Engine, { api, signal }: Connection)
     if (!phone.record.eventsLoaded) await phone.save(tx, { eventsLoaded: 1 });
   });
   engine.announce("status");
-  await sweepDroppedLists(database);
+  await tidyUp(engine);
 }

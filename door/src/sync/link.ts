@@ -1,4 +1,4 @@
-import { isOutOfReach, messageOf } from "../api/failure";
+import { failedWith, isOutOfReach, messageOf } from "../api/failure";
 import type { DoorState } from "../types";
 
 export type Traffic = "upload" | "download" | "events";
@@ -7,13 +7,15 @@ export type Traffic = "upload" | "download" | "events";
 export class Link {
   private reach: "unknown" | "online" | "offline" = "unknown";
   private outage: string | null = null;
-  private readonly problems = new Map<Traffic, string>();
+  private readonly problems = new Map<Traffic, unknown>();
 
   status(): Pick<DoorState, "link" | "linkProblem"> {
+    const ofFeed = this.problems.get("download");
+    if (failedWith(ofFeed, "update_app")) return { link: "outdated", linkProblem: ofFeed.message };
     if (this.reach === "offline") return { link: "offline", linkProblem: this.outage };
-    const problem = this.problems.get("upload") ?? this.problems.get("download");
+    const problem = this.problems.get("upload") ?? ofFeed;
     return problem
-      ? { link: "failing", linkProblem: problem }
+      ? { link: "failing", linkProblem: messageOf(problem) }
       : { link: this.reach, linkProblem: null };
   }
 
@@ -33,7 +35,7 @@ export class Link {
       this.reach = "offline";
       this.outage = messageOf(error);
     } else {
-      this.problems.set(traffic, messageOf(error));
+      this.problems.set(traffic, error);
       this.reach = "online";
     }
   }

@@ -5,12 +5,13 @@ import type { DoorApi } from "../ports";
 import type { SyncStatus } from "../views/state";
 import { Downloader } from "./download";
 import { refreshEvents } from "./event-list";
+import { FeedWatch } from "./feed-watch";
 import { Link, type Traffic } from "./link";
 import { Loop } from "./loop";
 import { Uploader } from "./upload";
 
 const LONGEST_RETRY_MS = { eventOpen: 5 * SECOND, otherwise: 30 * SECOND };
-const THOROUGH_EVERY_MS = MINUTE;
+const HEARTBEAT_EVERY_MS = MINUTE;
 /** Or repeated hints would keep cutting off the requests of a slow link. */
 const INTERRUPT_EVERY_MS = 5 * SECOND;
 
@@ -19,19 +20,20 @@ export class Sync {
   private session: { userId: string; api: DoorApi; end: AbortController } | null = null;
   private followed: string | null = null;
   private link = new Link();
-  private lastThoroughAt = -Infinity;
+  private lastHeartbeatAt = -Infinity;
   private lastInterruptAt = -Infinity;
-  /** Whether the next feed request may wait. The first after any doubt must answer at once. */
-  private isLevel = false;
+  private readonly feed: FeedWatch;
   private readonly uploader: Uploader;
   private readonly downloader: Downloader;
   private readonly uploads: Loop;
   private readonly downloads: Loop;
 
   constructor(private readonly engine: Engine) {
+    this.feed = new FeedWatch(engine);
     this.uploader = new Uploader(engine, () => this.heard("upload"));
     this.downloader = new Downloader(engine, {
       onPage: () => this.heard("download"),
+      onStored: (eventId, freshness) => eventId === this.followed && this.feed.learn(freshness),
       onResendDue: () => this.reportSoon(),
     });
     const longestRetryMs = (): number =>
@@ -47,13 +49,12 @@ export class Sync {
   }
 
   status(): SyncStatus {
-    return { followed: this.followed, ...this.link.status() };
+    return { followed: this.followed, freshness: this.feed.freshness, ...this.link.status() };
   }
 
   connect(userId: string, api: DoorApi): void {
     this.disconnect();
     this.session = { userId, api, end: new AbortController() };
-    this.isLevel = false;
     this.reportSoon();
     this.downloads.wake();
   }
@@ -62,6 +63,7 @@ export class Sync {
     this.session?.end.abort();
     this.session = null;
     this.link = new Link();
+    this.feed.doubt();
     this.uploads.interrupt();
     this.downloads.interrupt();
   }
@@ -72,13 +74,14 @@ export class Sync {
   }
 
   async stop(): Promise<void> {
+    this.feed.doubt();
     await Promise.all([this.uploads.stop(), this.downloads.stop()]);
   }
 
   follow(eventId: string | null): void {
     if (eventId === this.followed) return;
     this.followed = eventId;
-    this.isLevel = false;
+    this.feed.doubt();
     this.link.succeeded("download");
     this.downloads.interrupt();
     this.engine.announce("status");
@@ -90,9 +93,17 @@ export class Sync {
     const now = this.engine.clock.uptime();
     if (now - this.lastInterruptAt < INTERRUPT_EVERY_MS) return;
     this.lastInterruptAt = now;
-    this.isLevel = false;
+    this.feed.doubt();
     this.uploads.interrupt();
     this.downloads.interrupt();
+  }
+
+  /** Resolves with whether a reading of the feed, begun from now on, got to its end. */
+  askFeed(): Promise<boolean> {
+    const answer = this.feed.ask();
+    if (this.feed.isHolding) this.downloads.interrupt();
+    else this.downloads.wake();
+    return answer;
   }
 
   queued(): void {
@@ -106,13 +117,13 @@ export class Sync {
 
   /** Sends this phone's name and mark, even with nothing queued. */
   reportSoon(): void {
-    this.lastThoroughAt = -Infinity;
+    this.lastHeartbeatAt = -Infinity;
     this.uploads.wake();
   }
 
-  upload(thorough = true, signal?: AbortSignal): Promise<void> {
+  upload(isHeartbeat = true, signal?: AbortSignal): Promise<void> {
     return this.call("upload", signal, (connection) =>
-      this.uploader.sendAll(connection, { followed: this.followed, thorough })
+      this.uploader.sendAll(connection, { followed: this.followed, isHeartbeat })
     );
   }
 
@@ -137,19 +148,20 @@ export class Sync {
   private async uploadRound(signal: AbortSignal, afterFailure: boolean): Promise<number | null> {
     if (!this.session) return null;
     const now = this.engine.clock.now();
-    const thorough = afterFailure || Math.abs(now - this.lastThoroughAt) >= THOROUGH_EVERY_MS;
-    if (thorough) this.lastThoroughAt = now;
-    await this.upload(thorough, signal);
-    return THOROUGH_EVERY_MS;
+    const isHeartbeat = afterFailure || Math.abs(now - this.lastHeartbeatAt) >= HEARTBEAT_EVERY_MS;
+    if (isHeartbeat) this.lastHeartbeatAt = now;
+    await this.upload(isHeartbeat, signal);
+    return HEARTBEAT_EVERY_MS;
   }
 
   private async downloadRound(signal: AbortSignal): Promise<number | null> {
-    const { followed, isLevel } = this;
+    const { followed } = this;
     if (!this.session || !followed || !this.engine.events.get(followed)) return null;
-    this.isLevel = false;
-    await this.download(followed, isLevel ? LIMITS.waitSeconds : 0, signal);
-    this.isLevel = !signal.aborted;
-    if (!isLevel) this.reportSoon();
+    const wasCurrent = this.feed.freshness === "current";
+    await this.feed.watch(signal, (mayWait) =>
+      this.download(followed, mayWait ? LIMITS.waitSeconds : 0, signal)
+    );
+    if (!wasCurrent) this.reportSoon();
     return 0;
   }
 
@@ -173,7 +185,10 @@ export class Sync {
       await work(connection);
       this.link.succeeded(traffic);
     } catch (error) {
-      if (!connection.signal.aborted) this.link.failed(traffic, error);
+      if (!connection.signal.aborted) {
+        this.link.failed(traffic, error);
+        if (traffic === "download") this.feed.doubt();
+      }
       throw error;
     } finally {
       this.engine.announce("status");

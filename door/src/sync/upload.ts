@@ -1,10 +1,17 @@
 import { DAY, LIMITS } from "@event-organizer/core";
 import PQueue from "p-queue";
 import { ApiFailure, failedWith } from "../api/failure";
-import { type Connection, copyOf, type Engine } from "../engine";
+import type { Connection, Engine } from "../engine";
 import { PRIORITY } from "../store/database";
-import { nextBatch, parkQueue, readQueues, type StoredQueue, storeReceipt } from "../store/queue";
-import { restate } from "../store/tickets";
+import {
+  type Delivery,
+  nextBatch,
+  parkQueue,
+  readQueues,
+  type StoredQueue,
+  storeReceipt,
+} from "../store/queue";
+import { settleCodes } from "../store/states";
 
 /** After a failure, in case the link is too slow for a full batch. */
 const CAUTIOUS_BATCH = 100;
@@ -14,7 +21,7 @@ const WATCHED_MS = 7 * DAY;
 export interface UploadRound {
   followed: string | null;
   /** Also reports empty queues, to learn of a restore, and tries the parked ones again. */
-  thorough: boolean;
+  isHeartbeat: boolean;
 }
 
 /** Sends every event's queue, whichever screen is open. */
@@ -44,9 +51,9 @@ export class Uploader {
     const watchedSince = Date.parse(phone.now()) - WATCHED_MS;
     const isFollowed = (queue: StoredQueue): boolean => queue.eventId === round.followed;
     const isDue = (queue: StoredQueue): boolean =>
-      round.thorough
-        ? queue.pending > 0 || isFollowed(queue) || Date.parse(queue.lastUsedAt) > watchedSince
-        : queue.pending > 0 && !queue.parked;
+      round.isHeartbeat
+        ? queue.due > 0 || isFollowed(queue) || Date.parse(queue.lastUsedAt) > watchedSince
+        : queue.due > 0 && !queue.parked;
     return queues.filter(isDue).sort((a, b) => Number(isFollowed(b)) - Number(isFollowed(a)));
   }
 
@@ -78,14 +85,15 @@ export class Uploader {
     }));
     if (!queue) return false;
 
-    const pendingUndos = batch.undos.filter(({ delivery }) => delivery === "pending");
-    const left = queue.pending - batch.scans.length - pendingUndos.length;
+    const inBatch = (state: Delivery): number =>
+      batch.filter(({ delivery }) => delivery === state).length;
+    const dueNow = batch.length - inBatch("waiting");
     const upload = {
       deviceId: phone.record.deviceId,
       deviceName: phone.record.deviceName,
-      scans: batch.scans.map(({ scan }) => scan),
-      undos: batch.undos.map(({ scanId, undoneAt }) => ({ scanId, undoneAt })),
-      pending: left,
+      scans: [],
+      entries: batch.map(({ signed }) => signed),
+      pending: queue.pending - inBatch("pending"),
       mark: queue.mark,
     };
     const sentAt = clock.now();
@@ -95,21 +103,21 @@ export class Uploader {
 
     const unanswered = await database.write(PRIORITY.sync, async (tx) => {
       const stored = await storeReceipt(tx, eventId, batch, receipt);
-      await restate(tx, copyOf(this.engine, eventId), stored.rejectedCodes);
+      const event = events.get(eventId);
+      if (event) await settleCodes(tx, event, stored.rejectedCodes);
       await phone.setClock(tx, reading);
       return stored.unanswered;
     });
-    const wasEmpty = batch.scans.length + batch.undos.length === 0 && !receipt.forgotten;
+    const wasEmpty = batch.length === 0 && !receipt.forgotten;
     this.engine.announce(wasEmpty ? "status" : "records");
     if (unanswered > 0) {
       throw new ApiFailure("unreadable", `The server's receipt leaves out ${unanswered} scans`);
     }
     this.batchSize = Math.min(LIMITS.batchItems, this.batchSize * 2);
-    if (batch.scans.length + pendingUndos.length === 0) {
-      const isLeftForMember = left > 0 && !sender.isMember && phone.record.eventsLoaded;
-      if (isLeftForMember && !receipt.forgotten) await this.park(eventId, "not_member");
-      return receipt.forgotten;
-    }
-    return left > 0 || receipt.forgotten;
+    if (receipt.forgotten) return true;
+    if (dueNow > 0) return queue.due > dueNow;
+    const isLeftForMember = queue.due > 0 && !sender.isMember && phone.record.eventsLoaded;
+    if (isLeftForMember) await this.park(eventId, "not_member");
+    return false;
   }
 }

@@ -1,55 +1,58 @@
-import { conflictsOf } from "@event-organizer/core";
-import { copyOf, type Engine } from "../engine";
+import { conflictsOf, judgePassages } from "@event-organizer/core";
+import type { Engine } from "../engine";
 import type { Sql } from "../ports";
 import type { Transaction } from "../store/database";
 import { ANSWERING_LIST } from "../store/lists";
-import { selectTickets } from "../store/tickets";
-import type { OpenEvent, TicketConflicts } from "../types";
-import { forRole } from "./for-role";
+import { findTickets, IN_JSON } from "../store/tickets";
+import type { ConflictPage, OpenEvent, TicketConflicts } from "../types";
+import { shownTicket } from "./answering";
 
-const IN_CONFLICT = `c.list_id = ${ANSWERING_LIST} AND c.conflict IS NOT NULL`;
+/** It takes the event's id twice. */
+const IN_CONFLICT = `states c
+  LEFT JOIN seen_conflicts seen ON seen.event_id = ? AND seen.conflict = c.conflict
+  WHERE c.list_id = ${ANSWERING_LIST} AND c.conflict IS NOT NULL`;
+const NO_LIMIT = -1;
 
 type Counts = Pick<OpenEvent, "conflicts" | "newConflicts">;
 
 export async function countConflicts(sql: Sql, eventId: string): Promise<Counts> {
   const [counts] = await sql.query<Counts>(
     `SELECT count(*) AS conflicts, count(*) - count(seen.conflict) AS newConflicts
-    FROM states c
-    LEFT JOIN seen_conflicts seen ON seen.event_id = ? AND seen.conflict = c.conflict
-    WHERE ${IN_CONFLICT}`,
+    FROM ${IN_CONFLICT}`,
     [eventId, eventId]
   );
   return counts as Counts;
 }
 
-function latest({ conflicts }: TicketConflicts): number {
-  return Math.max(...conflicts.map(({ admission }) => Date.parse(admission.scannedAt)));
-}
-
 export async function readConflicts(
   engine: Engine,
   sql: Sql,
-  eventId: string
+  eventId: string,
+  { kind, offset = 0, limit = NO_LIMIT }: ConflictPage
 ): Promise<TicketConflicts[]> {
-  const seenRows = await sql.query<{ conflict: string | null }>(
-    "SELECT conflict FROM seen_conflicts WHERE event_id = ?",
-    [eventId]
+  const event = engine.events.get(eventId);
+  if (!event) return [];
+  const page = await sql.query<{ key: number; isNew: 0 | 1 }>(
+    `SELECT c.ticket AS key, seen.conflict IS NULL AS isNew
+    FROM ${IN_CONFLICT} AND instr(c.conflict, ?)
+    ORDER BY isNew DESC, c.conflict_at DESC, key LIMIT ? + 0 OFFSET ? + 0`,
+    [eventId, eventId, kind ?? "", limit, offset]
   );
-  const seen = new Set(seenRows.map(({ conflict }) => conflict));
-  const where = `t.key IN (SELECT ticket FROM states c WHERE ${IN_CONFLICT})`;
-  const stored = await selectTickets(sql, copyOf(engine, eventId), where, [eventId]);
-  return stored
-    .map(({ ticket, conflict }) => ({
-      ticket: forRole(engine, ticket),
-      conflicts: conflictsOf(ticket),
-      isNew: !seen.has(conflict),
-    }))
-    .sort((a, b) => Number(b.isNew) - Number(a.isNew) || latest(b) - latest(a));
+  const keys = JSON.stringify(page.map(({ key }) => key));
+  const found = await findTickets(sql, eventId, `t.key ${IN_JSON}`, [keys]);
+  const byKey = new Map(found.map((stored) => [stored.key, shownTicket(engine, stored)]));
+  return page.flatMap(({ key, isNew }) => {
+    const ticket = byKey.get(key);
+    if (!ticket) return [];
+    const conflicts = conflictsOf(ticket, judgePassages(ticket, event).passages);
+    return { ticket, conflicts, isNew: isNew === 1 };
+  });
 }
 
 export async function markConflictsSeen(tx: Transaction, eventId: string): Promise<void> {
-  await tx.query(
-    `INSERT OR IGNORE INTO seen_conflicts SELECT ?, c.conflict FROM states c WHERE ${IN_CONFLICT}`,
-    [eventId, eventId]
-  );
+  await tx.query(`INSERT OR IGNORE INTO seen_conflicts SELECT ?, c.conflict FROM ${IN_CONFLICT}`, [
+    eventId,
+    eventId,
+    eventId,
+  ]);
 }

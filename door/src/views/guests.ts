@@ -1,4 +1,4 @@
-import { FILTER_STATUS, searchTerms, type Ticket } from "@event-organizer/core";
+import { countedDay, FILTER_STATUS, searchTerms, type Ticket } from "@event-organizer/core";
 import type { Engine } from "../engine";
 import type { Sql, SqlValue } from "../ports";
 import { ANSWERING_LIST } from "../store/lists";
@@ -6,7 +6,9 @@ import type { GuestSearch, LocalGuest, LocalGuestPage } from "../types";
 import { ticketsBy } from "./answering";
 
 const PAGE_SIZE = 100;
-const STATUS = "ifnull((SELECT status FROM states WHERE ticket = t.key), 'valid')";
+/** On a day of a several-day event, a pass counts as used only once it has come in that day. */
+const STATUS = `ifnull((SELECT iif(status = 'used' AND is_daily AND NOT instr(visits, ?), 'valid', status)
+  FROM states WHERE ticket = t.key), 'valid')`;
 
 function byIssue(a: Ticket, b: Ticket): number {
   return Date.parse(a.issuedAt) - Date.parse(b.issuedAt) || (a.id < b.id ? -1 : 1);
@@ -29,13 +31,16 @@ export async function readGuests(
   return guestIds.flatMap((id) => guests.get(id) ?? []);
 }
 
-function conditions({ query, filter }: GuestSearch): { where: string; params: SqlValue[] } {
+function conditions(
+  { query, filter }: GuestSearch,
+  day: string | null
+): { where: string; params: SqlValue[] } {
   const { words, digits } = searchTerms(query);
   const status = FILTER_STATUS[filter];
   const hasWords = words.map(() => "instr(search, ?)").join(" AND ") || "true";
   return {
     where: `(${hasWords}${digits ? " OR instr(digits, ?)" : ""})${status ? ` AND ${STATUS} = ?` : ""}`,
-    params: [...words, digits, status].filter((value) => value !== null),
+    params: [...words, ...(digits ? [digits] : []), ...(status ? [`["${day ?? ""}`, status] : [])],
   };
 }
 
@@ -48,7 +53,8 @@ export async function searchGuests(
 ): Promise<LocalGuestPage> {
   const limit = search.limit ?? PAGE_SIZE;
   const after: string[] = search.after ? JSON.parse(search.after) : ["", ""];
-  const { where, params } = conditions(search);
+  const event = engine.events.get(eventId);
+  const { where, params } = conditions(search, event && countedDay(event, engine.phone.now()));
   const found = await sql.query<{ search: string; guestId: string }>(
     `SELECT DISTINCT guest.value ->> 0 AS search, guest.value ->> 1 AS guestId
     FROM parts p, json_each((

@@ -1,31 +1,14 @@
 import type { Engine } from "../engine";
 import type { Sql } from "../ports";
 import { PRIORITY } from "../store/database";
-import { readTeam } from "../store/events";
-import { listsOf } from "../store/lists";
 import { readQueues } from "../store/queue";
-import type { DoorState, OpenEvent } from "../types";
-import { countConflicts } from "./conflicts";
+import type { DoorState, Freshness } from "../types";
+import { readOpenEvent } from "./open-event";
 
 /** What the sync loop adds to the stored state. */
 export interface SyncStatus extends Pick<DoorState, "link" | "linkProblem"> {
   followed: string | null;
-}
-
-async function readOpenEvent(sql: Sql, eventId: string): Promise<OpenEvent> {
-  const lists = await listsOf(sql, eventId);
-  const [answering] = lists;
-  const loading = lists.find(({ state }) => state === "loading");
-  return {
-    eventId,
-    ready: answering?.state === "live",
-    download: loading ? { loaded: loading.total, total: loading.expected } : null,
-    listTime: answering?.caughtUpAt ?? null,
-    sold: answering?.sold ?? 0,
-    arrived: answering?.arrived ?? 0,
-    ...(await countConflicts(sql, eventId)),
-    ...(await readTeam(sql, eventId)),
-  };
+  freshness: Freshness;
 }
 
 /** An unchanged part keeps its identity, so that screens that select it do not render again. */
@@ -84,12 +67,21 @@ export class StateView {
   private async read(sql: Sql): Promise<void> {
     this.isQueued = false;
     const { phone, events } = this.engine;
-    const { followed, link, linkProblem } = this.syncStatus();
+    const { followed, freshness, link, linkProblem } = this.syncStatus();
     const queues = (await readQueues(sql, phone.record.userId))
       .filter(({ pending }) => pending > 0)
-      .map(({ eventId, title, pending, parked }) => ({ eventId, title, pending, parked }));
-    const open = followed && events.get(followed) ? await readOpenEvent(sql, followed) : null;
+      .map(({ eventId, title, pending, awaitingAuthor, parked }) => ({
+        eventId,
+        title: events.get(eventId)?.title ?? title,
+        pending,
+        awaitingAuthor,
+        parked,
+      }));
+    const event = followed ? events.get(followed) : null;
+    const open = event && (await readOpenEvent(this.engine, sql, event, freshness));
     if (open) {
+      // The filters follow the day.
+      if (this.state?.open && open.today?.date !== this.state.open.today?.date) this.revision++;
       open.members = keepIfEqual(this.state?.open?.members, open.members);
       open.doors = keepIfEqual(this.state?.open?.doors, open.doors);
     }
@@ -99,7 +91,7 @@ export class StateView {
       events: phone.record.eventsLoaded ? events.all() : null,
       link,
       linkProblem,
-      clockOffsetMs: phone.record.clockOffset,
+      clockOffsetMs: phone.clockOffset,
       queues: keepIfEqual(this.state?.queues, queues),
       open: keepIfEqual(this.state?.open, open),
       revision: this.revision,

@@ -2,6 +2,7 @@ import { instantAt } from "@event-organizer/core";
 import { onTestFinished } from "vitest";
 import { addMember, buyTickets, createEvent } from "../../../server/tests/support/builders";
 import { bodyOf } from "../../../server/tests/support/caller";
+import { entriesOn } from "../../../server/tests/support/door";
 import { startServer } from "../../../server/tests/support/server";
 import { startPhone } from "./phone";
 
@@ -25,7 +26,6 @@ export async function startNight({ buyers = 5, event: changes = {}, ...options }
     member: (role) => addMember(server, owner, event, role),
     phone: async (user = owner, how = {}) => (await startPhone(server, user, how)).open(event),
     feed: () => bodyOf(owner.get(`${path}/tickets`)),
-    serverScans: () =>
-      server.context.db.selectFrom("scans").selectAll().orderBy("scannedAt").execute(),
+    serverScans: async () => (await entriesOn(server)).filter(({ kind }) => kind !== "undo"),
   };
 }

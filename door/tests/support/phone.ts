@@ -17,16 +17,27 @@ export const LINKS = {
   down: () => Promise.reject(new Error("no signal")),
   hanging: ({ signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
   losingReplies: (config, send) => send(config).then(LINKS.down),
+  /** Pages of two rows, and the link is cut after `pages` of them. */
+  cutAfter: (pages) => (config, send) =>
+    pages-- > 0 ? send({ ...config, params: { ...config.params, limit: 2 } }) : LINKS.down(),
+  /** Changes the server's replies as a later version might. */
+  rewriting: (change) => async (config, send) => {
+    const response = await send(config);
+    const body = JSON.parse(response.data);
+    change(body);
+    return { ...response, data: JSON.stringify(body) };
+  },
   answering: (status, body) => async (config) =>
     reply(config, status, typeof body === "string" ? body : JSON.stringify(body)),
 };
 
 /** The real engine on a SQLite file, reaching the real server over a link that tests can break. */
-export async function startPhone(server, user, { file = "", skewMs = 0 } = {}) {
+export async function startPhone(server, user, { file = "", skewMs = 0, installId = null } = {}) {
   const folder = mkdtempSync(join(tmpdir(), "door-"));
   const phone = {
     user,
     skewMs,
+    installId,
     file: file || join(folder, "door.sqlite"),
     link: LINKS.up,
     unauthorized: 0,
@@ -55,7 +66,12 @@ export async function startPhone(server, user, { file = "", skewMs = 0 } = {}) {
         now: () => server.clock.now() + phone.skewMs,
         uptime: server.clock.now,
       };
-      phone.door = await openDoor({ sql: nodeSql(phone.sqlite), clock, newId: randomUUID });
+      phone.door = await openDoor({
+        sql: nodeSql(phone.sqlite),
+        clock,
+        newId: randomUUID,
+        installId: phone.installId,
+      });
       await phone.signIn(phone.user);
     },
     async restart(event) {
@@ -74,8 +90,8 @@ export async function startPhone(server, user, { file = "", skewMs = 0 } = {}) {
       await phone.door.upload();
       await phone.door.download(event.id);
     },
-    async verdict(event, ticket) {
-      const outcome = await phone.door.scan(event.id, ticket.code);
+    async verdict(event, ticket, options) {
+      const outcome = await phone.door.scan(event.id, ticket.code, options);
       return outcome.result ?? outcome.kind;
     },
     state: () => phone.door.settled(),

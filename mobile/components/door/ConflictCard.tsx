@@ -1,12 +1,12 @@
-import { type ConflictKind, isStanding } from "@event-organizer/core";
+import { type ConflictKind, isStanding, judgePassages, rulesOf } from "@event-organizer/core";
 import type { TicketConflicts } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, Icon, ListRow, Row, Text } from "@/components/common";
 import { exactMoment, resultWord, type Scene, typeName } from "@/utils/door-words";
-import { AdmissionLine } from "./AdmissionLine";
+import { formatCount } from "@/utils/words";
 import { useStyles } from "./ConflictCard.styles";
-import { UndoButton } from "./UndoButton";
+import { Passages } from "./Passages";
 
 export function ConflictCard({
   scene,
@@ -18,10 +18,21 @@ export function ConflictCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const { ticket, conflicts, isNew } = item;
-  const standing = ticket.admissions.filter(isStanding);
+  const { passages } = judgePassages(ticket, scene.event);
+  const isDaily = rulesOf(scene.event, ticket.ticketTypeId).admits === "daily";
+  const days = new Set(conflicts.map(({ day }) => day));
+  // A pass's other days have no part in it.
+  const involved = passages.filter(
+    ({ passage, day }) => isStanding(passage) && (!isDaily || days.has(day))
+  );
+  const repeats = conflicts.filter(({ kind }) => kind === "admittedTwice");
+  const isOneDay = new Set(repeats.map(({ day }) => day)).size === 1;
   const closedWord = resultWord("refunded", ticket);
   const names: Record<ConflictKind, string> = {
-    admittedTwice: standing.length > 2 ? `Admitted ${standing.length} times` : "Admitted twice",
+    admittedTwice:
+      repeats.length > 1 && (isOneDay || !isDaily)
+        ? `Admitted ${formatCount(repeats.length + 1)} times`
+        : "Admitted twice",
     admittedButRefunded: `Admitted but ${closedWord.toLowerCase()}`,
     sentAfterRemoval: "Sent after removal",
   };
@@ -42,9 +53,7 @@ export function ConflictCard({
             <Badge key={kind} label={names[kind]} tone="warning" />
           ))}
         </Row>
-        {standing.map((admission) => (
-          <AdmissionLine key={admission.id} {...{ scene, ticket, admission }} />
-        ))}
+        <Passages scene={scene} ticket={ticket} passages={involved} offersUndo />
         {ticket.closedAt ? (
           <Row gap="md">
             <Icon name="close-circle-outline" tone="danger" />
@@ -53,7 +62,6 @@ export function ConflictCard({
             </Text>
           </Row>
         ) : null}
-        <UndoButton scene={scene} ticket={ticket} />
       </Column>
     </Card>
   );

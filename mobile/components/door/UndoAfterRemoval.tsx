@@ -1,20 +1,23 @@
 import { may } from "@event-organizer/core";
-import type { TicketConflicts } from "@event-organizer/door";
 import type { ReactElement } from "react";
 import { Button, Card, Text } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { useEvent } from "@/hooks/use-event";
+import { useLocal } from "@/hooks/use-local";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
 import { showToast } from "@/stores/toast";
 import { countOf } from "@/utils/words";
 
-export function UndoAfterRemoval({ items }: { items: TicketConflicts[] }): ReactElement | null {
-  const { role } = useEvent();
+export function UndoAfterRemoval(): ReactElement | null {
+  const { id, role } = useEvent();
+  const { data: items = [] } = useLocal(["sent-after-removal", id], (door) =>
+    door.conflicts(id, { kind: "sentAfterRemoval" })
+  );
   const late = items.flatMap(({ ticket, conflicts }) =>
     conflicts
       .filter(({ kind }) => kind === "sentAfterRemoval")
-      .map(({ admission }) => ({ ticket, admission }))
+      .map(({ passage }) => ({ ticket, passage }))
   );
   const checkIns = countOf(late.length, "check-in");
   const undoAll = useAction(async () => {
@@ -25,7 +28,7 @@ export function UndoAfterRemoval({ items }: { items: TicketConflicts[] }): React
       destructive: true,
     });
     if (!confirmed) return;
-    for (const { ticket, admission } of late) await getDoor().undo(ticket, admission);
+    for (const { ticket, passage } of late) await getDoor().undo(ticket, passage);
     showToast(`${checkIns} undone`);
   });
 

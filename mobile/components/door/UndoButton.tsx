@@ -1,38 +1,36 @@
-import { isStanding, may, type Ticket, undoableAdmissions } from "@event-organizer/core";
+import type { Passage, Ticket } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { Button, DoubleTapGuard } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { getDoor } from "@/stores/door";
 import { showToast } from "@/stores/toast";
-import { exactMoment, type Scene } from "@/utils/door-words";
 
-/** Shown while the role and the time allow an undo. */
-export function UndoButton({
-  scene,
-  ticket,
-}: {
-  scene: Scene;
+interface UndoButtonProps {
   ticket: Ticket;
-}): ReactElement | null {
-  const [admission] = undoableAdmissions(ticket.admissions, scene.now);
-  const undo = useAction(async (id: string) => {
-    await getDoor().undo(ticket, { id });
-    showToast("Check-in undone");
+  passage: Passage;
+  /** Given where the ticket has several passages. */
+  time: string | null;
+}
+
+const WORDS = {
+  in: { name: "check-in", done: "Check-in undone" },
+  out: { name: "exit", done: "Exit undone" },
+};
+
+export function UndoButton({ ticket, passage, time }: UndoButtonProps): ReactElement {
+  const { name, done } = WORDS[passage.direction];
+  const undo = useAction(async () => {
+    await getDoor().undo(ticket, passage);
+    showToast(done);
   });
-  if (!admission || !may(scene.event.role, "undo")) return null;
-  const isOneOfSeveral = ticket.admissions.filter(isStanding).length > 1;
   return (
-    <DoubleTapGuard key={admission.id}>
+    <DoubleTapGuard>
       <Button
-        label={
-          isOneOfSeveral
-            ? `Undo the ${exactMoment(scene, admission.scannedAt)} check-in`
-            : "Undo check-in"
-        }
+        label={time ? `Undo the ${time} ${name}` : `Undo ${name}`}
         icon="arrow-undo-outline"
         weight="outlined"
         busy={undo.isBusy}
-        onPress={() => undo.run(admission.id)}
+        onPress={undo.run}
       />
     </DoubleTapGuard>
   );

@@ -2,13 +2,32 @@ import type { Queue } from "@event-organizer/door";
 import type { ReactElement } from "react";
 import { Column, Notice } from "@/components/common";
 import { getDoor, useDoorState } from "@/stores/door";
+import { confirm } from "@/stores/confirm";
+import { showError } from "@/stores/toast";
 import { countOf } from "@/utils/words";
 
 const PARKED: Record<NonNullable<Queue["parked"]>, string> = {
   not_member:
     "This account is not on that event's team. Kept until a member signs in on this phone.",
-  not_found: "The server no longer has that event. Kept on this phone.",
+  not_found: "The server no longer has that event.",
 };
+
+async function askThenDiscard({ eventId, pending }: Queue): Promise<void> {
+  const confirmed = await confirm({
+    title: `Discard ${countOf(pending, "scan")}?`,
+    message: "Keep them if the server is being restored from a backup. This cannot be undone.",
+    confirmLabel: "Discard",
+    destructive: true,
+  });
+  if (confirmed) await getDoor().discardQueue(eventId);
+}
+
+function heldUpBy({ parked, awaitingAuthor }: Queue): string {
+  if (parked) return PARKED[parked];
+  return awaitingAuthor > 0
+    ? "An undo waits until the person who made it signs in on this phone."
+    : "Kept on this phone, and sent once the server answers.";
+}
 
 /** The state of the link, and every queue that is held up. */
 export function SyncNotices({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -36,17 +55,18 @@ export function SyncNotices({ onRetry }: { onRetry: () => void }): ReactElement 
         />
       ) : null}
       {queues
-        .filter((queue) => isDown || queue.parked || isOrphan(queue))
+        .filter((queue) => isDown || queue.parked || queue.awaitingAuthor > 0 || isOrphan(queue))
         .map((queue) => (
           <Notice
             key={queue.eventId}
             tone="warning"
             icon="cloud-upload-outline"
-            title={`${queue.title}: ${countOf(queue.pending, "scan")} not sent`}
-            message={
-              queue.parked
-                ? PARKED[queue.parked]
-                : "Kept on this phone, and sent once the server answers."
+            title={`${queue.title ?? "Another event"}: ${countOf(queue.pending, "scan")} not sent`}
+            message={heldUpBy(queue)}
+            action={
+              queue.parked === "not_found"
+                ? { label: "Discard", onPress: () => askThenDiscard(queue).catch(showError) }
+                : undefined
             }
           />
         ))}

@@ -1,9 +1,8 @@
-import { isClosed, type Ticket } from "@event-organizer/core";
+import { isClosed, judgePassages, type Ticket } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Badge, Button, Card, Column, Notice, Row, TapShield, Text } from "@/components/common";
-import { AdmissionLine } from "@/components/door/AdmissionLine";
-import { UndoButton } from "@/components/door/UndoButton";
+import { Passages } from "@/components/door/Passages";
 import { TicketActions } from "@/components/tickets/TicketActions";
 import { useAction } from "@/hooks/use-action";
 import { signalBanner } from "@/services/feedback";
@@ -52,10 +51,11 @@ export function TicketCard({ scene, ticket, label }: TicketCardProps): ReactElem
         </View>
       ) : null}
       {refusal ? <Notice tone="danger" title={refusal.word} message={refusal.detail} /> : null}
-      {ticket.admissions.map((admission) => (
-        <AdmissionLine key={admission.id} {...{ scene, ticket, admission }} />
-      ))}
-      {isClosed(ticket.status) ? null : <UndoButton scene={scene} ticket={ticket} />}
+      <Passages
+        {...{ scene, ticket }}
+        passages={judgePassages(ticket, event).passages}
+        offersUndo={!isClosed(ticket.status)}
+      />
       <TicketActions event={event} ticket={ticket} />
     </Card>
   );

@@ -5,6 +5,7 @@ import {
   may,
   type Ticket,
   type TicketType,
+  settleTicket,
   verdictFor,
 } from "@event-organizer/core";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -46,7 +47,7 @@ interface IssueFormProps {
 export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps): ReactElement {
   const modes = MODES.filter(({ value }) => may(event.role, ISSUE_ACTIONS[value]));
   const admitsNow = ({ id }: TicketType): boolean =>
-    verdictFor({ status: "valid", ticketTypeId: id }, event, getDoor().now()) === "ok";
+    verdictFor({ ...settleTicket(null, []), ticketTypeId: id }, event, getDoor().now()) === "ok";
   const types = event.ticketTypes;
 
   const [chosenMode, setMode] = useState(start.mode);

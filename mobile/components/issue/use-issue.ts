@@ -78,7 +78,9 @@ export function useIssue(
     if (!issued) return setUnanswered(null);
     const door = getDoor();
     // The ticket exists now, whether or not this phone can store it.
-    await door.rememberTicket(issued.ticket).catch(showError);
+    for (const ticket of [issued.replaced, issued.ticket]) {
+      if (ticket) await door.rememberTicket(ticket).catch(showError);
+    }
     const outcome = checkIn
       ? await door.scan(event.id, issued.ticket.code, { manual: true })
       : null;

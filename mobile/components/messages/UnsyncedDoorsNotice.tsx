@@ -24,7 +24,7 @@ export function UnsyncedDoorsNotice({
       pending > 0
         ? `${countOf(pending, "scan")} pending`
         : `last heard from ${formatMoment(event, lastSeenAt, now)}`;
-    return `${doorName(scene, deviceId)}: ${state}`;
+    return `${doorName(scene, { deviceId })}: ${state}`;
   }
 
   return (

@@ -2,10 +2,11 @@ import { CLOCK_TOLERANCE_MS, MINUTE } from "@event-organizer/core";
 import { Fragment, type ReactElement, useState } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { Icon, Text } from "@/components/common";
-import { useEvent } from "@/hooks/use-event";
+import { useEvent, useOpenEvent } from "@/hooks/use-event";
 import { useAppParts } from "@/stores/app-parts";
 import { useDoorState } from "@/stores/door";
 import { formatDuration } from "@/utils/dates";
+import { countOf } from "@/utils/words";
 import { useStyles } from "./DoorNotices.styles";
 
 function clockWarning(offsetMs: number): string | null {
@@ -23,7 +24,12 @@ const NOT_READY = {
 /** Titles alone until tapped, so that the camera keeps its room. */
 export function DoorNotices(): ReactElement | null {
   const styles = useStyles();
-  const { status } = useEvent();
+  const { id, status } = useEvent();
+  const isOutdated = useDoorState((state) => state.link === "outdated");
+  const refusedUndos = useOpenEvent((open) => open.newRejectedUndos) ?? 0;
+  const awaitingAuthor = useDoorState(
+    ({ queues }) => queues.find(({ eventId }) => eventId === id)?.awaitingAuthor ?? 0
+  );
   const clock = useDoorState((state) => clockWarning(state.clockOffsetMs));
   const problem = useDoorState((state) => (state.link === "failing" ? state.linkProblem : null));
   const notReady = useAppParts((parts) => NOT_READY[parts.offlineCopy]);
@@ -35,7 +41,7 @@ export function DoorNotices(): ReactElement | null {
     },
     status === "cancelled" && {
       title: "This event is cancelled",
-      message: "It sells no tickets. Those not refunded still scan.",
+      message: "It sells no tickets and admits no one.",
     },
     status === "ended" && {
       title: "This event is over",
@@ -44,6 +50,18 @@ export function DoorNotices(): ReactElement | null {
     clock && {
       title: clock,
       message: "Scans use the server's time. Change the clock only while you are online.",
+    },
+    isOutdated && {
+      title: "Update the app",
+      message: "Scans are still sent, but this phone hears of no sales, refunds or other doors.",
+    },
+    refusedUndos > 0 && {
+      title: `${countOf(refusedUndos, "undo")} refused`,
+      message: "The check-in stands. History says why.",
+    },
+    awaitingAuthor > 0 && {
+      title: `${countOf(awaitingAuthor, "undo")} waiting`,
+      message: "It is sent when the person who made it next signs in on this phone.",
     },
     problem && { title: "Scans are kept on this phone", message: problem },
     notReady && { title: "Not ready for offline", message: notReady },

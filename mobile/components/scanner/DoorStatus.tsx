@@ -16,7 +16,7 @@ export function DoorStatus(): ReactElement {
   // Until the list is whole, the server's figures are nearer the truth than a count of the copy.
   const { arrived, sold } = useOpenEvent((open) => (open.ready ? open : null)) ?? scene.event;
   const { link } = scene.state;
-  const isDown = link === "offline" || link === "failing";
+  const isDown = link === "offline" || link === "failing" || link === "outdated";
   const syncNow = (
     <IconButton icon="sync-outline" label="Sync now" onPress={() => getDoor().syncNow()} />
   );

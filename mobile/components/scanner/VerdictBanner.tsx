@@ -13,6 +13,7 @@ import { cameraColors, type Signal, signalColors } from "@/theme";
 import { formatTime } from "@/utils/dates";
 import { BannerWords } from "./BannerWords";
 import { OrderLine } from "./OrderLine";
+import { UndoWatch } from "./UndoWatch";
 import { styles } from "./VerdictBanner.styles";
 
 const ICONS: Record<Signal, IconName> = {
@@ -56,18 +57,19 @@ function Flash(): ReactElement | null {
 
 /** Until the time is up, or someone starts to look for the next guest. */
 function useIsLit(scan: LastScan | null, { state }: Finder): boolean {
-  const [faded, setFaded] = useState<LastScan | null>(null);
+  const number = scan?.number;
+  const [faded, setFaded] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(() => setFaded(scan), LIT_MS);
+    const timer = setTimeout(() => setFaded(number), LIT_MS);
     const unsubscribe = state.subscribe(({ query }, before) => {
-      if (query && query !== before.query) setFaded(scan);
+      if (query && query !== before.query) setFaded(number);
     });
     return () => {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [scan, state]);
-  return scan !== null && scan !== faded;
+  }, [number, state]);
+  return number !== faded;
 }
 
 export function VerdictBanner({ scanner }: { scanner: Scanner }): ReactElement {
@@ -126,6 +128,9 @@ export function VerdictBanner({ scanner }: { scanner: Scanner }): ReactElement {
               colors={colors}
               onAdmit={scanner.checkIn}
             />
+          ) : null}
+          {guestId && scan.scanId ? (
+            <UndoWatch last={scanner.last} guestId={guestId} scanId={scan.scanId} />
           ) : null}
           <TapShield patient />
           <Flash />

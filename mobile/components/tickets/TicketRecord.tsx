@@ -56,18 +56,17 @@ interface TicketRecordProps {
 export function TicketRecord({ ticket, guest }: TicketRecordProps): ReactElement | null {
   const scene = useScene(MINUTE);
   const deliveries = guest?.tickets.find(({ id }) => id === ticket.id)?.deliveries ?? [];
-  const refusals = (guest?.scans ?? []).flatMap(
-    ({ id, shown, scannedAt, deviceId, userId, ticketCode }) => {
-      if (shown === "ok" || ticketCode !== ticket.code) return [];
-      const text = joinParts(
-        `Turned away: ${resultWord(shown, ticket).toLowerCase()}`,
-        exactMoment(scene, scannedAt),
-        doorName(scene, deviceId),
-        memberName(scene, userId)
-      );
-      return <Line key={id} icon="close-circle-outline" tone="muted" text={text} />;
-    }
-  );
+  const refusals = (guest?.scans ?? []).flatMap((scan) => {
+    const { id, shown, scannedAt, userId, ticketCode } = scan;
+    if (shown === "ok" || ticketCode !== ticket.code) return [];
+    const text = joinParts(
+      `Turned away: ${resultWord(shown, ticket).toLowerCase()}`,
+      exactMoment(scene, scannedAt),
+      doorName(scene, scan),
+      memberName(scene, userId)
+    );
+    return <Line key={id} icon="close-circle-outline" tone="muted" text={text} />;
+  });
   if (refusals.length + deliveries.length === 0) return null;
 
   return (

@@ -41,9 +41,24 @@ export function ticketWith(changes = {}) {
     ticketTypeId: "pass",
     status: "valid",
     admissions: [],
+    exits: [],
     amountPaidMinor: 2000,
     paid: true,
     currency: "EUR",
+    ...changes,
+  };
+}
+
+export function passageAt(dayAndTime: string, changes = {}) {
+  const [scannedAt, madeAt] = [berlin(dayAndTime), berlin(dayAndTime)];
+  const door = { deviceId: "north", doorName: null, userId: "kim" };
+  return {
+    id: dayAndTime,
+    direction: "in",
+    scannedAt,
+    madeAt,
+    undoneAt: null,
+    ...door,
     ...changes,
   };
 }

@@ -1,16 +1,11 @@
-import { bannerFor, spoken } from "@/utils/banner";
-import { berlin, sceneAt, ticketWith } from "../support/scene";
+import { afterRecheck, bannerFor, spoken } from "@/utils/banner";
+import { passageAt, sceneAt, ticketWith } from "../support/scene";
 
 const friday = sceneAt("09T22:04:08");
 const banner = (result, ticket, scene = friday) =>
   bannerFor({ kind: "verdict", result, ticket }, scene);
-const usedAt = (deviceId) =>
-  ticketWith({
-    status: "used",
-    admissions: [
-      { id: "a", scannedAt: berlin("09T22:04:00"), deviceId, userId: "kim", undoneAt: null },
-    ],
-  });
+const usedAt = (deviceId, changes = {}) =>
+  ticketWith({ status: "used", admissions: [passageAt("09T22:04:00", { deviceId, ...changes })] });
 
 test("green names the guest and the type", () => {
   const green = banner("ok", ticketWith());
@@ -34,16 +29,26 @@ test.each([
 test.each([
   ["wrongDay", { ticketTypeId: "sunday" }, "Wrong day", "Valid Sun 11 Jul"],
   ["wrongDay", {}, "Wrong day", "Valid Fri 9 Jul, Sat 10 Jul, Sun 11 Jul"],
+  ["cancelled", {}, "Event cancelled", "Its tickets no longer admit"],
   ["refunded", { status: "refunded" }, "Refunded", "This ticket no longer admits"],
   ["refunded", { status: "void" }, "Replaced", "Replaced by a newer ticket"],
 ])("red for %s %j gives the reason", (result, changes, word, detail) => {
   expect(banner(result, ticketWith(changes))).toMatchObject({ signal: "red", word, detail });
 });
 
-test("an unknown code gives the list's age only while offline", () => {
-  expect(banner("unknown", null).detail).toBe("This code is not a ticket for this event");
-  const offline = sceneAt("09T21:40:00", { link: "offline" });
-  expect(banner("unknown", null, offline).detail).toContain("list from 21:04 (36 min ago)");
+test("yellow names the door as it was called then", () => {
+  const detail = banner("used", usedAt("north", { doorName: "Side door" })).detail;
+  expect(detail).toBe("22:04 · Side door · Kim");
+});
+
+test("an unknown code gives the list's age until the feed has answered again", () => {
+  const unknown = banner("unknown", null, sceneAt("09T21:40:00"));
+  expect(unknown.detail).toContain("list from 21:04 (36 min ago)");
+  expect(afterRecheck(unknown, "absent")).toMatchObject({
+    signal: "red",
+    detail: "This code is not a ticket for this event",
+  });
+  expect(afterRecheck(unknown, "arrived").signal).toBe("none");
 });
 
 test.each([

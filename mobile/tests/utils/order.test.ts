@@ -1,5 +1,5 @@
 import { bannerForAll, splitOrder } from "@/utils/order";
-import { sceneAt, ticketWith } from "../support/scene";
+import { passageAt, sceneAt, ticketWith } from "../support/scene";
 
 const verdict = (result, changes = {}) => ({
   kind: "verdict",
@@ -9,7 +9,7 @@ const verdict = (result, changes = {}) => ({
 
 test("only the tickets that would be green now are waiting", () => {
   const tickets = [
-    ticketWith({ id: "in", status: "used" }),
+    ticketWith({ id: "in", status: "used", admissions: [passageAt("09T21:00:00")] }),
     ticketWith({ id: "waiting" }),
     ticketWith({ id: "sunday", ticketTypeId: "sunday" }),
     ticketWith({ id: "refunded", status: "refunded" }),

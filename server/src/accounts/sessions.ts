@@ -1,6 +1,5 @@
 import { DAY, HOUR, toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
 import { ApiError } from "../errors";
 import { newSecret, sha256 } from "../ids";
 
@@ -28,13 +27,13 @@ export async function closeSession({ db }: Context, token: string): Promise<void
   await db.deleteFrom("sessions").where("tokenHash", "=", sha256(token)).execute();
 }
 
-const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
-  db.selectFrom("sessions").select(["userId", "lastUsedAt"]).where("tokenHash", "=", tokenHash)
-);
-
 export async function userOfSession({ db, clock, log }: Context, token: string): Promise<string> {
   const tokenHash = sha256(token);
-  const [session] = await selectSession(db, { tokenHash });
+  const session = await db
+    .selectFrom("sessions")
+    .select(["userId", "lastUsedAt"])
+    .where("tokenHash", "=", tokenHash)
+    .executeTakeFirst();
   const now = clock.now();
   const idleMs = session ? now - Date.parse(session.lastUsedAt) : 0;
   if (!session || idleMs > LIFETIME_MS) {

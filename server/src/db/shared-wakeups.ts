@@ -51,8 +51,8 @@ export class SharedWakeups extends Wakeups {
     }
   }
 
-  override wake(topic: string, note?: unknown): void {
-    super.wake(topic, note);
+  override wake(topic: string): void {
+    super.wake(topic);
     sql`select pg_notify(${CHANNEL}, ${this.#sender + topic})`
       .execute(this.db)
       .catch((err: unknown) => this.log.warn({ err }, "A wake-up was not sent"));

@@ -13,6 +13,6 @@ export function bytesOf(db: Db, text: RawBuilder<unknown>): RawBuilder<Buffer | 
 }
 
 /** Text as a JSON string. */
-export function jsonOf(db: Db, text: RawBuilder<unknown>): RawBuilder<string> {
+export function jsonOf(db: Pick<Db, "getExecutor">, text: RawBuilder<unknown>): RawBuilder<string> {
   return isSqlite(db) ? sql`json_quote(${text})` : sql`cast(to_json(${text}) as text)`;
 }

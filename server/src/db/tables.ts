@@ -1,5 +1,6 @@
-import type { Admits, Role, ScanResult, TicketSource, TicketStatus } from "@event-organizer/core";
+import type { Admits, Role, ClosedStatus, TicketSource, TicketStatus } from "@event-organizer/core";
 import type { Kysely } from "kysely";
+import type { DoorTables } from "./door-tables";
 import type { SalesTables } from "./sales-tables";
 
 // Instants are text, in UTC with milliseconds, so both databases order them alike.
@@ -112,10 +113,12 @@ export interface TicketRecord {
   replacesTicketId: string | null;
   issuedAt: string;
   issuedBy: string | null;
-  closedAs: "refunded" | "void" | null;
+  /** What `settleTicket` last gave for `closedAs` and the log. */
+  status: TicketStatus;
+  closedAs: ClosedStatus | null;
   closedAt: string | null;
   closedAfterUse: Flag;
-  /** The event's version when this row last changed, which is its place in `feed`. */
+  /** The event's version when this row last changed, which is its place in `ticketList`. */
   version: number;
   orderId: string | null;
   waveId: string | null;
@@ -126,54 +129,7 @@ export interface TicketRecord {
   refundPending: Flag;
 }
 
-/** The JSON of a `TicketRow` up to its admissions, in two pieces. */
-export interface FeedRow {
-  eventId: string;
-  version: number;
-  ticketId: string;
-  /** What every role may see. */
-  facts: string;
-  amounts: string;
-}
-
-/** A ticket has one from its first admission on. */
-export interface CheckInRow {
-  eventId: string;
-  /** The event's version when the admissions last changed. */
-  version: number;
-  ticketId: string;
-  /** The ticket's own `version`. */
-  ticketVersion: number;
-  /** The ticket's status, unless it has been closed since. */
-  status: TicketStatus;
-  /** JSON of `Admission[]`, oldest first. */
-  admissions: string;
-}
-
-export interface ScanRow {
-  eventId: string;
-  id: string;
-  ticketCode: string;
-  deviceId: string;
-  userId: string;
-  scannedAt: string;
-  /** What the door showed. An `ok` is an admission, whose result is settled when it is read. */
-  shown: ScanResult;
-  manual: Flag;
-  undoneAt: string | null;
-  afterRemoval: Flag;
-}
-
-export interface DoorRow {
-  eventId: string;
-  deviceId: string;
-  name: string | null;
-  lastSeenAt: string;
-  /** Null until the phone has said. */
-  pending: number | null;
-}
-
-export interface Tables extends SalesTables {
+export interface Tables extends DoorTables, SalesTables {
   users: UserRow;
   sessions: { tokenHash: string; userId: string; lastUsedAt: string };
   spentNonces: { userId: string; nonceHash: string; expiresAt: string };
@@ -187,10 +143,6 @@ export interface Tables extends SalesTables {
   memberships: MembershipRow;
   guests: GuestRow;
   tickets: TicketRecord;
-  feed: FeedRow;
-  checkIns: CheckInRow;
-  scans: ScanRow;
-  doors: DoorRow;
 }
 
 /** The database or a transaction. Inside a transaction, the outer handle hangs on SQLite. */

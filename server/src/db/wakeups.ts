@@ -1,6 +1,6 @@
 import { SECOND } from "@event-organizer/core";
 
-type Listener = (note?: unknown) => void;
+type Listener = () => void;
 
 /** Tells waiting requests and workers to look at the database again. */
 export class Wakeups {
@@ -16,9 +16,9 @@ export class Wakeups {
     };
   }
 
-  /** Call it after the commit. It reaches every process on the database, `note` only this one. */
-  wake(topic: string, note?: unknown): void {
-    this.wakeHere(topic, note);
+  /** Call it after the commit. It reaches every process on the database. */
+  wake(topic: string): void {
+    this.wakeHere(topic);
   }
 
   /**
@@ -27,23 +27,23 @@ export class Wakeups {
    */
   async hold<T>(
     { topic, seconds }: { topic: string; seconds: number },
-    read: (note?: unknown) => Promise<T>,
+    read: () => Promise<T>,
     hasNews: (reading: T) => boolean
   ): Promise<T> {
     if (seconds === 0) return read();
     let isDue = false;
     let rouse: Listener = () => {};
-    const stopListening = this.listen(topic, (note) => rouse(note));
+    const stopListening = this.listen(topic, () => rouse());
     const timer = setTimeout(() => {
       isDue = true;
       rouse();
     }, seconds * SECOND);
     try {
-      for (let note: unknown; ;) {
-        const roused = new Promise((resolve) => (rouse = resolve));
-        const reading = await read(note);
+      for (;;) {
+        const roused = new Promise<void>((resolve) => (rouse = resolve));
+        const reading = await read();
         if (isDue || this.#released || hasNews(reading)) return reading;
-        note = await roused;
+        await roused;
       }
     } finally {
       clearTimeout(timer);
@@ -57,8 +57,8 @@ export class Wakeups {
     this.wakeAllHere();
   }
 
-  protected wakeHere(topic: string, note?: unknown): void {
-    this.#listeners.get(topic)?.forEach((listener) => listener(note));
+  protected wakeHere(topic: string): void {
+    this.#listeners.get(topic)?.forEach((listener) => listener());
   }
 
   protected wakeAllHere(): void {

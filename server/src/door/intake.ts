@@ -2,7 +2,8 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { LIMITS, type Receipt } from "@event-organizer/core";
 import type { Context } from "../context";
 import { notMember } from "../team/access";
-import { receiveUploads, type SentUpload, sizeOf } from "./upload";
+import { receiveUploads, type SentUpload } from "./upload";
+import { sizeOf } from "./upload-items";
 
 interface Waiting extends SentUpload {
   resolve(receipt: Receipt): void;
@@ -11,7 +12,7 @@ interface Waiting extends SentUpload {
 
 function takeGroup(queue: Waiting[]): Waiting[] {
   let items = 0;
-  const full = queue.findIndex((waiting) => (items += 1 + sizeOf(waiting)) > LIMITS.batchItems);
+  const full = queue.findIndex(({ upload }) => (items += 1 + sizeOf(upload)) > LIMITS.batchItems);
   return queue.splice(0, full < 0 ? queue.length : full + 1);
 }
 
@@ -31,11 +32,11 @@ export function createIntake(
         const receipts = await receiveUploads(context, eventId, group);
         // The doors that this commit woke hear first: a receipt is not urgent, a used ticket is.
         await nextTurn();
-        group.forEach(({ resolve, reject }, index) => {
-          const receipt = receipts.get(index);
+        for (const { upload, resolve, reject } of group) {
+          const receipt = receipts.get(upload);
           if (receipt) resolve(receipt);
           else reject(notMember());
-        });
+        }
       } catch (error) {
         for (const { reject } of group) reject(error);
       }

@@ -1,115 +1,96 @@
 import {
-  type Admission,
+  type Entry,
+  type EntryFacts,
   isInUndoWindow,
-  mergeAdmissions,
+  may,
+  passageResults,
+  type Rejection,
   type ScanResult,
-  settleAdmission,
-  type Undo,
   type UndoRejection,
 } from "@event-organizer/core";
-import { insertMany, lookupInEvent, updateMany } from "../db/bulk";
-import type { ScanRow } from "../db/tables";
+import { isAmongInEvent } from "../db/bulk";
+import { readRules } from "../events/view";
 import type { EventWrite } from "../events/write";
-import {
-  type DoorTicket,
-  readDoorTickets,
-  saveAdmissions,
-  type Settled,
-} from "../store/admissions";
-import { toAdmission } from "../store/ticket-view";
-
-const selectScans = lookupInEvent("id", (db, isWanted) =>
-  db.selectFrom("scans").selectAll().where(isWanted)
-);
-
-/** A refusal keeps the door's verdict. */
-export function settleScan(
-  ticket: Pick<DoorTicket, "closedAt" | "admissions"> | undefined,
-  scan: ScanRow
-): ScanResult {
-  return scan.shown === "ok" ? settleAdmission(ticket ?? null, toAdmission(scan)) : scan.shown;
-}
+import { appendEntries, parseEntry, settleCodes } from "../store/entries";
+import type { Author } from "./authors";
 
 /**
- * The scans that one write touches. It gathers their changes in memory, so a batch of any size
- * takes the same few statements.
+ * The entries that one write touches. It gathers the new ones in memory, so that a batch of any
+ * size takes the same few statements.
  */
 export class Ledger {
-  readonly #added = new Set<ScanRow>();
-  readonly #undone = new Set<ScanRow>();
-  readonly #tickets = new Map<string, DoorTicket>();
+  readonly #added: Entry[] = [];
+  readonly #results = new Map<string, ScanResult>();
 
   private constructor(
     private readonly write: EventWrite,
-    private readonly scans: Map<string, ScanRow>
+    private readonly entries: Map<string, Entry>
   ) {}
 
-  static async open(write: EventWrite, scanIds: readonly string[]): Promise<Ledger> {
-    const known = await selectScans(write.db, write.event.id, scanIds);
-    return new Ledger(write, new Map(known.map((scan) => [scan.id, scan])));
+  /** `ids` are those of the entries to come, and of those that they undo. */
+  static async open(write: EventWrite, ids: readonly string[]): Promise<Ledger> {
+    const rows = await write.db
+      .selectFrom("entries")
+      .select(["id", "data"])
+      .where(isAmongInEvent(write.event.id, "id", ids))
+      .execute();
+    return new Ledger(write, new Map(rows.map((row) => [row.id, parseEntry(row)])));
   }
 
-  has(scanId: string): boolean {
-    return this.scans.has(scanId);
+  codeOf(id: string): string | undefined {
+    return this.entries.get(id)?.code;
   }
 
-  /** The very same undo, sent again, is acknowledged whatever its sender's role has become. */
-  hasUndo({ scanId, undoneAt }: Undo): boolean {
-    return this.scans.get(scanId)?.undoneAt === undoneAt;
-  }
-
-  add(scan: ScanRow): void {
-    this.scans.set(scan.id, scan);
-    this.#added.add(scan);
-  }
-
-  undo(undo: Undo): UndoRejection | null {
-    const scan = this.scans.get(undo.scanId);
-    if (!scan) return "unknown_scan";
-    if (scan.shown !== "ok") return "invalid";
-    const admission = toAdmission(scan);
-    if (scan.undoneAt === null && !isInUndoWindow(admission, undo.undoneAt)) return "too_late";
-    const undoneAt = mergeAdmissions([admission], [], [undo])[0]?.undoneAt ?? null;
-    if (undoneAt !== scan.undoneAt) this.#undone.add(Object.assign(scan, { undoneAt }));
+  /** An entry that is sent again is acknowledged, whatever its author's standing has become. */
+  enter(facts: EntryFacts, author: Author): Rejection | null {
+    if (this.entries.has(facts.id)) return null;
+    const { now } = this.write;
+    const entry: Entry = {
+      ...facts,
+      userId: author.userId,
+      countsAt: facts.madeAt < now ? facts.madeAt : now,
+      afterRemoval: author.role === null,
+      unverified: author.isUnverified,
+    };
+    const scanRejection = author.hasAccess ? null : "access_ended";
+    const rejection = entry.kind === "undo" ? this.#judgeUndo(entry, author) : scanRejection;
+    if (rejection) return rejection;
+    this.entries.set(entry.id, entry);
+    this.#added.push(entry);
     return null;
   }
 
-  /** Stores the changes and settles their tickets. */
-  async save(): Promise<Settled> {
-    const { db } = this.write;
-    await this.#readTickets();
-    await insertMany(db, "scans", [...this.#added]);
-    const undone = [...this.#undone].map(({ eventId, id, undoneAt }) => ({
-      where: { eventId, id },
-      set: { undoneAt },
-    }));
-    await updateMany(db, "scans", undone);
-
-    const news = new Map<DoorTicket, Admission[]>();
-    for (const scan of new Set([...this.#added, ...this.#undone])) {
-      const ticket = scan.shown === "ok" && this.#tickets.get(scan.ticketCode);
-      if (!ticket) continue;
-      const admissions = news.get(ticket) ?? [];
-      admissions.push(toAdmission(scan));
-      news.set(ticket, admissions);
+  /** Stores the new entries, settles their tickets, and returns whether the log has grown. */
+  async save(): Promise<boolean> {
+    const { db, event } = this.write;
+    await appendEntries(this.write, this.#added);
+    const logged = [...this.entries.values()].filter(({ refusal }) => refusal === null);
+    const tickets = await settleCodes(this.write, [...new Set(logged.map(({ code }) => code))]);
+    const rules = await readRules(db, event);
+    for (const ticket of tickets) {
+      for (const [id, result] of passageResults(ticket, rules)) this.#results.set(id, result);
     }
-    for (const [ticket, admissions] of news) {
-      ticket.admissions = mergeAdmissions(admissions, ticket.admissions, []);
-    }
-    return saveAdmissions(this.write, [...news.keys()]);
+    return this.#added.some(({ refusal }) => refusal === null);
   }
 
-  /** After `save`. Null for a scan that was not taken. */
-  resultOf(scanId: string): ScanResult | null {
-    const scan = this.scans.get(scanId);
-    return scan ? settleScan(this.#tickets.get(scan.ticketCode), scan) : null;
+  /** After `save`. A refusal keeps the door's verdict, and an undo has none. */
+  resultOf(id: string): ScanResult | null {
+    const entry = this.entries.get(id);
+    if (!entry || entry.kind === "undo") return null;
+    return entry.refusal ?? this.#results.get(id) ?? "unknown";
   }
 
-  async #readTickets(): Promise<void> {
-    const admitted = [...this.scans.values()].filter(({ shown }) => shown === "ok");
-    const codes = admitted.map(({ ticketCode }) => ticketCode);
-    for (const ticket of await readDoorTickets(this.write, codes)) {
-      this.#tickets.set(ticket.code, ticket);
-    }
+  #judgeUndo(undo: Entry, { role, isUnverified }: Author): UndoRejection | null {
+    if (isUnverified || !role || !may(role, "undo")) return "forbidden";
+    if (undo.undoes === null || undo.refusal !== null) return "invalid";
+    const scan = this.entries.get(undo.undoes);
+    if (!scan) return "unknown_scan";
+    if (scan.kind === "undo" || scan.refusal !== null || scan.code !== undo.code) return "invalid";
+    // A phone whose clock runs ahead has its two entries dated by their arrivals, however far apart.
+    const isInTime =
+      isInUndoWindow({ ...scan, scannedAt: scan.countsAt }, undo.countsAt) ||
+      (scan.deviceId === undo.deviceId &&
+        isInUndoWindow({ ...scan, scannedAt: scan.madeAt }, undo.madeAt));
+    return isInTime ? null : "too_late";
   }
 }

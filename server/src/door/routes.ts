@@ -1,20 +1,19 @@
 import {
-  bulletinSchema,
+  feedPageSchema,
   feedQuerySchema,
   feedSchema,
   receiptSchema,
-  rowFeedSchema,
   uploadSchema,
 } from "@event-organizer/core";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { idParams, type Routes } from "../http/api";
-import { createFeed } from "./feed";
+import { FeedService } from "./feed";
 import { createIntake } from "./intake";
 
 // Neither route names an action: both check membership beside the data they read or write.
 export const doorRoutes: Routes = (api, context) => {
-  const readFeed = createFeed(context);
+  const feed = new FeedService(context);
   const takeUpload = createIntake(context);
 
   api.get(
@@ -23,11 +22,11 @@ export const doorRoutes: Routes = (api, context) => {
       schema: {
         params: idParams,
         querystring: feedQuerySchema,
-        response: { 200: z.union([feedSchema, rowFeedSchema, bulletinSchema]) },
+        response: { 200: z.union([feedSchema, feedPageSchema]) },
       },
     },
     async ({ params, userId, query }, reply) => {
-      const json = await readFeed(params.id, userId, query);
+      const json = await feed.read(params.id, userId, query);
       return (reply as FastifyReply).type("application/json; charset=utf-8").send(json);
     }
   );

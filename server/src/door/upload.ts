@@ -1,185 +1,103 @@
-import {
-  DAY,
-  type DoorStatus,
-  isMalformed,
-  may,
-  type ParsedUpload,
-  readCode,
-  type Receipt,
-  type ScanRejection,
-  toInstant,
-} from "@event-organizer/core";
+import { type ParsedUpload, type Receipt, toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
-import { lookupInEvent } from "../db/bulk";
-import type { Db, EventRow, MembershipRow } from "../db/tables";
 import { readEventRow } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
 import { notMember } from "../team/access";
+import { type Authors, readAuthors } from "./authors";
+import { lookUpHeads, readMark, writeMark } from "./cursor";
 import { noteContacts } from "./doors";
-import { readMark, recall, writeMark } from "./history";
 import { Ledger } from "./ledger";
-import { UploadNews } from "./upload-news";
-
-const FORMER_MEMBERS_GRACE_MS = 7 * DAY;
+import { type Answers, type Delivery, enterItems, idsIn, sizeOf } from "./upload-items";
 
 export interface SentUpload {
   userId: string;
   upload: ParsedUpload;
 }
 
-interface Accepted extends SentUpload {
-  member: Pick<MembershipRow, "role" | "status">;
-  hasAccess: boolean;
-}
+type Scope = Pick<EventWrite, "db" | "event" | "now">;
 
-type Scene = Pick<EventWrite, "db" | "event" | "now">;
-type Outcome = Pick<Receipt, "scans" | "undos">;
+const NO_ANSWERS: Answers = { scans: [], undos: [], entries: [] };
 
-const selectMembers = lookupInEvent("userId", (db, isWanted) =>
-  db.selectFrom("memberships").select(["userId", "role", "status"]).where(isWanted)
-);
-
-/** The uploads of present and former members, by their place in `sent`. */
-async function accept(
-  db: Db,
-  event: EventRow,
-  sent: SentUpload[],
-  now: string
-): Promise<Map<number, Accepted>> {
-  const members = await selectMembers(db, event.id, [...new Set(sent.map(({ userId }) => userId))]);
+/** The uploads of present and former members, whose doors are noted as seen. */
+async function takeDeliveries(
+  { db, event, now }: Scope,
+  authors: Authors,
+  sent: SentUpload[]
+): Promise<Delivery[]> {
+  const accepted = sent.flatMap(({ userId, upload }) => {
+    const sender = authors.sender(userId);
+    return sender ? { upload, sender } : [];
+  });
   // Throwing takes the write back, so that a stranger's upload leaves no trace.
-  if (members.length === 0) throw notMember();
-  const isInGrace = Date.parse(now) < Date.parse(event.endsAt) + FORMER_MEMBERS_GRACE_MS;
-  const accepted = new Map<number, Accepted>();
-  sent.forEach((one, index) => {
-    const member = members.find(({ userId }) => userId === one.userId);
-    if (member)
-      accepted.set(index, { ...one, member, hasAccess: member.status === "active" || isInGrace });
-  });
-  return accepted;
-}
-
-/** Returns the function that gives the outcome, once the ledger is saved. */
-function enter(
-  ledger: Ledger,
-  { event, now }: Scene,
-  { userId, upload, member, hasAccess }: Accepted
-): () => Outcome {
-  const isFormer = member.status !== "active";
-  const noLaterThanNow = (instant: string): string => (instant < now ? instant : now);
-
-  const rejections = upload.scans.map((scan): ScanRejection | null => {
-    if (isMalformed(scan)) return "invalid";
-    if (ledger.has(scan.id)) return null;
-    if (!hasAccess) return "access_ended";
-    ledger.add({
-      eventId: event.id,
-      id: scan.id,
-      ticketCode: readCode(scan.ticketCode),
-      deviceId: upload.deviceId,
-      userId,
-      scannedAt: noLaterThanNow(scan.scannedAt),
-      shown: scan.result,
-      manual: scan.manual ? 1 : 0,
-      undoneAt: null,
-      afterRemoval: isFormer ? 1 : 0,
-    });
-    return null;
-  });
-
-  const undos = upload.undos.map((undo): Outcome["undos"][number] => {
-    if (isMalformed(undo)) return { scanId: undo.id, rejected: "invalid" };
-    const { scanId } = undo;
-    if (ledger.hasUndo(undo)) return { scanId, rejected: null };
-    if (isFormer || !may(member.role, "undo")) return { scanId, rejected: "forbidden" };
-    return { scanId, rejected: ledger.undo({ scanId, undoneAt: noLaterThanNow(undo.undoneAt) }) };
-  });
-
-  return () => ({
-    scans: upload.scans.map(({ id }, index) => {
-      const rejected = rejections[index] ?? null;
-      return { id, result: rejected || id === null ? null : ledger.resultOf(id), rejected };
-    }),
-    undos,
-  });
-}
-
-function noteSenders(
-  { db, event, now }: Scene,
-  accepted: Map<number, Accepted>
-): Promise<DoorStatus[]> {
-  const contacts = [...accepted.values()]
-    .filter(({ hasAccess }) => hasAccess)
-    .map(({ upload: { deviceId, deviceName, pending } }) => ({
+  if (accepted.length === 0) throw notMember();
+  const contacts = accepted
+    .filter(({ sender }) => sender.hasAccess)
+    .map(({ upload: { deviceId, deviceName, pending }, sender: { userId } }) => ({
       eventId: event.id,
       deviceId,
+      userId,
       name: deviceName,
       lastSeenAt: now,
       pending: pending ?? null,
     }));
-  return noteContacts(db, contacts);
+  const names = await noteContacts(db, contacts);
+  return accepted.map(({ upload, sender }) => ({
+    upload,
+    sender,
+    doorName: upload.deviceName ?? names.get(upload.deviceId) ?? null,
+  }));
 }
 
 async function acknowledge(
-  { db, event, now }: Scene,
-  accepted: Map<number, Accepted>,
-  outcomeOf: (index: number) => Outcome | undefined
-): Promise<Map<number, Receipt>> {
-  const marks = [...accepted].map(([index, { upload }]) => ({
-    index,
-    isGiven: Boolean(upload.mark),
-    head: upload.mark ? readMark(upload.mark) : null,
-  }));
-  const isKnown = await recall(
+  { db, event, now }: Scope,
+  answered: { upload: ParsedUpload; answers: Answers }[]
+): Promise<Map<ParsedUpload, Receipt>> {
+  const heads = answered.map(({ upload }) => (upload.mark ? readMark(upload.mark) : null));
+  const isKnown = await lookUpHeads(
     db,
     event,
-    marks.flatMap(({ head }) => head ?? [])
+    heads.filter((head) => head !== null)
   );
-  const common = { scans: [], undos: [], serverTime: now, mark: writeMark(event) };
+  const mark = writeMark(event);
   return new Map(
-    marks.map(({ index, isGiven, head }) => [
-      index,
-      { ...common, ...outcomeOf(index), forgotten: isGiven && !(head && isKnown(head)) },
-    ])
+    answered.map(({ upload, answers }, index) => {
+      const head = heads[index];
+      const forgotten = Boolean(upload.mark) && !(head && isKnown(head));
+      return [upload, { ...answers, serverTime: now, mark, forgotten }];
+    })
   );
 }
 
-function scanIdsIn({ upload }: SentUpload): string[] {
-  return [
-    ...upload.scans.flatMap((scan) => (isMalformed(scan) ? [] : scan.id)),
-    ...upload.undos.flatMap((undo) => (isMalformed(undo) ? [] : undo.scanId)),
-  ];
-}
-
-export function sizeOf({ upload }: SentUpload): number {
-  return upload.scans.length + upload.undos.length;
-}
-
-/**
- * Takes any number of one event's uploads in one commit. The receipts are keyed by the upload's
- * place in `sent`; someone who was never on the team gets none.
- */
+/** Takes any number of one event's uploads in one commit. Someone never on the team gets no receipt. */
 export async function receiveUploads(
   context: Context,
   eventId: string,
   sent: SentUpload[]
-): Promise<Map<number, Receipt>> {
-  if (sent.every((one) => sizeOf(one) === 0)) {
+): Promise<Map<ParsedUpload, Receipt>> {
+  if (sent.every(({ upload }) => sizeOf(upload) === 0)) {
     const { db, clock } = context;
-    const heartbeat = { db, event: await readEventRow(db, eventId), now: toInstant(clock.now()) };
-    const accepted = await accept(db, heartbeat.event, sent, heartbeat.now);
-    await noteSenders(heartbeat, accepted);
-    return acknowledge(heartbeat, accepted, () => undefined);
+    const scope = { db, event: await readEventRow(db, eventId), now: toInstant(clock.now()) };
+    const heartbeats = await takeDeliveries(scope, await readAuthors(scope), sent);
+    return acknowledge(
+      scope,
+      heartbeats.map(({ upload }) => ({ upload, answers: NO_ANSWERS }))
+    );
   }
   return writeEvent(context, eventId, async (write) => {
-    const accepted = await accept(write.db, write.event, sent, write.now);
-    const ledger = await Ledger.open(write, [...accepted.values()].flatMap(scanIdsIn));
-    const outcomes = new Map(
-      [...accepted].map(([index, one]) => [index, enter(ledger, write, one)])
+    const authors = await readAuthors(write);
+    const deliveries = await takeDeliveries(write, authors, sent);
+    const ledger = await Ledger.open(
+      write,
+      deliveries.flatMap(({ upload }) => idsIn(upload))
     );
-    const settled = await ledger.save();
-    write.quiet = settled.tickets.length === 0;
-    write.note = new UploadNews(write, settled, await noteSenders(write, accepted));
-    return acknowledge(write, accepted, (index) => outcomes.get(index)?.());
+    const entered = deliveries.map((delivery) => ({
+      upload: delivery.upload,
+      answer: enterItems(ledger, authors, delivery),
+    }));
+    write.quiet = !(await ledger.save());
+    return acknowledge(
+      write,
+      entered.map(({ upload, answer }) => ({ upload, answers: answer() }))
+    );
   });
 }

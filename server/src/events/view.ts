@@ -2,13 +2,13 @@ import {
   currentWave,
   type Event,
   type EventDay,
+  type EventRules,
   isOver,
   type Role,
   type TicketType,
   type Wave,
 } from "@event-organizer/core";
 import { isAmong } from "../db/bulk";
-import { prepared } from "../db/prepared";
 import type { Db, EventRow, TicketTypeRow, WaveRow } from "../db/tables";
 import { notFound } from "../errors";
 
@@ -23,16 +23,33 @@ function withWaves(types: TicketTypeRow[], waves: WaveRow[]): StockedType[] {
   }));
 }
 
-const selectTypes = prepared((db, { eventId }: { eventId: string }) =>
-  db.selectFrom("ticketTypes").selectAll().where("eventId", "=", eventId).orderBy("position")
-);
-const selectWaves = prepared((db, { eventId }: { eventId: string }) =>
-  db.selectFrom("waves").selectAll().where("eventId", "=", eventId).orderBy("position")
-);
+function readTypes(db: Db, eventId: string): Promise<TicketTypeRow[]> {
+  return db
+    .selectFrom("ticketTypes")
+    .selectAll()
+    .where("eventId", "=", eventId)
+    .orderBy("position")
+    .execute();
+}
 
 /** The event's ticket types and their waves, in order, with their counters. */
 export async function readStock(db: Db, eventId: string): Promise<StockedType[]> {
-  return withWaves(await selectTypes(db, { eventId }), await selectWaves(db, { eventId }));
+  const waves = db
+    .selectFrom("waves")
+    .selectAll()
+    .where("eventId", "=", eventId)
+    .orderBy("position");
+  return withWaves(await readTypes(db, eventId), await waves.execute());
+}
+
+function admissionRulesOf(type: TicketTypeRow): EventRules["ticketTypes"][number] {
+  const { id, validDates, admits, reentry } = type;
+  return { id, validDates: JSON.parse(validDates) as string[], admits, reentry: reentry === 1 };
+}
+
+export async function readRules(db: Db, { id, timezone, days }: EventRow): Promise<EventRules> {
+  const ticketTypes = (await readTypes(db, id)).map(admissionRulesOf);
+  return { timezone, days: JSON.parse(days) as EventDay[], ticketTypes };
 }
 
 export async function readStocks(
@@ -84,13 +101,10 @@ function toTicketType(type: StockedType, currency: string, now: number): TicketT
   });
   const current = currentWave(type.waves, now);
   return {
-    id: type.id,
+    ...admissionRulesOf(type),
     eventId: type.eventId,
     name: type.name,
     capacity: type.capacity,
-    validDates: JSON.parse(type.validDates) as string[],
-    admits: type.admits,
-    reentry: type.reentry === 1,
     soldAtDoor: type.soldAtDoor === 1,
     sold: type.sold,
     issued: type.total,
@@ -128,12 +142,12 @@ export function toEvent(row: EventRow, stock: StockedType[], role: Role, now: nu
   };
 }
 
-const selectEvent = prepared((db, { eventId }: { eventId: string }) =>
-  db.selectFrom("events").selectAll().where("id", "=", eventId)
-);
-
 export async function readEventRow(db: Db, eventId: string): Promise<EventRow> {
-  const [row] = await selectEvent(db, { eventId });
+  const row = await db
+    .selectFrom("events")
+    .selectAll()
+    .where("id", "=", eventId)
+    .executeTakeFirst();
   if (!row || row.deletedAt) throw notFound("event");
   return row;
 }

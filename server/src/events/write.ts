@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
 import type { Db, EventRow } from "../db/tables";
 import { notFound } from "../errors";
 
@@ -13,8 +12,6 @@ export interface EventWrite {
   now: string;
   /** Set it when nothing that the feed shows has changed, so that no door is woken. */
   quiet: boolean;
-  /** For the doors that this write wakes. */
-  note?: unknown;
   /** Further topics to wake after the commit. */
   wakes: Set<string>;
 }
@@ -27,23 +24,12 @@ export function newHistoryToken(): string {
   return randomUUID();
 }
 
-type Step = Pick<EventRow, "id" | "version" | "token">;
-
-const raiseVersion = prepared((db, { id, token }: Omit<Step, "version">) =>
-  db
-    .updateTable("events")
-    .set((eb) => ({ version: eb("version", "+", 1), token }))
-    .where("id", "=", id)
-    .returningAll()
-);
-
-export const recordHistory = prepared((db, { id, version, token }: Step) =>
-  db.insertInto("history").values({ eventId: id, version, token })
-);
-
-const markShown = prepared((db, { id, version }: Step) =>
-  db.updateTable("events").set("shownVersion", version).where("id", "=", id)
-);
+export async function recordHistory(
+  db: Db,
+  { id, version, token }: Pick<EventRow, "id" | "version" | "token">
+): Promise<void> {
+  await db.insertInto("history").values({ eventId: id, version, token }).execute();
+}
 
 /**
  * Every change to an event, its team or its tickets runs in here. Raising the version locks the
@@ -56,20 +42,31 @@ export async function writeEvent<T>(
   work: (write: EventWrite) => Promise<T>
 ): Promise<T> {
   const transact = async (db: Db): Promise<{ write: EventWrite; result: T }> => {
-    const [event] = await raiseVersion(db, { id: eventId, token: newHistoryToken() });
+    const event = await db
+      .updateTable("events")
+      .set((eb) => ({ version: eb("version", "+", 1), token: newHistoryToken() }))
+      .where("id", "=", eventId)
+      .returningAll()
+      .executeTakeFirst();
     if (!event || event.deletedAt) throw notFound("event");
     await recordHistory(db, event);
 
     const now = toInstant(context.clock.now());
     const open: EventWrite = { db, event, now, quiet: false, wakes: new Set() };
     const outcome = await work(open);
-    if (!open.quiet) await markShown(db, event);
+    if (!open.quiet) {
+      await db
+        .updateTable("events")
+        .set("shownVersion", event.version)
+        .where("id", "=", eventId)
+        .execute();
+    }
     return { write: open, result: outcome };
   };
   const { write, result } = await context.turns.take(eventId, () =>
     context.db.transaction().execute(transact)
   );
-  if (!write.quiet) context.wakeups.wake(feedTopic(eventId), write.note);
+  if (!write.quiet) context.wakeups.wake(feedTopic(eventId));
   for (const topic of write.wakes) context.wakeups.wake(topic);
   return result;
 }

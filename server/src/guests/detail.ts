@@ -1,44 +1,125 @@
-import type { GuestDetail, Role, Ticket } from "@event-organizer/core";
+import {
+  type Entry,
+  type EventRules,
+  type GuestDetail,
+  LIMITS,
+  passageResults,
+  passagesOf,
+  type Role,
+  type Ticket,
+} from "@event-organizer/core";
+import { sql } from "kysely";
 import type { Context } from "../context";
 import { isAmongInEvent } from "../db/bulk";
 import { readSnapshot } from "../db/open";
 import type { Db } from "../db/tables";
-import { settleScan } from "../door/ledger";
-import { notFound } from "../errors";
+import { positionSchema } from "../door/cursor";
+import { ApiError, notFound } from "../errors";
+import { readEventRow, readRules } from "../events/view";
+import { decodeOpaque, encodeOpaque } from "../http/opaque";
+import { parseEntry } from "../store/entries";
 import { toGuest } from "../store/guests";
 import { guestExtras } from "../tickets/guest-extras";
 import { ticketsByGuest } from "./search";
 
-async function scansOf(db: Db, eventId: string, tickets: Ticket[]): Promise<GuestDetail["scans"]> {
-  const byCode = new Map(tickets.map((ticket) => [ticket.code, ticket]));
-  const scans = await db
-    .selectFrom("scans")
-    .selectAll()
-    .where(isAmongInEvent(eventId, "ticketCode", [...byCode.keys()]))
-    .orderBy("scannedAt")
-    .orderBy("id")
-    .execute();
-  return scans.map((scan) => {
-    const { afterRemoval, manual, ...shared } = scan;
-    return { ...shared, manual: !!manual, result: settleScan(byCode.get(scan.ticketCode), scan) };
-  });
+interface GuestRequest {
+  eventId: string;
+  guestId: string;
+  role: Role;
+  before?: string;
 }
 
-export async function readGuest(
+/** The latest entries to arrive for these codes, refusals included. */
+async function readEntries(
+  db: Db,
+  { eventId, before }: GuestRequest,
+  codes: string[]
+): Promise<{ entries: Entry[]; earlierScans: string | null }> {
+  const end = before ? decodeOpaque(positionSchema, before) : undefined;
+  if (end === null)
+    throw new ApiError("invalid", "before: Use the `earlierScans` of the last reply");
+  const rows = await db
+    .selectFrom("entries")
+    .select(["version", "id", "data"])
+    .where(isAmongInEvent(eventId, "code", codes))
+    .where(end ? sql<boolean>`(version, id) < (${end[0]}, ${end[1]})` : sql<boolean>`true`)
+    .orderBy("version", "desc")
+    .orderBy("id", "desc")
+    .limit(LIMITS.batchItems + 1)
+    .execute();
+  const last = rows.splice(LIMITS.batchItems).length > 0 ? rows.at(-1) : undefined;
+  return {
+    entries: rows.map(parseEntry),
+    earlierScans: last ? encodeOpaque([last.version, last.id]) : null,
+  };
+}
+
+function toScans(
+  eventId: string,
+  entries: Entry[],
+  tickets: Ticket[],
+  rules: EventRules
+): GuestDetail["scans"] {
+  const results = new Map(tickets.flatMap((ticket) => [...passageResults(ticket, rules)]));
+  const undoneAt = new Map(tickets.flatMap(passagesOf).map((each) => [each.id, each.undoneAt]));
+  const scans = entries.flatMap(
+    ({ id, kind, refusal, deviceId, doorName, userId, manual, ...entry }) =>
+      kind === "undo"
+        ? []
+        : {
+            id,
+            eventId,
+            deviceId,
+            doorName,
+            userId,
+            manual,
+            ticketCode: entry.code,
+            direction: kind,
+            scannedAt: entry.countsAt,
+            result: refusal ?? results.get(id) ?? "unknown",
+            shown: refusal ?? ("ok" as const),
+            undoneAt: undoneAt.get(id) ?? null,
+          }
+  );
+  return scans.sort((a, b) => (a.scannedAt + a.id < b.scannedAt + b.id ? -1 : 1));
+}
+
+export async function readGuestDetail(
+  context: Context,
+  request: GuestRequest
+): Promise<GuestDetail> {
+  const { eventId, guestId, role } = request;
+  const { guest, tickets, rules, entries, earlierScans } = await readSnapshot(
+    context.reader,
+    async (db) => {
+      const row = await db
+        .selectFrom("guests")
+        .selectAll()
+        .where("id", "=", guestId)
+        .executeTakeFirst();
+      if (row?.eventId !== eventId) throw notFound("guest");
+      const held = (await ticketsByGuest(db, [guestId], role)).get(guestId) ?? [];
+      return {
+        guest: toGuest(row),
+        tickets: held,
+        rules: await readRules(db, await readEventRow(db, eventId)),
+        ...(await readEntries(
+          db,
+          request,
+          held.map(({ code }) => code)
+        )),
+      };
+    }
+  );
+  const scans = toScans(eventId, entries, tickets, rules);
+  return { ...guest, scans, earlierScans, ...(await guestExtras(context, role, guest, tickets)) };
+}
+
+export function readGuest(
   context: Context,
   eventId: string,
   guestId: string,
   role: Role
 ): Promise<GuestDetail> {
-  const { guest, tickets, scans } = await readSnapshot(context.db, async (db) => {
-    const row = await db
-      .selectFrom("guests")
-      .selectAll()
-      .where("id", "=", guestId)
-      .executeTakeFirst();
-    if (row?.eventId !== eventId) throw notFound("guest");
-    const held = (await ticketsByGuest(db, [guestId], role)).get(guestId) ?? [];
-    return { guest: toGuest(row), tickets: held, scans: await scansOf(db, eventId, held) };
-  });
-  return { ...guest, scans, ...(await guestExtras(context, role, guest, tickets)) };
+  return readGuestDetail(context, { eventId, guestId, role });
 }

@@ -6,7 +6,6 @@ import {
   type GuestPage,
   type GuestQuery,
   idField,
-  isClosed,
   MOST_CODE_MATCHES,
   type Role,
   type Ticket,
@@ -66,15 +65,9 @@ function follows(after: string | undefined): Condition {
   return sql`("sortKey", id) > (${last[0]}, ${last[1]})`;
 }
 
-/** Spelled out, since neither database can plan for a condition on a ticket's derived status. */
 function holdsTicket(status: TicketStatus | null): Condition {
   if (status === null) return sql`true`;
-  const isUsed = sql`exists (
-    select 1 from "checkIns" where "ticketId" = tickets.id and status = 'used')`;
-  const hasStatus = isClosed(status)
-    ? sql`"closedAs" = ${sql.lit(status)}`
-    : sql`"closedAs" is null and ${status === "used" ? isUsed : sql`not ${isUsed}`}`;
-  return sql`exists (select 1 from tickets where "guestId" = guests.id and ${hasStatus})`;
+  return sql`exists (select 1 from tickets where "guestId" = guests.id and status = ${status})`;
 }
 
 export async function ticketsByGuest(

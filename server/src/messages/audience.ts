@@ -3,7 +3,6 @@ import { type RawBuilder, sql } from "kysely";
 import { SLICE_ROWS } from "../db/slices";
 import { jsonOf } from "../db/spellings";
 import type { Db } from "../db/tables";
-import { STATUS, withCheckIns } from "../store/ticket-view";
 
 // These read a whole event, so they are for `context.reader`.
 
@@ -43,9 +42,10 @@ const BELONGS: Record<Audience, Fragment> = {
 
 /** A query with one row for each address. A chat that several guests linked is the first one's. */
 function addressees(db: Db, { eventId, audience, channels }: Selection): Fragment {
-  const open = withCheckIns(db)
+  const open = db
+    .selectFrom("tickets")
     .innerJoin("guests", "guests.id", "tickets.guestId")
-    .select(["email", "telegramChatId as chat", "name", "orderId", STATUS.as("status")])
+    .select(["email", "telegramChatId as chat", "name", "orderId", "status"])
     .where("tickets.eventId", "=", eventId)
     .where("closedAt", "is", null);
   const byChannel: Record<Channel, Fragment> = {

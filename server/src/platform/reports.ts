@@ -4,7 +4,6 @@ import type { Context } from "../context";
 import { ApiError } from "../errors";
 import { readEventRow } from "../events/view";
 import { writeEvent } from "../events/write";
-import { STATUS, withCheckIns } from "../store/ticket-view";
 import { closeAsRefunded } from "../tickets/close-refunded";
 import { readTicket } from "../tickets/read";
 
@@ -15,8 +14,9 @@ export async function recordRefund(context: Context, ticketId: string): Promise<
     throw new ApiError("not_refundable", "That ticket was not sold online");
   }
   await writeEvent(context, eventId, async (write) => {
-    const open = await withCheckIns(write.db)
-      .select(["id", "ticketTypeId", STATUS.as("status")])
+    const open = await write.db
+      .selectFrom("tickets")
+      .select(["id", "ticketTypeId", "status"])
       .where("closedAt", "is", null)
       .where((eb) =>
         eb("id", "=", soldTicketId).or(

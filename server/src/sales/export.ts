@@ -116,7 +116,7 @@ async function rowWriter(db: Db, event: EventRow): Promise<(record: GuestTicket)
       Seller: members.get(record.issuedBy),
       "First check-in":
         first && wallClock(first.scannedAt, event.timezone).format("YYYY-MM-DD HH:mm:ss"),
-      Door: first && (doors.get(first.deviceId) ?? first.deviceId),
+      Door: first && (first.doorName ?? doors.get(first.deviceId) ?? first.deviceId),
       "Payment reference": asText(record.paymentRef),
       "Ticket id": id,
     };

@@ -1,49 +1,38 @@
-import { isClosed, type TicketStatus } from "@event-organizer/core";
-import { prepared } from "../db/prepared";
+import { type Counts, countsOf, type TicketStatus } from "@event-organizer/core";
 import type { EventWrite } from "../events/write";
 
 export interface StatusChange {
   ticketTypeId: string;
-  /** Null for a new ticket. */
+  /** Null for a ticket that comes to this type, or leaves it. */
   from: TicketStatus | null;
-  to: TicketStatus;
+  to: TicketStatus | null;
 }
-
-const isSold = (status: TicketStatus | null): number =>
-  Number(status !== null && !isClosed(status));
-const isArrived = (status: TicketStatus | null): number => Number(status === "used");
-
-type Counters = Record<"sold" | "arrived" | "total", number>;
-
-const addToType = prepared(
-  (db, { eventId, id, sold, arrived, total }: Counters & { eventId: string; id: string }) =>
-    db
-      .updateTable("ticketTypes")
-      .set((eb) => ({
-        sold: eb("sold", "+", sold),
-        arrived: eb("arrived", "+", arrived),
-        total: eb("total", "+", total),
-      }))
-      .where("eventId", "=", eventId)
-      .where("id", "=", id)
-);
 
 /** Keeps each type's counters in step, so that no request has to count tickets. */
 export async function countChanges(
   { db, event }: EventWrite,
   changes: readonly StatusChange[]
-): Promise<Pick<Counters, "arrived">> {
-  const byType = new Map<string, Counters>();
+): Promise<void> {
+  const byType = new Map<string, Counts>();
   for (const { ticketTypeId, from, to } of changes) {
-    if (from === to) continue;
-    const sums = byType.get(ticketTypeId) ?? { sold: 0, arrived: 0, total: 0 };
-    sums.sold += isSold(to) - isSold(from);
-    sums.arrived += isArrived(to) - isArrived(from);
-    sums.total += Number(from === null);
+    const sums = byType.get(ticketTypeId) ?? countsOf(null);
+    const [before, after] = [countsOf(from), countsOf(to)];
+    for (const name of ["total", "sold", "arrived"] as const)
+      sums[name] += after[name] - before[name];
     byType.set(ticketTypeId, sums);
   }
-  for (const [id, sums] of byType) await addToType(db, { eventId: event.id, id, ...sums });
-  return { arrived: [...byType.values()].reduce((sum, { arrived }) => sum + arrived, 0) };
+  for (const [id, { total, sold, arrived }] of byType) {
+    await db
+      .updateTable("ticketTypes")
+      .set((eb) => ({
+        total: eb("total", "+", total),
+        sold: eb("sold", "+", sold),
+        arrived: eb("arrived", "+", arrived),
+      }))
+      .where("eventId", "=", event.id)
+      .where("id", "=", id)
+      .execute();
+  }
 }
 
 /** Takes the wave of each new ticket, or null where it counts toward none. */

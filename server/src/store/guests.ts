@@ -3,7 +3,7 @@ import { insertMany } from "../db/bulk";
 import type { GuestRow } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId } from "../ids";
-import { republish } from "./feed-rows";
+import { republish } from "./ticket-list";
 
 export const SORT_KEY_LENGTH = 200;
 const SORTED_CHARACTERS = new RegExp(`^.{0,${SORT_KEY_LENGTH}}`, "su");
@@ -46,7 +46,7 @@ export async function linkTelegram(
     .set({ telegramChatId, telegramLinkToken: null })
     .where("id", "=", guestId)
     .execute();
-  await republish(write, "guestId", guestId);
+  await republish(write, "guestId", [guestId]);
 }
 
 export function toGuest(row: GuestRow): Guest {

@@ -1,67 +1,40 @@
-import {
-  type Admission,
-  isClosed,
-  may,
-  type Role,
-  settleTicket,
-  type Ticket,
-  type TicketStatus,
-  withoutAmounts,
-} from "@event-organizer/core";
-import { sql } from "kysely";
-import type { CheckInRow, Db, ScanRow, TicketRecord } from "../db/tables";
+import { asSeenBy, isClosed, type Role, settleTicket, type Ticket } from "@event-organizer/core";
+import type { Db, TicketRecord } from "../db/tables";
+import { ENTRIES, parseEntries } from "./entries";
 
-export interface GuestTicket extends TicketRecord, Pick<CheckInRow, "status" | "admissions"> {
+export interface GuestTicket extends TicketRecord {
   guestName: string;
   guestEmail: string | null;
   guestPhone: string | null;
+  guestNote: string | null;
   telegramChatId: string | null;
+  /** JSON of `EntryRow[]`. */
+  entries: string;
 }
 
 export const GUEST_COLUMNS = [
   "guests.name as guestName",
   "guests.email as guestEmail",
   "guests.phone as guestPhone",
+  "guests.note as guestNote",
   "guests.telegramChatId",
 ] as const;
 
-/** These two read from `withCheckIns`. */
-export const STATUS = sql<TicketStatus>`coalesce("closedAs", "checkIns".status, 'valid')`;
-export const ADMISSIONS = sql<string>`coalesce(admissions, '[]')`;
-
-export function withCheckIns(db: Db) {
-  return db.selectFrom("tickets").leftJoin("checkIns", "checkIns.ticketId", "tickets.id");
-}
-
-/** Tickets with their guests, as `toTicket` takes them. Add a `where`. */
+/** Tickets with their guests and entries, as `toTicket` takes them. Add a `where`. */
 export function selectTickets(db: Db) {
-  return withCheckIns(db)
+  return db
+    .selectFrom("tickets")
     .innerJoin("guests", "guests.id", "tickets.guestId")
     .selectAll("tickets")
-    .select([...GUEST_COLUMNS, STATUS.as("status"), ADMISSIONS.as("admissions")]);
-}
-
-export function admissionsOf(ticket: Pick<CheckInRow, "admissions">): Admission[] {
-  return JSON.parse(ticket.admissions) as Admission[];
-}
-
-export function toAdmission(scan: ScanRow): Admission {
-  const { id, scannedAt, deviceId, userId, manual, undoneAt, afterRemoval } = scan;
-  return {
-    id,
-    scannedAt,
-    deviceId,
-    userId,
-    manual: !!manual,
-    undoneAt,
-    afterRemoval: !!afterRemoval,
-  };
+    .select([...GUEST_COLUMNS, ENTRIES.as("entries")]);
 }
 
 /** The ticket as someone in that role may see it. */
 export function toTicket(row: GuestTicket, role: Role): Ticket {
-  const admissions = admissionsOf(row);
-  const { status, checkedInAt, checkedInBy } = settleTicket({ status: row.status, admissions });
+  const { status, checkedInAt, checkedInBy, admissions, exits } = settleTicket(
+    row.closedAs,
+    parseEntries(row.entries)
+  );
   const ticket: Ticket = {
     id: row.id,
     eventId: row.eventId,
@@ -80,12 +53,14 @@ export function toTicket(row: GuestTicket, role: Role): Ticket {
     guestName: row.guestName,
     guestEmail: row.guestEmail,
     guestPhone: row.guestPhone,
+    guestNote: row.guestNote,
     telegramLinked: row.telegramChatId !== null,
     paid: row.amountPaidMinor > 0,
     refundable: row.soldTicketId !== null && !isClosed(status),
     closedAt: row.closedAt,
     closedAfterUse: !!row.closedAfterUse,
     admissions,
+    exits,
   };
-  return may(role, "seeFigures") ? ticket : withoutAmounts(ticket);
+  return asSeenBy(role, ticket);
 }

@@ -1,15 +1,15 @@
-import { type Admission, mergeAdmissions } from "@event-organizer/core";
-import { insertMany, isAmong, isAmongInEvent } from "../db/bulk";
+import type { ClosedStatus } from "@event-organizer/core";
+import { insertMany, isAmong, updateMany } from "../db/bulk";
 import type { Db, TicketRecord } from "../db/tables";
 import type { EventWrite } from "../events/write";
 import { newId, newTicketCode } from "../ids";
-import { saveAdmissions } from "./admissions";
 import { countChanges, countWaveSales } from "./counters";
-import { publishTickets, republish } from "./feed-rows";
-import { GUEST_COLUMNS, type GuestTicket, toAdmission } from "./ticket-view";
+import { settleEarlierScans } from "./entries";
+import { publishTickets, republish } from "./ticket-list";
+import { GUEST_COLUMNS, type GuestTicket } from "./ticket-view";
 
-// Whatever changes a ticket as the doors see it goes through here or admissions.ts, to keep the
-// feed and the event's counters right.
+// Whatever changes a ticket as the doors see it goes through here or entries.ts, to keep the ticket
+// list and the event's counters right.
 
 type Given = "ticketTypeId" | "guestId" | "source" | "amountPaidMinor";
 type Optional =
@@ -29,27 +29,6 @@ export type NewTicket = Pick<TicketRecord, Given> & {
   [Column in Optional]?: TicketRecord[Column] | null;
 };
 
-/** A door can have admitted a code before its ticket is loaded, as after a restore. */
-async function earlierAdmissions(
-  { db, event }: EventWrite,
-  codes: string[]
-): Promise<Map<string, Admission[]>> {
-  const byCode = new Map<string, Admission[]>();
-  if (codes.length === 0) return byCode;
-  const scans = await db
-    .selectFrom("scans")
-    .selectAll()
-    .where(isAmongInEvent(event.id, "ticketCode", codes))
-    .where("shown", "=", "ok")
-    .execute();
-  for (const scan of scans) {
-    const admissions = byCode.get(scan.ticketCode) ?? [];
-    admissions.push(toAdmission(scan));
-    byCode.set(scan.ticketCode, admissions);
-  }
-  return byCode;
-}
-
 async function withGuests(db: Db, records: TicketRecord[]): Promise<GuestTicket[]> {
   const guests = await db
     .selectFrom("guests")
@@ -65,7 +44,7 @@ async function withGuests(db: Db, records: TicketRecord[]): Promise<GuestTicket[
   return records.map((record) => {
     const guest = byId.get(record.guestId);
     if (!guest) throw new Error("A ticket's guest must be stored before the ticket");
-    return { ...record, ...guest, status: "valid", admissions: "[]" };
+    return { ...record, ...guest, entries: "[]" };
   });
 }
 
@@ -75,10 +54,6 @@ export async function insertTickets(
   tickets: readonly NewTicket[]
 ): Promise<TicketRecord[]> {
   const { db, event, now } = write;
-  const earlier = await earlierAdmissions(
-    write,
-    tickets.flatMap(({ code }) => code ?? [])
-  );
   const records = tickets.map((ticket): TicketRecord => {
     const id = ticket.id ?? newId();
     const isSale = ticket.source === "online" || ticket.source === "cash";
@@ -95,6 +70,7 @@ export async function insertTickets(
       replacesTicketId: ticket.replacesTicketId ?? null,
       issuedAt: ticket.issuedAt ?? now,
       issuedBy: ticket.issuedBy ?? null,
+      status: "valid",
       closedAs: null,
       closedAt: null,
       closedAfterUse: 0,
@@ -113,14 +89,9 @@ export async function insertTickets(
     write,
     records.map(({ ticketTypeId }) => ({ ticketTypeId, from: null, to: "valid" }))
   );
-  await saveAdmissions(
+  await settleEarlierScans(
     write,
-    records.flatMap((record) => {
-      const found = earlier.get(record.code);
-      return found
-        ? { ...record, status: "valid", admissions: mergeAdmissions([], found, []) }
-        : [];
-    })
+    tickets.flatMap(({ code }) => code ?? [])
   );
   await countWaveSales(
     write,
@@ -129,24 +100,33 @@ export async function insertTickets(
   return records;
 }
 
-/** The ticket must have been read in this write, and be open. */
-export async function closeTicket(
+export interface Closing extends Pick<TicketRecord, "id" | "ticketTypeId" | "status"> {
+  /** Whether it was known as used when its closing was asked for, if that was before this write. */
+  afterUse?: boolean;
+}
+
+/** The tickets must have been read in this write, and be open. */
+export async function closeTickets(
   write: EventWrite,
-  { id, ticketTypeId, status: from }: Pick<GuestTicket, "id" | "ticketTypeId" | "status">,
-  to: "refunded" | "void",
-  /** Whether it was known as used when its closing was asked for. */
-  afterUse: boolean = from === "used"
+  tickets: readonly Closing[],
+  to: ClosedStatus
 ): Promise<void> {
-  await write.db
-    .updateTable("tickets")
-    .set({
-      closedAs: to,
-      closedAt: write.now,
-      closedAfterUse: afterUse ? 1 : 0,
-      refundPending: 0,
-    })
-    .where("id", "=", id)
-    .execute();
-  await republish(write, "id", id);
-  await countChanges(write, [{ ticketTypeId, from, to }]);
+  const closed = { status: to, closedAs: to, closedAt: write.now, refundPending: 0 } as const;
+  await updateMany(
+    write.db,
+    "tickets",
+    tickets.map(({ id, status, afterUse = status === "used" }) => ({
+      where: { id },
+      set: { ...closed, closedAfterUse: afterUse ? 1 : 0 },
+    }))
+  );
+  await republish(
+    write,
+    "id",
+    tickets.map(({ id }) => id)
+  );
+  await countChanges(
+    write,
+    tickets.map(({ ticketTypeId, status }) => ({ ticketTypeId, from: status, to }))
+  );
 }

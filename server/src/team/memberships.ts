@@ -1,6 +1,5 @@
 import type { Invitation, Invited, Member, Membership } from "@event-organizer/core";
 import type { Context } from "../context";
-import { prepared } from "../db/prepared";
 import type { Db, MembershipRow } from "../db/tables";
 import { queueInvitation } from "../delivery/notices";
 import { ApiError, notFound } from "../errors";
@@ -25,21 +24,25 @@ export async function listMemberships(db: Db, eventId: string): Promise<Membersh
   );
 }
 
-const selectMembers = prepared((db, { eventId }: { eventId: string }) =>
-  db
-    .selectFrom("memberships")
-    .innerJoin("users", "users.id", "memberships.userId")
-    .select(["users.id as userId", "users.displayName", "role", "status"])
-    .where("eventId", "=", eventId)
-    .orderBy("userId")
-);
+export interface TeamMember extends Member, Pick<MembershipRow, "role" | "status"> {
+  membershipId: string;
+}
 
 /** Former members too, since a check-in names who made it. */
-export function listMembers(
-  db: Db,
-  eventId: string
-): Promise<(Member & Pick<MembershipRow, "role" | "status">)[]> {
-  return selectMembers(db, { eventId });
+export function listMembers(db: Db, eventId: string): Promise<TeamMember[]> {
+  return db
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.userId")
+    .select([
+      "users.id as userId",
+      "memberships.id as membershipId",
+      "displayName",
+      "role",
+      "status",
+    ])
+    .where("eventId", "=", eventId)
+    .orderBy("userId")
+    .execute();
 }
 
 async function readMembership({ db, event }: EventWrite, id: string): Promise<Membership> {

@@ -4,7 +4,7 @@ import type { Db } from "../db/tables";
 import { queueClosingNotice } from "../delivery/notices";
 import type { EventWrite } from "../events/write";
 import type { GuestTicket } from "../store/ticket-view";
-import { closeTicket } from "../store/tickets";
+import { closeTickets } from "../store/tickets";
 
 type OpenTicket = Pick<GuestTicket, "id" | "ticketTypeId" | "status">;
 
@@ -48,7 +48,7 @@ export async function closeAsRefunded(
 ): Promise<void> {
   const refund = await refundOf(write, ticket, askedBy);
   await saveRefund(write.db, { ...refund, retryAt: null });
-  await closeTicket(write, ticket, "refunded", refund.usedWhenAsked === 1);
+  await closeTickets(write, [{ ...ticket, afterUse: refund.usedWhenAsked === 1 }], "refunded");
   await queueClosingNotice(context, write, ticket.id, "refunded");
   write.quiet = false;
 }

@@ -93,9 +93,12 @@ export async function issueTicket(
   });
 
   const ticket = await readTicket(context.db, id);
-  const { cashReceivedMinor, amountPaidMinor, guestId } = ticket;
+  const { cashReceivedMinor, amountPaidMinor, guestId, replacesTicketId } = ticket;
   const issued = {
     ticket: toTicket(ticket, role),
+    replaced: replacesTicketId
+      ? toTicket(await readTicket(context.db, replacesTicketId), role)
+      : null,
     guest: toGuest(await readGuest(context.db, guestId)),
     changeMinor: cashReceivedMinor === null ? null : cashReceivedMinor - amountPaidMinor,
     telegramLink: await telegramLink(context, guestId),

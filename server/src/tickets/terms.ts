@@ -2,7 +2,7 @@ import { currentWave, formatMoney, type Issue } from "@event-organizer/core";
 import { ApiError, notFound } from "../errors";
 import type { StockedType } from "../events/view";
 import type { EventWrite } from "../events/write";
-import { closeTicket, type NewTicket } from "../store/tickets";
+import { closeTickets, type NewTicket } from "../store/tickets";
 import { findTicket } from "./read";
 import { STATUS_PHRASES } from "./status-words";
 
@@ -52,7 +52,7 @@ const exchange: Agree = async (write, issue, type) => {
     );
   }
   if (old.ticketTypeId !== type.id) requirePlace(type);
-  await closeTicket(write, old, "void");
+  await closeTickets(write, [old], "void");
   const { amountPaidMinor, paymentRef, soldTicketId, soldAt, guestId, orderId } = old;
   const sale = { amountPaidMinor, paymentRef, soldTicketId, soldAt, replacesTicketId: old.id };
   return issue.guest ? sale : { ...sale, guestId, orderId };

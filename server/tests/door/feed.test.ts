@@ -1,4 +1,4 @@
-import { MINUTE, rowFeedSchema, type Ticket, toInstant, unpackTicket } from "@event-organizer/core";
+import { MINUTE, type Ticket, toInstant, unpackEntry, unpackTicket } from "@event-organizer/core";
 import { afterAll, expect, test } from "vitest";
 import { addMember, buyTickets, createEvent, scanOf } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
@@ -27,7 +27,7 @@ test("pages hold each ticket once, and then only what changes", async () => {
     { more: false, reset: false },
   ]);
   expect([...first.tickets, ...last.tickets].map(({ id }) => id)).toEqual(
-    tickets.map(({ id }) => id)
+    tickets.map(({ id }) => id).sort()
   );
   await door.results(scanOf(tickets[1]!, NOW));
   const changes = await door.read({ since: last.cursor });
@@ -42,10 +42,11 @@ test("rows, objects and the guest list tell the same", async () => {
   await door.results(scanOf(ticket!, NOW));
   await bodyOf(server.platform.post("/platform/refunds", { ticketId: ticket!.id }));
   const { guests } = await bodyOf(owner.get(`/events/${event.id}/guests`));
-  const rows = rowFeedSchema.parse(
-    await bodyOf(owner.get(`/events/${event.id}/tickets?format=compact`))
+  const page = await door.page();
+  const entries = page.entries.map(unpackEntry);
+  expect(page.tickets.map((row) => unpackTicket(row, event.id, entries))).toEqual(
+    guests[0].tickets
   );
-  expect(rows.tickets.map((row) => unpackTicket(row, event.id))).toEqual(guests[0].tickets);
   expect((await door.read()).tickets).toEqual(guests[0].tickets);
   expect(guests[0].tickets).toMatchObject([
     { guestName: 'Иван "],[\\ 🎉', status: "refunded", closedAfterUse: true },
@@ -82,10 +83,10 @@ test("a cursor that is not of this event's history starts the list afresh", asyn
   for (const since of [
     other.since,
     "nonsense",
-    crafted([2 ** 40, "a", null]),
-    crafted([1, "a", [0, 1, "feed", 0, "\0"]]),
-    crafted([1, "a", [0, 1, "users", 0, ""]]),
-    crafted([version, token, [2 ** 31 - 1, version, "feed", 0, ""]]),
+    crafted([version, token, null]),
+    crafted([2 ** 40, "a", [0, ""], [0, ""], true]),
+    crafted([version, token, [0, "\0"], [0, ""], true]),
+    crafted([version, token, [0, ""], [2 ** 31 - 1, ""], true]),
   ]) {
     expect(await door.read({ since, wait: 12 })).toMatchObject({ reset: true, tickets: [{}, {}] });
   }
@@ -146,7 +147,7 @@ test("doors show each phone's name, queue and last contact", async () => {
   const { door, since } = await stage(0);
   await door.send({ deviceName: "North gate", pending: 4 });
   await door.send();
-  const north = { deviceId: "phone", name: "North gate", pending: 4 };
+  const north = { deviceId: "phone", name: "North gate", userId: owner.user.id, pending: 4 };
   expect(await door.read()).toMatchObject({
     cursor: since,
     doors: [{ ...north, lastSeenAt: NOW }],
@@ -166,4 +167,37 @@ test("the list of doors is bounded, and keeps those that still hold scans", asyn
   );
   const { doors } = await door.read();
   expect([doors.length, doors[0]!.deviceId]).toEqual([200, "phone"]);
+});
+
+test("a phone's count of unsent entries is noted before its poll is held", async () => {
+  const { door, since } = await stage(0);
+  await door.send({ pending: 0 });
+  await held(server, () => door.page({ since, wait: 12, deviceId: "phone", pending: 3 }));
+  await expect.poll(async () => (await door.read()).doors).toMatchObject([{ pending: 3 }]);
+});
+
+test("the app's reply carries the event, the team and the doors only when they changed", async () => {
+  const { event, tickets, door } = await stage(1);
+  let last = await door.page();
+  const changedParts = async () => {
+    last = await door.page({ since: last.cursor, tags: last.tags });
+    return ["event", "team", "doors"].filter((part) => part in last);
+  };
+  expect(await changedParts()).toEqual([]);
+  expect(JSON.stringify(last).length).toBeLessThan(400);
+  await door.results(scanOf(tickets[0]!, NOW));
+  expect([await changedParts(), last.arrived]).toEqual([["doors"], 1]);
+  await bodyOf(owner.patch(`/events/${event.id}`, { title: "Moved" }));
+  expect([await changedParts(), last.event!.arrived]).toEqual([["event"], 1]);
+  await addMember(server, owner, event, "door");
+  expect(await changedParts()).toEqual(["team"]);
+});
+
+test("a format that the server does not serve is told to update, and may still upload", async () => {
+  const { event, tickets, door } = await stage(1);
+  for (const format of ["compact", "1", "3"]) {
+    const { status, body } = await owner.get(`/events/${event.id}/tickets?format=${format}`);
+    expect([status, body.error.code]).toEqual([426, "update_app"]);
+  }
+  expect(await door.results(scanOf(tickets[0]!, NOW))).toEqual(["ok"]);
 });

@@ -16,7 +16,7 @@ test("logs tell of a failure, and hold no token, ticket code or query", async ()
 
   // PostgreSQL's error for a broken constraint quotes the row's values.
   const { schema } = server.context.db;
-  await schema.createIndex("fault").on("scans").column("ticketCode").unique().execute();
+  await schema.createIndex("fault").on("entries").column("code").unique().execute();
   const upload = { deviceId: "a", scans: [scanOf(ticket!, Date.now())] };
   const { status, body } = await owner.post(`/events/${event.id}/scans?q=in-a-query`, upload);
   expect([status, body.error]).toEqual([

@@ -8,7 +8,7 @@ export async function held<T>(server: TestServer, poll: () => Promise<T>) {
   let readings = 0;
   // A poll that is held for an hour can only end by being woken.
   vi.spyOn(wakeups, "hold").mockImplementationOnce(({ topic }, read, hasNews) =>
-    hold({ topic, seconds: 3600 }, (note) => read(note).finally(() => readings++), hasNews)
+    hold({ topic, seconds: 3600 }, () => read().finally(() => readings++), hasNews)
   );
   const reply = poll();
   await expect.poll(() => readings).toBe(1);

@@ -144,7 +144,7 @@ test("door staff get no amounts anywhere, and keep the event after being refused
   const { callers, event, ticket } = await stage();
   const door = callers.door!;
   await door.get(`/events/${event.id}/stats`);
-  for (const path of ["tickets", "tickets?format=compact", "guests", `guests/${ticket.guestId}`]) {
+  for (const path of ["tickets", "tickets?format=2", "guests", `guests/${ticket.guestId}`]) {
     const text = JSON.stringify(await bodyOf(door.get(`/events/${event.id}/${path}`)));
     expect(text).toContain(ticket.code);
     expect(text).not.toContain(ticket.paymentRef);

@@ -1,8 +1,9 @@
-import { conflictsOf, HOUR, MINUTE, SECOND, toInstant } from "@event-organizer/core";
+import { conflictsOf, judgePassages, HOUR, MINUTE, SECOND, toInstant } from "@event-organizer/core";
 import { expect, test } from "vitest";
 import { openBoxOffice } from "../support/box-office";
 import { addMember, buyTickets } from "../support/builders";
 import { bodyOf, outcomeOf } from "../support/caller";
+import { held } from "../support/holds";
 
 async function withOnlineTicket(options = {}) {
   const office = await openBoxOffice(options);
@@ -86,7 +87,7 @@ test.each([
 test.each(["the payment service", "a retry", "the shop"])(
   "a ticket admitted while its refund is pending is a conflict once %s confirms",
   async (confirmer) => {
-    const { server, sold, payments, refund, ticket, scan } = await withOnlineTicket();
+    const { server, event, sold, payments, refund, ticket, scan } = await withOnlineTicket();
     if (confirmer !== "the payment service") payments.answerNext("payThenDrop");
     const release = payments.hold();
     const refunding = refund(sold);
@@ -101,7 +102,9 @@ test.each(["the payment service", "a retry", "the shop"])(
     }
     const closed = await ticket(sold);
     expect(closed).toMatchObject({ status: "refunded", closedAfterUse: false });
-    expect(conflictsOf(closed)).toMatchObject([{ kind: "admittedButRefunded" }]);
+    expect(conflictsOf(closed, judgePassages(closed, event).passages)).toMatchObject([
+      { kind: "admittedButRefunded" },
+    ]);
   }
 );
 
@@ -172,9 +175,10 @@ test("without a payment service, only cash and free tickets can be refunded", as
 });
 
 test("a door that is waiting on the feed hears of a refund", async () => {
-  const { owner, path, sold, refund } = await withOnlineTicket();
+  const { server, owner, path, sold, refund } = await withOnlineTicket();
   const { cursor } = await bodyOf(owner.get(`${path}/tickets`));
-  const waiting = bodyOf(owner.get(`${path}/tickets?wait=12&since=${encodeURIComponent(cursor)}`));
+  const poll = () => bodyOf(owner.get(`${path}/tickets?wait=12&since=${cursor}`));
+  const { reply: waiting } = await held(server, poll);
   await bodyOf(refund(sold));
   expect((await waiting).tickets).toMatchObject([{ id: sold.id, status: "refunded" }]);
 });

@@ -3,6 +3,7 @@ import type { Db } from "../tables";
 import { eventsAndDoor } from "./001-events-and-door";
 import { sales } from "./002-sales";
 import { checkIns } from "./003-check-ins";
+import { doorLog } from "./004-door-log";
 import { eventEditing } from "./005-event-editing";
 import { delivery } from "./006-delivery";
 import { refunds } from "./007-refunds";
@@ -11,10 +12,11 @@ import { refoldGuests } from "./009-refold-guests";
 import { imports } from "./010-imports";
 import type { ColumnTypes, Migrate } from "./columns";
 
-const MIGRATIONS: Record<string, Migrate> = {
+export const MIGRATIONS: Record<string, Migrate> = {
   "001-events-and-door": eventsAndDoor,
   "002-sales": sales,
   "003-check-ins": checkIns,
+  "004-door-log": doorLog,
   "005-event-editing": eventEditing,
   "006-delivery": delivery,
   "007-refunds": refunds,

@@ -1,6 +1,4 @@
-/** Applied in order; `PRAGMA user_version` counts those done. A released one never changes. */
-export const MIGRATIONS: readonly string[] = [
-  `
+export const ticketsAndQueue = `
   CREATE TABLE phone (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     device_id TEXT NOT NULL,
@@ -127,9 +125,4 @@ export const MIGRATIONS: readonly string[] = [
     rejection TEXT,
     PRIMARY KEY (event_id, code, scan_id)
   );
-  `,
-  `
-  -- data no longer begins with the id, the code and the guest's id, which have their own columns.
-  UPDATE tickets SET data = json_remove(data, '$[0]', '$[0]', '$[0]');
-  `,
-];
+`;

@@ -1,0 +1,13 @@
+import type { Sql } from "../../ports";
+import { ticketsAndQueue } from "./001-tickets-and-queue";
+import { doorLog } from "./003-door-log";
+
+export type Migration = string | ((sql: Sql) => Promise<void>);
+
+/** Applied in order; `PRAGMA user_version` counts those done. A released one never changes. */
+export const MIGRATIONS: readonly Migration[] = [
+  ticketsAndQueue,
+  // data no longer begins with the id, the code and the guest's id, which have their own columns.
+  "UPDATE tickets SET data = json_remove(data, '$[0]', '$[0]', '$[0]');",
+  doorLog,
+];

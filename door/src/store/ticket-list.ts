@@ -1,0 +1,148 @@
+import {
+  type Entry,
+  type Event,
+  isClosed,
+  phoneDigits,
+  searchText,
+  type TicketRow,
+  unpackTicket,
+} from "@event-organizer/core";
+import type { Sql, SqlValue } from "../ports";
+import { runOverRows } from "./bulk";
+import type { Transaction } from "./database";
+import type { List } from "./lists";
+import { saveStates } from "./states";
+import { COUNTS, findTickets, IN_JSON, parseEntries, type StoredTicket } from "./tickets";
+
+const PART_TICKETS = 8192;
+
+function searchAndData({ row, ticket }: StoredTicket): SqlValue[] {
+  const search = searchText(ticket.guestName, ticket.guestEmail);
+  return [search, phoneDigits(ticket.guestPhone), JSON.stringify(row.slice(3))];
+}
+
+async function entriesByCode(
+  sql: Sql,
+  eventId: string,
+  codes: string[]
+): Promise<Map<string, Entry[]>> {
+  const [found] = await sql.query<{ entries: string | null }>(
+    `SELECT group_concat(e.data) AS entries
+    FROM json_each(?) CROSS JOIN entries e INDEXED BY entries_by_code
+    WHERE e.code = value AND e.event_id = ? AND ${COUNTS}`,
+    [JSON.stringify(codes), eventId]
+  );
+  const byCode = new Map<string, Entry[]>();
+  for (const entry of parseEntries(found?.entries)) {
+    const entries = byCode.get(entry.code);
+    if (entries) entries.push(entry);
+    else byCode.set(entry.code, [entry]);
+  }
+  return byCode;
+}
+
+async function addTickets(
+  tx: Transaction,
+  eventId: string,
+  list: List,
+  rows: TicketRow[]
+): Promise<StoredTicket[]> {
+  if (rows.length === 0) return [];
+  const [last] = await tx.query<{ key: number | null }>("SELECT max(key) AS key FROM tickets");
+  const log = await entriesByCode(
+    tx,
+    eventId,
+    rows.map(([, code]) => code)
+  );
+  const added = rows.map((row, index): StoredTicket => {
+    const entries = log.get(row[1]) ?? [];
+    const ticket = unpackTicket(row, eventId, entries);
+    return {
+      key: (last?.key ?? 0) + 1 + index,
+      listId: list.id,
+      row,
+      entries,
+      ticket,
+      state: null,
+    };
+  });
+  const part = Math.floor(list.total / PART_TICKETS);
+  await tx.query("INSERT OR IGNORE INTO parts VALUES (?, ?)", [list.id, part]);
+  // A failure takes back the whole transaction anyway. Without OR FAIL, SQLite would keep a copy
+  // of each changed page to take back this statement alone.
+  await runOverRows(
+    tx,
+    (page) => `INSERT OR FAIL INTO tickets
+      (list_id, part, key, id, code, guest_id, search, digits, data) SELECT ?, ?, * FROM ${page}`,
+    [list.id, part],
+    added,
+    (stored) => {
+      const { id, code, guestId } = stored.ticket;
+      return [stored.key, id, code, guestId, ...searchAndData(stored)];
+    }
+  );
+  return added;
+}
+
+/** A closed ticket never opens again, so a row that says so is older than the one that is held. */
+async function updateTickets(
+  tx: Transaction,
+  known: StoredTicket[],
+  rows: Map<string, TicketRow>
+): Promise<StoredTicket[]> {
+  const updated = known.flatMap((stored) => {
+    const row = rows.get(stored.ticket.id) ?? stored.row;
+    const ticket = unpackTicket(row, stored.ticket.eventId, stored.entries);
+    return isClosed(stored.ticket.status) && !isClosed(ticket.status)
+      ? []
+      : { ...stored, row, ticket };
+  });
+  await runOverRows(
+    tx,
+    (page) => `UPDATE tickets
+      SET code = column2, guest_id = column3, search = column4, digits = column5, data = column6
+      FROM ${page} WHERE key = column1`,
+    [],
+    updated,
+    (stored) => [stored.key, stored.ticket.code, stored.ticket.guestId, ...searchAndData(stored)]
+  );
+  return updated;
+}
+
+export function findInList(
+  sql: Sql,
+  eventId: string,
+  list: List,
+  ids: string[]
+): Promise<StoredTicket[]> {
+  return findTickets(sql, eventId, `l.id = ? AND t.id ${IN_JSON}`, [list.id, JSON.stringify(ids)]);
+}
+
+/** Stores rows of the ticket list, and settles them with the entries that the phone holds. */
+export async function storeTickets(
+  tx: Transaction,
+  event: Event,
+  list: List,
+  rows: TicketRow[]
+): Promise<void> {
+  if (rows.length === 0) return;
+  const byId = new Map(rows.map((row) => [row[0], row]));
+  const known = await findInList(tx, event.id, list, [...byId.keys()]);
+  const updated = await updateTickets(tx, known, byId);
+  for (const { ticket } of known) byId.delete(ticket.id);
+  const added = await addTickets(tx, event.id, list, [...byId.values()]);
+  await saveStates(tx, event, [...updated, ...added]);
+  if (updated.length === 0) return;
+  await tx.query(`DELETE FROM provisional_tickets WHERE list_id = ? AND id ${IN_JSON}`, [
+    list.id,
+    JSON.stringify(updated.map(({ ticket }) => ticket.id)),
+  ]);
+}
+
+export async function provisionalTickets(sql: Sql, listId: number): Promise<string[]> {
+  const rows = await sql.query<{ id: string }>(
+    "SELECT id FROM provisional_tickets WHERE list_id = ?",
+    [listId]
+  );
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,53 @@
+import { timingSafeEqual } from "node:crypto";
+import { DAY, type EntryFacts, type Role, signEntry } from "@event-organizer/core";
+import type { EventWrite } from "../events/write";
+import { listMembers } from "../team/memberships";
+import { readKeys } from "./keys";
+
+const FORMER_MEMBERS_GRACE_MS = 7 * DAY;
+
+/** Whom an entry is credited to, and where they stand now. */
+export interface Author {
+  userId: string;
+  /** Null for a former member. */
+  role: Role | null;
+  hasAccess: boolean;
+  /** The entry bore a signature that does not hold, so it is kept as its sender's. */
+  isUnverified: boolean;
+}
+
+export interface Authors {
+  /** Null for someone who was never on the team. */
+  sender(userId: string): Author | null;
+  of(entry: EntryFacts, signature: string | null, sender: Author): Author;
+}
+
+function isSame(given: string, right: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(right)];
+  return a.length === b.length && timingSafeEqual(a, b);
+}
+
+export async function readAuthors({
+  db,
+  event,
+  now,
+}: Pick<EventWrite, "db" | "event" | "now">): Promise<Authors> {
+  const team = new Map((await listMembers(db, event.id)).map((member) => [member.userId, member]));
+  const keys = await readKeys(db, event.id);
+  const isInGrace = Date.parse(now) < Date.parse(event.endsAt) + FORMER_MEMBERS_GRACE_MS;
+
+  function standing(userId: string): Author {
+    const member = team.get(userId);
+    const role = member?.status === "active" ? member.role : null;
+    return { userId, role, hasAccess: role !== null || isInGrace, isUnverified: false };
+  }
+
+  return {
+    sender: (userId) => (team.has(userId) ? standing(userId) : null),
+    of(entry, signature, sender) {
+      if (signature === null) return sender;
+      const isGenuine = isSame(signature, signEntry(keys.of(entry.userId), entry));
+      return isGenuine ? standing(entry.userId) : { ...sender, isUnverified: true };
+    },
+  };
+}
