@@ -1,13 +1,23 @@
-import { type Event, type EventInput, type EventPatch, eventSchema } from "@event-organizer/core";
+import {
+  deletionSchema,
+  type Event,
+  type EventInput,
+  type EventPatch,
+  eventSchema,
+} from "@event-organizer/core";
 import { eventPath } from "@event-organizer/door";
 import type { PickedPoster } from "@/services/poster";
+import { formPart } from "@/services/poster-file";
 import { api } from "./client";
 
-function bodyOf(event: EventPatch, poster: PickedPoster | null): EventPatch | FormData {
+async function bodyOf(
+  event: EventPatch,
+  poster: PickedPoster | null
+): Promise<EventPatch | FormData> {
   if (!poster) return event;
   const form = new FormData();
   form.append("event", JSON.stringify(event));
-  form.append("poster", poster.part as Blob);
+  form.append("poster", await formPart(poster));
   return form;
 }
 
@@ -15,17 +25,25 @@ export function readEvent(eventId: string): Promise<Event> {
   return api().read(eventSchema, { url: eventPath(eventId) });
 }
 
-export function createEvent(input: EventInput, poster: PickedPoster | null): Promise<Event> {
-  return api().read(eventSchema, { method: "POST", url: "/events", data: bodyOf(input, poster) });
+export async function createEvent(input: EventInput, poster: PickedPoster | null): Promise<Event> {
+  return api().read(eventSchema, {
+    method: "POST",
+    url: "/events",
+    data: await bodyOf(input, poster),
+  });
 }
 
-export function updateEvent(
+export async function updateEvent(
   eventId: string,
   patch: EventPatch,
   poster: PickedPoster | null = null
 ): Promise<Event> {
-  const data = bodyOf(patch, poster);
+  const data = await bodyOf(patch, poster);
   return api().read(eventSchema, { method: "PATCH", url: eventPath(eventId), data });
+}
+
+export async function isDeletable(eventId: string): Promise<boolean> {
+  return (await api().read(deletionSchema, { url: `${eventPath(eventId)}/deletion` })).allowed;
 }
 
 export function deleteEvent(eventId: string): Promise<void> {

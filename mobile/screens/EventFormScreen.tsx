@@ -1,49 +1,53 @@
-import { type Event, may } from "@event-organizer/core";
-import { type ComponentProps, type ReactElement, useState } from "react";
-import { EmptyState, Screen } from "@/components/common";
-import { EventForm } from "@/components/event-form/EventForm";
-import { blankValues, copyOf, valuesOf } from "@/components/event-form/values";
+import { may } from "@event-organizer/core";
+import { type ReactElement, useState } from "react";
+import { readEvent } from "@/api/events";
+import { EmptyState, QueryState, Screen } from "@/components/common";
+import type { Draft } from "@/components/event-form/draft";
+import { ResumableForm } from "@/components/event-form/ResumableForm";
 import { NotForRole } from "@/components/team/NotForRole";
-import type { ScreenProps, StackRoutes } from "@/navigation/routes";
-import { getDoor, useDoorState } from "@/stores/door";
-import { phoneZone } from "@/utils/zones";
+import { useCreationRefusal } from "@/hooks/use-creation-refusal";
+import { useKeptInput } from "@/hooks/use-kept-input";
+import { useServerQuery } from "@/hooks/use-server-query";
+import type { ScreenProps } from "@/navigation/routes";
+import { inputKey } from "@/services/kept-input";
+import { useDoorState } from "@/stores/door";
 
-function latestCurrency(events: readonly Event[]): string {
-  const [latest] = [...events].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-  return latest?.currency ?? "EUR";
-}
+export function EventFormScreen({ route }: ScreenProps<"EventForm">): ReactElement | null {
+  const { editId, copyFromId = "" } = route.params ?? {};
+  const sourceId = editId ?? copyFromId;
+  const listed = useDoorState(({ events }) => events?.find(({ id }) => id === sourceId));
+  // The form does not follow the event, and a huge one is listed without its ticket types.
+  const [atOpening] = useState(listed);
+  const isAbridged = atOpening?.abridged === true;
+  const whole = useServerQuery(["event", sourceId], () => readEvent(sourceId), {
+    enabled: isAbridged,
+  });
+  const source = isAbridged ? whole.data : atOpening;
 
-function startOf(params: StackRoutes["EventForm"]): ComponentProps<typeof EventForm> | null {
-  const door = getDoor();
-  const events = door.getState().events ?? [];
-  if (params?.editId) {
-    const original = events.find(({ id }) => id === params.editId);
-    return original ? { original, defaultValues: valuesOf(original) } : null;
+  // One draft for each event that is edited, and one for a new event.
+  const storageKey = inputKey("event", editId);
+  const kept = useKeptInput<Draft>(storageKey);
+  const refusal = useCreationRefusal();
+
+  const title = editId ? "Edit event" : "Create event";
+  const instead = (content: ReactElement): ReactElement => <Screen title={title}>{content}</Screen>;
+  if (editId && listed && !may(listed.role, "editEvent"))
+    return <NotForRole title={title} role={listed.role} />;
+  if (!editId && refusal) {
+    return instead(
+      <EmptyState icon="calendar-outline" title="You cannot create events" message={refusal} />
+    );
   }
-  const source = events.find(({ id }) => id === params?.copyFromId);
-  return {
-    original: null,
-    defaultValues: source
-      ? copyOf(source)
-      : blankValues(door.now(), phoneZone(), latestCurrency(events)),
-  };
-}
-
-export function EventFormScreen({ route }: ScreenProps<"EventForm">): ReactElement {
-  const [start] = useState(() => startOf(route.params));
-  const role = useDoorState(
-    ({ events }) => events?.find(({ id }) => id === route.params?.editId)?.role
-  );
-  if (role && !may(role, "editEvent")) return <NotForRole title="Edit event" role={role} />;
-  return start ? (
-    <EventForm {...start} />
-  ) : (
-    <Screen title="Edit event">
+  if (isAbridged && !source) return instead(<QueryState query={whole} what="the event" />);
+  if (editId && !source) {
+    return instead(
       <EmptyState
         icon="calendar-outline"
         title="That event is not on this phone"
         message="Go back, and open it from your events."
       />
-    </Screen>
-  );
+    );
+  }
+  if (kept === undefined) return null;
+  return <ResumableForm source={source} isEdit={!!editId} kept={kept} storageKey={storageKey} />;
 }

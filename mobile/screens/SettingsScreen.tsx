@@ -1,6 +1,7 @@
 import { may } from "@event-organizer/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { isDeletable } from "@/api/events";
 import { onServer } from "@/api/server-url";
 import {
   Button,
@@ -11,13 +12,17 @@ import {
   OfflineNotice,
   Page,
   Poster,
+  Text,
 } from "@/components/common";
 import { DetailsSummary } from "@/components/event-summary/DetailsSummary";
 import { TicketsSummary } from "@/components/event-summary/TicketsSummary";
+import { WarningsNotice } from "@/components/event-summary/WarningsNotice";
 import { LiveRow } from "@/components/live/LiveRow";
 import { useEventActions } from "@/components/settings/use-event-actions";
+import { useCreationRefusal } from "@/hooks/use-creation-refusal";
 import { useEvent } from "@/hooks/use-event";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { useServerQuery } from "@/hooks/use-server-query";
 import { canGoLive } from "@/services/live/rules";
 import { getDoor } from "@/stores/door";
 
@@ -32,6 +37,15 @@ export function SettingsScreen(): ReactElement {
   const isOnline = useIsOnline();
   const { publish, cancel, remove } = useEventActions(event);
   const { id, status, role } = event;
+  const mayCreate = useCreationRefusal() === null;
+  const mayDelete = may(role, "deleteEvent");
+  const deletable = useServerQuery(
+    ["deletable", id, event.sold > 0, event.arrived > 0],
+    () => isDeletable(id),
+    {
+      enabled: mayDelete,
+    }
+  ).data;
   const unpublished = status === "draft" || status === "cancelled" ? UNPUBLISHED[status] : null;
 
   return (
@@ -40,6 +54,7 @@ export function SettingsScreen(): ReactElement {
       {unpublished ? (
         <Column gap="sm">
           <Notice title={unpublished.title} message="No tickets are sold or issued." />
+          <WarningsNotice plan={event} original={event} />
           <Button
             label={unpublished.action}
             weight={status === "draft" ? "filled" : "outlined"}
@@ -67,12 +82,14 @@ export function SettingsScreen(): ReactElement {
           detail="Editors and door staff"
           onPress={() => navigation.navigate("Team", { eventId: id })}
         />
-        <ListRow
-          icon="copy-outline"
-          title="Copy"
-          detail="Start a new event from this one"
-          onPress={() => navigation.navigate("EventForm", { copyFromId: id })}
-        />
+        {mayCreate ? (
+          <ListRow
+            icon="copy-outline"
+            title="Copy"
+            detail="Start a new event from this one"
+            onPress={() => navigation.navigate("EventForm", { copyFromId: id })}
+          />
+        ) : null}
         {canGoLive(event, getDoor().now()) ? <LiveRow event={event} /> : null}
       </Card>
       <TicketsSummary event={event} />
@@ -87,7 +104,12 @@ export function SettingsScreen(): ReactElement {
             onPress={cancel.run}
           />
         ) : null}
-        {may(role, "deleteEvent") ? (
+        {mayDelete && deletable === false ? (
+          <Text variant="caption" tone="muted" centered>
+            An event with paid tickets or check-ins stays on record, and cannot be deleted.
+          </Text>
+        ) : null}
+        {mayDelete && deletable ? (
           <Button
             label="Delete event"
             icon="trash-outline"

@@ -1,13 +1,18 @@
 import { LIMITS } from "@event-organizer/core";
+import { randomUUID } from "expo-crypto";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { lastingUri } from "./poster-file";
 import { shrink } from "./shrink";
 
-export interface PickedPoster {
+export interface Picture {
   uri: string;
   /** Width over height, where the picker could measure it. */
   aspect: number | null;
-  /** The browser's file, or the description of one that React Native's FormData takes. */
-  part: Blob | { uri: string; name: string; type: string };
+  type: string;
+}
+
+export interface PickedPoster extends Picture {
+  id: string;
 }
 
 const TYPES = ["image/jpeg", "image/png", "image/webp"];
@@ -21,8 +26,7 @@ function refuse(cause?: unknown): never {
   throw new Error("That file is not a JPEG, PNG or WebP image. Choose another.", { cause });
 }
 
-/** Null when the picker is closed. Throws an error fit to show. */
-export async function pickPoster(): Promise<PickedPoster | null> {
+async function pickPicture(): Promise<Picture | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" }).catch(refuse);
   const [asset] = assets ?? [];
   if (!asset) return null;
@@ -44,11 +48,13 @@ export async function pickPoster(): Promise<PickedPoster | null> {
   // A phone hands over the original, which may be HEIC. The server does not read that.
   if (!TYPES.includes(type) || fileSize > SENT_AS_IT_IS) {
     const scale = Math.min(1, LONGEST_EDGE / Math.max(width, height));
-    return shrink(uri, Math.round(width * scale) || LONGEST_EDGE, QUALITY).catch(refuse);
+    return shrink({ uri, type }, Math.round(width * scale) || LONGEST_EDGE, QUALITY).catch(refuse);
   }
-  return {
-    uri,
-    aspect: width && height ? width / height : null,
-    part: file ?? { uri, name: "poster", type },
-  };
+  return { uri, aspect: width && height ? width / height : null, type };
+}
+
+/** Null when the picker is closed. Throws an error fit to show. */
+export async function pickPoster(): Promise<PickedPoster | null> {
+  const picture = await pickPicture();
+  return picture && { ...picture, id: randomUUID(), uri: await lastingUri(picture.uri) };
 }

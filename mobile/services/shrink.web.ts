@@ -1,7 +1,11 @@
-import type { PickedPoster } from "./poster";
+import type { Picture } from "./poster";
 
 /** expo-image-manipulator first draws at full size, which is more than Safari allows a canvas. */
-export async function shrink(uri: string, width: number, quality: number): Promise<PickedPoster> {
+export async function shrink(
+  { uri }: Omit<Picture, "aspect">,
+  width: number,
+  quality: number
+): Promise<Picture> {
   const image = Object.assign(new Image(), { src: uri });
   await image.decode();
   const aspect = image.naturalWidth / image.naturalHeight;
@@ -12,6 +16,6 @@ export async function shrink(uri: string, width: number, quality: number): Promi
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = "high";
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
-  const part = await canvas.convertToBlob({ type: "image/jpeg", quality });
-  return { uri: URL.createObjectURL(part), aspect, part };
+  const blob = await canvas.convertToBlob({ type: "image/jpeg", quality });
+  return { uri: URL.createObjectURL(blob), aspect, type: blob.type };
 }

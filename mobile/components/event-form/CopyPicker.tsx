@@ -1,7 +1,9 @@
 import { type Event, isOver, may } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
+import { readEvent } from "@/api/events";
 import { Button, Card, ListRow, Notice, Sheet } from "@/components/common";
+import { useAction } from "@/hooks/use-action";
 import { getDoor, useDoorState } from "@/stores/door";
 import { formatDateTime } from "@/utils/dates";
 import { copyOf, type EventValues } from "./values";
@@ -22,10 +24,11 @@ export function CopyPicker({ replacesInput }: { replacesInput: boolean }): React
     .sort((a, b) => Date.parse(b.startsAt) - Date.parse(a.startsAt))
     .slice(0, MOST_OFFERED);
 
-  function copy(event: Event): void {
-    reset(copyOf(event), { keepDefaultValues: true });
+  const copy = useAction(async (event: Event) => {
     setOpen(false);
-  }
+    const whole = event.abridged ? await readEvent(event.id) : event;
+    reset(copyOf(whole), { keepDefaultValues: true });
+  });
 
   if (source) {
     return (
@@ -44,6 +47,7 @@ export function CopyPicker({ replacesInput }: { replacesInput: boolean }): React
         icon="copy-outline"
         weight="outlined"
         size="small"
+        busy={copy.isBusy}
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title="Copy from past event" onClose={() => setOpen(false)}>
@@ -57,7 +61,7 @@ export function CopyPicker({ replacesInput }: { replacesInput: boolean }): React
               title={event.title}
               detail={formatDateTime(event, event.startsAt)}
               truncate
-              onPress={() => copy(event)}
+              onPress={() => copy.run(event)}
             />
           ))}
         </Card>

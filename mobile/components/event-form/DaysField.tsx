@@ -1,36 +1,31 @@
 import type { ReactElement } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { Chip, Labelled, Row } from "@/components/common";
-import { dateOf } from "@/components/date-time/wall-time";
 import { formatDate } from "@/utils/dates";
-import { datesOf } from "./schema";
 import type { EventValues } from "./values";
 
-export function DaysField({ typeIndex }: { typeIndex: number }): ReactElement | null {
-  const { control, getValues, setValue } = useFormContext<EventValues>();
+interface DaysFieldProps {
+  typeIndex: number;
+  /** The event's days. */
+  dates: string[];
+}
+
+export function DaysField({ typeIndex, dates }: DaysFieldProps): ReactElement | null {
+  const { control } = useFormContext<EventValues>();
   const { field, fieldState } = useController({
     control,
     name: `ticketTypes.${typeIndex}.validDates`,
   });
   const chosen = field.value;
   // A day that is no longer the event's stays on show, so that it can be turned off.
-  const offered = [...new Set([...datesOf(getValues()), ...chosen])].sort();
+  const offered = [...new Set([...dates, ...chosen])].sort();
   if (offered.length < 2) return null;
 
-  function toggle(date: string): void {
-    const { ticketTypes, startsAt } = getValues();
-    if (ticketTypes.every((type) => type.validDates.length === 0)) {
-      setValue("daysChosenFor", dateOf(startsAt));
-    }
+  const toggle = (date: string): void =>
     field.onChange(offered.filter((day) => chosen.includes(day) !== (day === date)));
-  }
 
   return (
-    <Labelled
-      label="Valid on"
-      hint="On any one of these days, not on each."
-      error={fieldState.error?.message}
-    >
+    <Labelled label="Valid on" error={fieldState.error?.message}>
       <Row wrap>
         <Chip label="Every day" selected={chosen.length === 0} onPress={() => field.onChange([])} />
         {offered.map((date) => (

@@ -4,7 +4,8 @@ import { useController, useFormContext, useWatch } from "react-hook-form";
 import { Card, FormField } from "@/components/common";
 import { DateTimeField } from "@/components/date-time/DateTimeField";
 import { getDoor } from "@/stores/door";
-import { endAfterMove, type EventValues, usualEnd, usualStart } from "./values";
+import { endAfterMove } from "./date-move";
+import { type EventValues, usualEnd, usualStart } from "./values";
 import { ZoneField } from "./ZoneField";
 
 export function DetailsStep(): ReactElement {

@@ -1,20 +1,21 @@
-import type { Event } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { useFormContext } from "react-hook-form";
-import { Button, Card, EmptyState, Notice, Poster } from "@/components/common";
+import { useController } from "react-hook-form";
+import { Button, Card, EmptyState, Notice } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
-import { type PickedPoster, pickPoster } from "@/services/poster";
-import { useShownPoster } from "./use-shown-poster";
+import { pickPoster } from "@/services/poster";
+import { FormPoster } from "./FormPoster";
 import type { EventValues } from "./values";
 
-export function PosterStep({ original }: { original: Event | null }): ReactElement {
-  const { getValues, setValue } = useFormContext<EventValues>();
-  const shown = useShownPoster(original);
-  const keep = (poster: PickedPoster | null): void =>
-    setValue("poster", poster, { shouldDirty: true });
-  const pick = useAction(async () => keep((await pickPoster()) ?? getValues("poster")), {
+export function PosterStep(): ReactElement {
+  const { value: shown, onChange } = useController<EventValues, "poster">({ name: "poster" }).field;
+  const pick = useAction(async () => onChange((await pickPoster()) ?? shown), {
     errorInline: true,
   });
+
+  function remove(): void {
+    pick.clearError();
+    onChange(null);
+  }
 
   const pickButton = (
     <Button
@@ -30,11 +31,9 @@ export function PosterStep({ original }: { original: Event | null }): ReactEleme
       {pick.error ? <Notice tone="danger" message={pick.error.message} /> : null}
       {shown ? (
         <Card>
-          <Poster uri={shown.uri} aspect={shown.aspect} maxHeight={300} />
+          <FormPoster poster={shown} maxHeight={300} />
           {pickButton}
-          {getValues("poster") ? (
-            <Button label="Remove" weight="plain" size="small" onPress={() => keep(null)} />
-          ) : null}
+          <Button label="Remove" weight="plain" size="small" onPress={remove} />
         </Card>
       ) : (
         <EmptyState

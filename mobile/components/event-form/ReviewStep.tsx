@@ -1,20 +1,23 @@
-import type { Event, EventInput } from "@event-organizer/core";
+import { type Event, eventDays } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { Button, Column, Poster, Row, Text } from "@/components/common";
+import { Button, Column, Row, Text } from "@/components/common";
 import { DetailsSummary } from "@/components/event-summary/DetailsSummary";
 import { TicketsSummary } from "@/components/event-summary/TicketsSummary";
-import { useShownPoster } from "./use-shown-poster";
+import { WarningsNotice } from "@/components/event-summary/WarningsNotice";
+import { FormPoster } from "./FormPoster";
 import type { Step } from "./use-steps";
+import type { EventValues } from "./values";
+import type { Version } from "./version";
 
 interface ReviewStepProps {
   original: Event | null;
-  input: EventInput;
+  version: Version;
+  poster: EventValues["poster"];
   onChange: (step: Step) => void;
 }
 
-export function ReviewStep({ original, input, onChange }: ReviewStepProps): ReactElement {
-  const poster = useShownPoster(original);
-  const event = { ...input, days: [] };
+export function ReviewStep({ original, version, poster, onChange }: ReviewStepProps): ReactElement {
+  const event = { ...version, days: eventDays(version) };
 
   const section = (step: Step, content: ReactElement): ReactElement => (
     <Column gap="xs">
@@ -38,15 +41,12 @@ export function ReviewStep({ original, input, onChange }: ReviewStepProps): Reac
 
   return (
     <Column gap="sm">
+      <WarningsNotice plan={event} original={original} />
       {section("Details", <DetailsSummary event={event} />)}
       {section("Tickets", <TicketsSummary event={event} />)}
       {section(
         "Poster",
-        poster ? (
-          <Poster uri={poster.uri} aspect={poster.aspect} />
-        ) : (
-          <Text tone="muted">No poster</Text>
-        )
+        poster ? <FormPoster poster={poster} /> : <Text tone="muted">No poster</Text>
       )}
     </Column>
   );

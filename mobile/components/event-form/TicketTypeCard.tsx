@@ -1,20 +1,34 @@
-import { LIMITS } from "@event-organizer/core";
+import { LIMITS, type TicketType } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { Button, Card, FormField, TapShield } from "@/components/common";
 import { formatCount } from "@/utils/words";
 import { DaysField } from "./DaysField";
+import { DoorRulesFields } from "./DoorRulesFields";
 import { PartHeading } from "./PartHeading";
 import { blankWave, type EventValues } from "./values";
 import { WaveFields } from "./WaveFields";
 
 interface TicketTypeCardProps {
   index: number;
-  sold: number;
+  /** The event's days. */
+  dates: string[];
+  saved: TicketType | undefined;
   onRemove?: () => void;
 }
 
-export function TicketTypeCard({ index, sold, onRemove }: TicketTypeCardProps): ReactElement {
+function capacityHint({ sold = 0, issued = 0 }: Partial<TicketType> = {}): string {
+  if (issued === 0) return "Each ticket is for one person.";
+  const closed = issued > sold ? `, and ${formatCount(issued - sold)} refunded or replaced` : "";
+  return `${formatCount(sold)} sold so far${closed}. A type with tickets cannot be removed.`;
+}
+
+export function TicketTypeCard({
+  index,
+  dates,
+  saved,
+  onRemove,
+}: TicketTypeCardProps): ReactElement {
   const { control } = useFormContext<EventValues>();
   const path = `ticketTypes.${index}` as const;
   const waves = useFieldArray({ control, name: `${path}.waves`, keyName: "key" });
@@ -27,11 +41,10 @@ export function TicketTypeCard({ index, sold, onRemove }: TicketTypeCardProps): 
         name={`${path}.capacity`}
         label="Capacity"
         inputMode="numeric"
-        hint={
-          sold > 0 ? `${formatCount(sold)} sold so far.` : "Each ticket admits one person, once."
-        }
+        hint={capacityHint(saved)}
       />
-      <DaysField typeIndex={index} />
+      <DaysField typeIndex={index} dates={dates} />
+      <DoorRulesFields typeIndex={index} dates={dates} />
       {waves.fields.map(({ key }, waveIndex) => (
         <WaveFields
           key={key}

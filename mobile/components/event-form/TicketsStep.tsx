@@ -2,17 +2,17 @@ import { type Event, LIMITS } from "@event-organizer/core";
 import type { ReactElement } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { Button, Card, FormField, TapShield } from "@/components/common";
-import { MoveDaysOffer } from "./MoveDaysOffer";
+import { datesOf } from "./schema";
 import { TicketTypeCard } from "./TicketTypeCard";
 import { blankTicketType, type EventValues } from "./values";
 
 export function TicketsStep({ original }: { original: Event | null }): ReactElement {
-  const { control } = useFormContext<EventValues>();
+  const { control, getValues } = useFormContext<EventValues>();
   const types = useFieldArray({ control, name: "ticketTypes", keyName: "key" });
-  const hasSales = (original?.sold ?? 0) > 0;
+  const hasSales = original?.ticketTypes.some(({ issued }) => issued > 0);
+  const dates = datesOf(getValues());
   return (
     <>
-      <MoveDaysOffer />
       <Card>
         <FormField<EventValues>
           name="currency"
@@ -28,13 +28,14 @@ export function TicketsStep({ original }: { original: Event | null }): ReactElem
         />
       </Card>
       {types.fields.map(({ key, id }, index) => {
-        const sold = original?.ticketTypes.find((type) => type.id === id)?.sold ?? 0;
-        const isRemovable = types.fields.length > 1 && sold === 0;
+        const saved = original?.ticketTypes.find((type) => type.id === id);
+        const isRemovable = types.fields.length > 1 && !saved?.issued;
         return (
           <TicketTypeCard
             key={key}
             index={index}
-            sold={sold}
+            dates={dates}
+            saved={saved}
             onRemove={isRemovable ? () => types.remove(index) : undefined}
           />
         );

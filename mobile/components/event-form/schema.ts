@@ -12,6 +12,7 @@ import {
 } from "@event-organizer/core";
 import { z } from "zod";
 import { WALL_FORMAT } from "@/components/date-time/wall-time";
+import { coversSeveralDays } from "@/components/event-summary/schedule";
 import type { EventValues, TicketTypeValues } from "./values";
 
 type Path = PropertyKey[];
@@ -20,6 +21,7 @@ type Path = PropertyKey[];
 interface Reading {
   timezone: string;
   currency: string;
+  dates: string[];
   original: Event | null;
   refuse(path: Path, message: string): void;
 }
@@ -65,6 +67,9 @@ function readTicketType(type: TicketTypeValues, path: Path, reading: Reading) {
     const endsAt = readTime(wave.endsAt, deadline, at("endsAt"), reading) || null;
     return { id: wave.id, priceMinor: minor, currency: reading.currency, endsAt, quantityLimit };
   });
+  if (type.admits === null && coversSeveralDays(type, reading.dates)) {
+    reading.refuse([...path, "admits"], "Choose how often this ticket admits");
+  }
   return { ...type, capacity, waves };
 }
 
@@ -79,6 +84,7 @@ export function eventFormSchema(original: Event | null): z.ZodType<EventInput, E
     const reading = {
       timezone: values.timezone,
       currency: currency.data ?? "EUR",
+      dates: datesOf(values),
       original,
       refuse,
     };

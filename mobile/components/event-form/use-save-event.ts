@@ -1,36 +1,24 @@
-import type { Event, EventInput } from "@event-organizer/core";
+import type { Event } from "@event-organizer/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { findOut, mayHaveSucceeded } from "@/api/outcome";
 import { type Action, useAction } from "@/hooks/use-action";
-import type { PickedPoster } from "@/services/poster";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
 import { askAfterPublishing } from "@/stores/push";
 import { showToast } from "@/stores/toast";
-import { changesSaver, type EventSaver, newEventSaver } from "./event-saver";
-import { eventFormSchema } from "./schema";
-import { valuesOf } from "./values";
+import type { Draft } from "./draft";
+import { type Save, saveEvent } from "./event-saver";
+import { keptStatus, type Version } from "./version";
 
-export interface Submission {
-  input: EventInput;
-  poster: PickedPoster | null;
-}
+type Submission = Pick<Save, "version" | "picked" | "copiedFromId">;
+export type Saving = Action<Submission> & Pick<Draft, "unanswered">;
 
-/** The status that a form saves unless "Publish" is pressed. */
-export function keptStatus(original: Event | null): EventInput["status"] {
-  return original?.status === "ended" ? "published" : (original?.status ?? "draft");
-}
-
-function saverFor(original: Event | null): EventSaver {
-  if (!original) return newEventSaver();
-  const { data } = eventFormSchema(original).safeParse(valuesOf(original));
-  return changesSaver(original.id, data ? { ...data, status: keptStatus(original) } : null);
-}
-
-function wantsToTellGuests(before: Event, after: Event): Promise<boolean> | false {
+function wantsToTellGuests(before: Event, after: Version, sold: number): Promise<boolean> | false {
   const hasMoved = before.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
   return (
     hasMoved &&
+    sold > 0 &&
     keptStatus(before) === "published" &&
     confirm({
       title: "Tell your guests?",
@@ -41,34 +29,57 @@ function wantsToTellGuests(before: Event, after: Event): Promise<boolean> | fals
   );
 }
 
-export function useSaveEvent(original: Event | null, onSaved: () => void): Action<Submission> {
+export function useSaveEvent(draft: Draft, onSaved: () => void): Saving {
+  const { eventId, original } = draft;
   const navigation = useNavigation();
-  const [save] = useState(() => saverFor(original));
+  const [unanswered, setUnanswered] = useState(draft.unanswered);
 
-  async function leave(event: Event): Promise<void> {
-    if (original && (await wantsToTellGuests(original, event))) {
-      const messages = { eventId: event.id, screen: "Messages", params: { about: "dates" } };
+  async function leave(event: Event, version: Version): Promise<void> {
+    if (original && (await wantsToTellGuests(original, version, event.sold))) {
+      const messages = { eventId, screen: "Messages", params: { about: "dates" } };
       navigation.dispatch(StackActions.popTo("EventHome", messages));
     } else {
       navigation.dispatch(original ? StackActions.pop() : StackActions.popToTop());
     }
   }
 
-  async function submit({ input, poster }: Submission): Promise<void> {
-    const event = await save(input, poster);
-    await getDoor().rememberEvent(event);
-    await getDoor().settled();
-    onSaved();
-
-    // The user may have left while the call was under way.
-    if (navigation.isFocused()) await leave(event);
-    if (input.status === keptStatus(original)) {
-      showToast(original ? "Changes saved" : "Draft saved");
-    } else {
-      showToast("Event published");
-      void askAfterPublishing();
+  async function send(submission: Submission, what: string): Promise<Event> {
+    const withThisTry = [...unanswered, submission.version];
+    setUnanswered(withThisTry);
+    try {
+      return await findOut(what, (isRepeat) =>
+        saveEvent({
+          ...submission,
+          eventId,
+          original,
+          unanswered: isRepeat ? withThisTry : unanswered,
+        })
+      );
+    } catch (error) {
+      if (!mayHaveSucceeded(error)) setUnanswered(unanswered);
+      throw error;
     }
   }
 
-  return useAction(submit, { errorInline: true });
+  async function submit(submission: Submission): Promise<void> {
+    const { version } = submission;
+    const isPublishing = version.status !== keptStatus(original);
+    const event = await send(
+      submission,
+      `${isPublishing ? "publishing" : "saving"} “${version.title}”`
+    );
+    onSaved();
+    await getDoor().rememberEvent(event);
+    await getDoor().settled();
+
+    // The user may have left while the call was under way.
+    if (navigation.isFocused()) await leave(event, version);
+    const saved = original ? "Changes saved" : "Draft saved";
+    const done = isPublishing ? "Event published" : saved;
+    const hasLostPoster = !original && version.posterId !== null && event.posterUrl === null;
+    showToast(hasLostPoster ? `${done}, with no poster: the copied event is gone` : done);
+    if (isPublishing) void askAfterPublishing();
+  }
+
+  return { ...useAction(submit, { errorInline: true, notDone: "Not saved" }), unanswered };
 }

@@ -1,15 +1,17 @@
 import {
-  addDays,
   type Admits,
   calendar,
   type Event,
+  hasPrice,
   priceText,
   venueClock,
   wallClock,
 } from "@event-organizer/core";
 import { randomUUID } from "expo-crypto";
 import type { PickedPoster } from "@/services/poster";
-import { dateOf, WALL_FORMAT } from "@/components/date-time/wall-time";
+import { WALL_FORMAT } from "@/components/date-time/wall-time";
+import { coversSeveralDays } from "@/components/event-summary/schedule";
+import { type Version, versionOf } from "./version";
 
 // The form holds what was typed. Its times are the wall clock in `timezone`, or "" for none.
 
@@ -32,22 +34,36 @@ export interface TicketTypeValues {
   waves: WaveValues[];
 }
 
-export interface EventValues {
-  title: string;
-  venue: string;
+export interface Span {
   startsAt: string;
   endsAt: string;
+}
+
+export interface SavedPoster {
+  /** Its path on the server. */
+  id: string;
+  aspect: number | null;
+}
+
+export interface EventValues extends Span {
+  title: string;
+  venue: string;
   timezone: string;
   currency: string;
   ticketTypes: TicketTypeValues[];
-  /** The event's first date when the ticket types' days were last chosen. */
-  daysChosenFor: string;
-  poster: PickedPoster | null;
+  /** The event's dates that the ticket days and wave ends were set for. */
+  plannedFor: Span;
+  poster: PickedPoster | SavedPoster | null;
   copiedFromId: string | null;
 }
 
+const NO_SPAN: Span = { startsAt: "", endsAt: "" };
 const USUAL_START_HOUR = 19;
 const USUAL_HOURS = 4;
+
+export function pickedPoster({ poster }: Pick<EventValues, "poster">): PickedPoster | null {
+  return poster && "uri" in poster ? poster : null;
+}
 
 export function blankWave(): WaveValues {
   return { id: randomUUID(), price: "", endsAt: "", quantityLimit: "" };
@@ -86,29 +102,34 @@ export function blankValues(now: string, timezone: string, currency: string): Ev
     timezone,
     currency,
     ticketTypes: [blankTicketType()],
-    daysChosenFor: "",
+    plannedFor: NO_SPAN,
     poster: null,
     copiedFromId: null,
   };
 }
 
-export function valuesOf(event: Event): EventValues {
-  const wall = (instant: string): string => venueClock(event, instant).format(WALL_FORMAT);
+function posterOf({ posterUrl, posterAspect }: Event): SavedPoster | null {
+  return posterUrl ? { id: posterUrl, aspect: posterAspect } : null;
+}
+
+/** `version` may differ from the event, which lends it the poster and the venue's clock. */
+export function valuesOf(event: Event, version: Version = versionOf(event)): EventValues {
+  const venue = { timezone: version.timezone, days: event.days };
+  const wall = (instant: string): string => venueClock(venue, instant).format(WALL_FORMAT);
+  const span = { startsAt: wall(version.startsAt), endsAt: wall(version.endsAt) };
+  const dates = event.days.map(({ date }) => date);
   return {
-    title: event.title,
-    venue: event.venue,
-    startsAt: wall(event.startsAt),
-    endsAt: wall(event.endsAt),
-    timezone: event.timezone,
-    currency: event.currency,
-    ticketTypes: event.ticketTypes.map((type) => ({
-      id: type.id,
-      name: type.name,
+    title: version.title,
+    venue: version.venue,
+    ...span,
+    timezone: version.timezone,
+    currency: version.currency,
+    ticketTypes: version.ticketTypes.map((type) => ({
+      ...type,
       capacity: String(type.capacity),
-      validDates: type.validDates,
-      admits: type.admits,
-      reentry: type.reentry,
-      soldAtDoor: type.soldAtDoor,
+      // A default is not a choice: it is asked for, or follows the prices, when the type changes.
+      admits: type.admits === "once" && !coversSeveralDays(type, dates) ? null : type.admits,
+      soldAtDoor: type.soldAtDoor === hasPrice(type) ? null : type.soldAtDoor,
       waves: type.waves.map((wave) => ({
         id: wave.id,
         price: priceText(wave.priceMinor, wave.currency),
@@ -116,8 +137,8 @@ export function valuesOf(event: Event): EventValues {
         quantityLimit: String(wave.quantityLimit ?? ""),
       })),
     })),
-    daysChosenFor: dateOf(wall(event.startsAt)),
-    poster: null,
+    plannedFor: span,
+    poster: version.posterId === null ? null : posterOf(event),
     copiedFromId: null,
   };
 }
@@ -127,40 +148,16 @@ export function copyOf(event: Event): EventValues {
   const values = valuesOf(event);
   return {
     ...values,
-    startsAt: "",
-    endsAt: "",
-    daysChosenFor: "",
+    ...NO_SPAN,
+    plannedFor: NO_SPAN,
     copiedFromId: event.id,
     ticketTypes: values.ticketTypes.map((type) => ({
       ...type,
       id: randomUUID(),
       validDates: [],
+      // A ticket for one day of several stays a ticket for one visit.
+      admits: type.admits ?? (event.days.length > 1 ? "once" : null),
       waves: type.waves.map((wave) => ({ ...wave, id: randomUUID(), endsAt: "" })),
     })),
   };
-}
-
-function daysBetween(from: string, to: string): number {
-  return calendar(dateOf(to)).diff(calendar(dateOf(from)), "day");
-}
-
-/** As in a calendar app, moving the start to another day takes the end along. */
-export function endAfterMove(values: EventValues, newStart: string): string {
-  if (!values.startsAt || !values.endsAt) return values.endsAt;
-  const days = daysBetween(values.startsAt, newStart);
-  return calendar(values.endsAt).add(days, "day").format(WALL_FORMAT);
-}
-
-/** How many days the event has moved since its ticket days were chosen. */
-export function daysMoved({
-  startsAt,
-  daysChosenFor,
-  ticketTypes,
-}: Pick<EventValues, "startsAt" | "daysChosenFor" | "ticketTypes">): number {
-  const hasDays = ticketTypes.some((type) => type.validDates.length > 0);
-  return hasDays && startsAt ? daysBetween(daysChosenFor, startsAt) : 0;
-}
-
-export function shiftDates(dates: readonly string[], days: number): string[] {
-  return dates.map((date) => addDays(date, days));
 }

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from "react";
 import { Card, Column, Divider, Row, Text } from "@/components/common";
 import { formatDate, formatDateTime, type Venue } from "@/utils/dates";
 import { countOf, formatCount, joinParts } from "@/utils/words";
+import { coversSeveralDays } from "./schedule";
 
 type Type = EventInput["ticketTypes"][number] & { sold?: number };
 
@@ -12,6 +13,15 @@ function describeType({ capacity, sold, validDates }: Type): string {
       ? countOf(capacity, "place")
       : `${formatCount(sold)} of ${formatCount(capacity)} sold`,
     validDates?.map(formatDate).join(", ")
+  );
+}
+
+function describeDoorRules(venue: Venue, type: Type): string {
+  return joinParts(
+    coversSeveralDays(type, venue.days) &&
+      (type.admits === "daily" ? "Admits once on each day" : "Admits once, on any one day"),
+    type.reentry && "Re-entry allowed",
+    type.soldAtDoor ? "Sold at the door" : "Not sold by door staff"
   );
 }
 
@@ -37,6 +47,9 @@ export function TicketsSummary({
             <Text variant="strong">{type.name}</Text>
             <Text variant="caption" tone="muted">
               {describeType(type)}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {describeDoorRules(event, type)}
             </Text>
             {type.waves.map((wave, index) => (
               <Row key={wave.id} gap="md">

@@ -9,3 +9,11 @@ export function formatSchedule(
   const { startsAt, endsAt } = event;
   return `${formatDateTime(event, startsAt)}${gap}to ${formatMoment(event, endsAt, startsAt)}`;
 }
+
+/** Only such a type can admit once on each day. */
+export function coversSeveralDays(
+  type: { validDates?: readonly string[] | null },
+  eventDays: readonly unknown[]
+): boolean {
+  return (type.validDates?.length || eventDays.length) > 1;
+}

@@ -3,6 +3,9 @@ import { Card, Column, Text } from "@/components/common";
 import { useHasLargeText } from "@/theme";
 import { styles } from "./Figure.styles";
 
+/** In characters. On a small phone a longer amount would break in the middle of its digits. */
+const LONGEST_AT_FULL_SIZE = 15;
+
 interface FigureProps {
   label: string;
   value: string;
@@ -24,7 +27,7 @@ export function Figure({ label, value, detail, wide }: FigureProps): ReactElemen
         <Text variant="label" tone="muted">
           {label}
         </Text>
-        <Text variant="title" tabular>
+        <Text variant={value.length > LONGEST_AT_FULL_SIZE ? "heading" : "title"} tabular>
           {value}
         </Text>
         <Text variant="caption" tone="muted" tabular>

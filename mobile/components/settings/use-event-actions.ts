@@ -2,6 +2,7 @@ import type { Event, EventInput } from "@event-organizer/core";
 import { failedWith } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import { deleteEvent, updateEvent } from "@/api/events";
+import { findOut } from "@/api/outcome";
 import { type Action, useAction } from "@/hooks/use-action";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
@@ -14,12 +15,15 @@ export function useEventActions(
   const navigation = useNavigation();
   const eventId = event.id;
 
-  async function setStatus(status: EventInput["status"]): Promise<void> {
-    await getDoor().rememberEvent(await updateEvent(eventId, { status }));
+  async function setStatus(status: EventInput["status"], doing: string): Promise<void> {
+    const saved = await findOut(`${doing} “${event.title}”`, () =>
+      updateEvent(eventId, { status })
+    );
+    await getDoor().rememberEvent(saved);
   }
 
   const publish = useAction(async () => {
-    await setStatus("published");
+    await setStatus("published", "publishing");
     showToast("Event published");
     void askAfterPublishing();
   });
@@ -33,9 +37,9 @@ export function useEventActions(
       destructive: true,
     });
     if (!isSure) return;
-    await setStatus("cancelled");
+    await setStatus("cancelled", "cancelling");
     showToast("Event cancelled");
-    if (event.sold === 0) return;
+    if (event.sold === 0 || !navigation.isFocused()) return;
     navigation.navigate("EventHome", {
       eventId,
       screen: "Messages",
@@ -53,11 +57,13 @@ export function useEventActions(
       destructive: true,
     });
     if (!isSure) return;
-    await deleteEvent(eventId).catch((error: unknown) => {
-      // An earlier try went through, and its reply was lost.
-      if (!failedWith(error, "not_found")) throw error;
-    });
-    navigation.reset({ routes: [{ name: "Events" }] });
+    await findOut(`deleting “${event.title}”`, () => deleteEvent(eventId)).catch(
+      (error: unknown) => {
+        // An earlier try went through, and its reply was lost.
+        if (!failedWith(error, "not_found")) throw error;
+      }
+    );
+    if (navigation.isFocused()) navigation.reset({ routes: [{ name: "Events" }] });
     await getDoor().dropEvent(eventId);
     showToast("Event deleted");
   });

@@ -23,7 +23,7 @@ jest.mock("expo-secure-store", () => {
 });
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));

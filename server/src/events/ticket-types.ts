@@ -1,4 +1,4 @@
-import type { EventInput } from "@event-organizer/core";
+import { type EventInput, hasPrice } from "@event-organizer/core";
 import { insertMany } from "../db/bulk";
 import type { Db, TicketTypeRow, WaveRow } from "../db/tables";
 import { newId } from "../ids";
@@ -9,12 +9,10 @@ type TypeInput = EventInput["ticketTypes"][number];
 type DoorRules = Pick<TicketTypeRow, "admits" | "reentry" | "soldAtDoor">;
 
 function doorRules(input: TypeInput, before: DoorRules | undefined): DoorRules {
-  // Door staff could otherwise give a free type away.
-  const isPaid = input.waves.some((wave) => wave.priceMinor > 0);
   return {
     admits: input.admits ?? before?.admits ?? "once",
     reentry: (input.reentry ?? before?.reentry) ? 1 : 0,
-    soldAtDoor: (input.soldAtDoor ?? before?.soldAtDoor ?? isPaid) ? 1 : 0,
+    soldAtDoor: (input.soldAtDoor ?? before?.soldAtDoor ?? hasPrice(input)) ? 1 : 0,
   };
 }
 

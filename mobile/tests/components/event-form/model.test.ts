@@ -1,13 +1,6 @@
 import { eventFormSchema } from "@/components/event-form/schema";
-import {
-  blankValues,
-  copyOf,
-  daysMoved,
-  endAfterMove,
-  type EventValues,
-  shiftDates,
-  valuesOf,
-} from "@/components/event-form/values";
+import { blankValues, copyOf, type EventValues, valuesOf } from "@/components/event-form/values";
+import { toVersion } from "@/components/event-form/version";
 import { festival, ticketType } from "../../support/festival";
 
 jest.mock("expo-crypto", () => require("node:crypto"));
@@ -120,14 +113,40 @@ test("a copy keeps no date and no id of its source", () => {
   expect(Object.keys(problems(copy))).toEqual(["endsAt", "startsAt"]);
 });
 
-test("moving the start takes the end along, and the ticket days can follow", () => {
-  const values = edited((values) => {
-    values.endsAt = endAfterMove(values, "2027-07-16T15:00");
-    values.startsAt = "2027-07-16T15:00";
+describe("door rules", () => {
+  const rulesOf = (values: EventValues) =>
+    toVersion(read(values), null).ticketTypes.map(({ admits, reentry, soldAtDoor }) => [
+      admits,
+      reentry,
+      soldAtDoor,
+    ]);
+  const NEXT_YEAR = { startsAt: "2028-07-07T14:00", endsAt: "2028-07-10T02:00" };
+
+  test("are carried through an edit and a copy", () => {
+    const pass = ticketType("Pass", { admits: "daily", reentry: true, soldAtDoor: false });
+    const event = festival({ ticketTypes: [festival().ticketTypes[0], pass] });
+    const rules = [
+      ["once", false, true],
+      ["daily", true, false],
+    ];
+    expect(rulesOf(valuesOf(event))).toEqual(rules);
+    expect(rulesOf({ ...copyOf(event), ...NEXT_YEAR })).toEqual(rules);
   });
-  expect(values.endsAt).toBe("2027-07-19T02:00");
-  expect(Object.keys(problems(values))).toEqual(["ticketTypes.0.validDates"]);
-  const [friday] = values.ticketTypes;
-  friday.validDates = shiftDates(friday.validDates, daysMoved(values));
-  expect(read(values).ticketTypes[0].validDates).toEqual(["2027-07-16"]);
+
+  test("a type that comes to cover several days must say how often it admits", () => {
+    const widened = edited(
+      (values) => (values.ticketTypes[0].validDates = ["2027-07-09", "2027-07-10"])
+    );
+    expect(problems(widened)).toEqual({
+      "ticketTypes.0.admits": "Choose how often this ticket admits",
+    });
+  });
+
+  test("a type that becomes free is no longer sold at the door, unless that was chosen", () => {
+    const free = edited((values) =>
+      values.ticketTypes.forEach((type) => (type.waves[0].price = "0"))
+    );
+    free.ticketTypes[1].soldAtDoor = true;
+    expect(rulesOf(free).map((rules) => rules[2])).toEqual([false, true]);
+  });
 });
