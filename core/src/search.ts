@@ -1,7 +1,7 @@
-import { isTicketCode, readCode } from "./code";
+import { isTicketCode, isUsableCode, readCode } from "./code";
 import { fold, spellOut } from "./fold";
 import { LIMITS } from "./limits";
-import { phoneDigits, phonePatterns } from "./phone-numbers";
+import { phonePatterns } from "./phone-numbers";
 import type { GuestFilter } from "./schemas/guests";
 import type { TicketStatus } from "./schemas/tickets";
 
@@ -37,12 +37,6 @@ function queryWords(query: string): string[][] {
   return [...new Set(query.split(BETWEEN_WORDS))]
     .map((word) => [word, spellOut(word) ?? ""].map(searchable).filter(Boolean))
     .filter((spellings) => spellings.length > 0);
-}
-
-export function searchTerms(query: string): { words: string[]; digits: string | null } {
-  const words = queryWords(query.slice(0, LIMITS.searchLength)).map(([word = ""]) => word);
-  const digits = phonePatterns(fold(query)) ? phoneDigits(query) : "";
-  return { words, digits: (digits.length > 7 ? digits.replace(/^0+/, "") : digits) || null };
 }
 
 /** How a database spells the parts of a condition on a guest. */
@@ -145,7 +139,7 @@ export function codeRanges(query: string): CodeRange[] {
   const code = readCode(query);
   const ungrouped = code.replace(GROUPING, "");
   const whole = [code, ungrouped].flatMap((text) => [text, text.toUpperCase(), text.toLowerCase()]);
-  const ranges = [...new Set(whole)].filter(Boolean).map((each): CodeRange => [each, each]);
+  const ranges = [...new Set(whole)].filter(isUsableCode).map((each): CodeRange => [each, each]);
   const start = ungrouped.toLowerCase();
   return START_OF_CODE.test(start) ? [...ranges, [start, `${start}g`]] : ranges;
 }

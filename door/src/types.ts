@@ -86,6 +86,8 @@ export interface LocalGuest {
 
 export interface GuestSearch {
   query: string;
+  /** Also names that are a slip of the finger away. */
+  near?: boolean;
   filter: GuestFilter;
   /** The `next` of the page before. */
   after?: string | null;

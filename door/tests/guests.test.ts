@@ -11,7 +11,7 @@ test("a search finds the same guest offline as the server does", async () => {
     { name: "Иван Петров" },
     { name: "Ana de la Vega", phone: "+44 7700 900-123" },
   ];
-  const { owner, event, path, phone } = await startNight({ buyers });
+  const { owner, event, path, phone, tickets } = await startNight({ buyers });
   const a = await phone();
   a.link = LINKS.down;
   const [ozge, ivan, ana] = buyers.map(({ name }) => [name]);
@@ -23,6 +23,11 @@ test("a search finds the same guest offline as the server does", async () => {
     "vega ana": ana,
     "900123": ana,
     "07700 900123": ana,
+    "07700 9": ana,
+    mueller: ozge,
+    [tickets[1].code.toUpperCase().replace(/.{8}/g, "$& ")]: ivan,
+    [tickets[1].code.slice(0, 12)]: ivan,
+    vegas: [],
     zz: [],
     "%": [],
     _: [],
@@ -33,6 +38,13 @@ test("a search finds the same guest offline as the server does", async () => {
     const offline = await a.door.searchGuests(event.id, { query, filter: "all" });
     expect([query, names(offline), names(online)]).toEqual([query, found, found]);
   }
+  const online = await bodyOf(owner.get(`${path}/guests?q=vegas&near=true`));
+  const offline = await a.door.searchGuests(event.id, {
+    query: "vegas",
+    near: true,
+    filter: "all",
+  });
+  expect([names(offline), names(online)]).toEqual([ana, ana]);
 });
 
 test("pages skip and repeat no one, namesakes included", async () => {

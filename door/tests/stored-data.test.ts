@@ -28,6 +28,8 @@ test("a phone of format 1 scans offline, and sends the scans and the undo that i
   expect((await phone.conflicts(event)).sort()).toEqual(CONFLICTS);
   const found = await phone.door.searchGuests(event.id, { query: "07700 900123", filter: "all" });
   expect(found.guests).toMatchObject([{ name: "Ana de la Vega", tickets: [{ status: "valid" }] }]);
+  const refolded = await phone.door.searchGuests(event.id, { query: "mueller", filter: "all" });
+  expect(refolded.guests).toMatchObject([{ name: "Özge Müller" }]);
   const verdicts = ["2", "7", "4", "6"].map((digit) =>
     phone.verdict(event, { code: digit.repeat(32) })
   );

@@ -53,7 +53,8 @@ test("a group of four takes one scan and one tap, and a guest with no phone two 
   await phone.holdUp(null);
 
   await test.step("namesakes differ, and a slow double tap on one checks no one in", async () => {
-    await fieldOf(page).fill("philips");
+    await fieldOf(page).fill("phillips");
+    await expect(page.getByText("No exact match")).toBeVisible();
     const rows = page.getByTestId("match");
     await expect(rows).toHaveText([/Code ….{6} · \w+@/, /Code ….{6} · \w+@/]);
     // Both taps are timed in the page, so that a busy machine cannot stretch the gap.

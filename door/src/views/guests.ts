@@ -1,7 +1,16 @@
-import { countedDay, FILTER_STATUS, searchTerms, type Ticket } from "@event-organizer/core";
+import {
+  codeRanges,
+  type ConditionWriter,
+  countedDay,
+  FILTER_STATUS,
+  guestCondition,
+  MOST_CODE_MATCHES,
+  type Ticket,
+} from "@event-organizer/core";
 import type { Engine } from "../engine";
 import type { Sql, SqlValue } from "../ports";
 import { ANSWERING_LIST } from "../store/lists";
+import { IN_JSON } from "../store/tickets";
 import type { GuestSearch, LocalGuest, LocalGuestPage } from "../types";
 import { ticketsBy } from "./answering";
 
@@ -31,17 +40,43 @@ export async function readGuests(
   return guestIds.flatMap((id) => guests.get(id) ?? []);
 }
 
-function conditions(
-  { query, filter }: GuestSearch,
-  day: string | null
-): { where: string; params: SqlValue[] } {
-  const { words, digits } = searchTerms(query);
-  const status = FILTER_STATUS[filter];
-  const hasWords = words.map(() => "instr(search, ?)").join(" AND ") || "true";
+interface Condition {
+  where: string;
+  params: SqlValue[];
+}
+
+function joined(parts: Condition[], operator: string, ifNone: string): Condition {
   return {
-    where: `(${hasWords}${digits ? " OR instr(digits, ?)" : ""})${status ? ` AND ${STATUS} = ?` : ""}`,
-    params: [...words, ...(digits ? [digits] : []), ...(status ? [`["${day ?? ""}`, status] : [])],
+    where: `(${parts.map(({ where }) => where).join(operator) || ifNone})`,
+    params: parts.flatMap(({ params }) => params),
   };
+}
+
+const WRITER: ConditionWriter<Condition> = {
+  textLike: (pattern) => ({ where: "search LIKE ? ESCAPE '!'", params: [pattern] }),
+  phoneLike: (pattern) => ({ where: "digits LIKE ?", params: [pattern] }),
+  all: (parts) => joined(parts, " AND ", "true"),
+  any: (parts) => joined(parts, " OR ", "false"),
+};
+
+/** Nothing for most queries, which then cost no further test of each row. */
+async function holdsCode(sql: Sql, eventId: string, query: string): Promise<Condition[]> {
+  const ranges = codeRanges(query);
+  if (ranges.length === 0) return [];
+  const holders = await sql.query<{ guestId: string }>(
+    `SELECT t.guest_id AS guestId FROM json_each(?) AS range CROSS JOIN parts p
+    CROSS JOIN tickets t INDEXED BY tickets_by_code ON t.list_id = p.list_id AND t.part = p.part
+      AND t.code BETWEEN range.value ->> 0 AND range.value ->> 1
+    WHERE p.list_id = ${ANSWERING_LIST} LIMIT ${MOST_CODE_MATCHES}`,
+    [JSON.stringify(ranges), eventId]
+  );
+  const params = [JSON.stringify(holders.map(({ guestId }) => guestId))];
+  return holders.length > 0 ? [{ where: `guest_id ${IN_JSON}`, params }] : [];
+}
+
+function meetsFilter({ filter }: GuestSearch, day: string | null): Condition[] {
+  const status = FILTER_STATUS[filter];
+  return status ? [{ where: `${STATUS} = ?`, params: [`["${day ?? ""}`, status] }] : [];
 }
 
 /** Walks each part's name index until it has a page, and takes the first of all those guests. */
@@ -54,7 +89,10 @@ export async function searchGuests(
   const limit = search.limit ?? PAGE_SIZE;
   const after: string[] = search.after ? JSON.parse(search.after) : ["", ""];
   const event = engine.events.get(eventId);
-  const { where, params } = conditions(search, event && countedDay(event, engine.phone.now()));
+  const { where, params } = WRITER.all([
+    WRITER.any([guestCondition(search, WRITER), ...(await holdsCode(sql, eventId, search.query))]),
+    ...meetsFilter(search, event && countedDay(event, engine.phone.now())),
+  ]);
   const found = await sql.query<{ search: string; guestId: string }>(
     `SELECT DISTINCT guest.value ->> 0 AS search, guest.value ->> 1 AS guestId
     FROM parts p, json_each((

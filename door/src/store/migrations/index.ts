@@ -1,6 +1,7 @@
 import type { Sql } from "../../ports";
 import { ticketsAndQueue } from "./001-tickets-and-queue";
 import { doorLog } from "./003-door-log";
+import { refoldGuests } from "./004-refold-guests";
 
 export type Migration = string | ((sql: Sql) => Promise<void>);
 
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly Migration[] = [
   // data no longer begins with the id, the code and the guest's id, which have their own columns.
   "UPDATE tickets SET data = json_remove(data, '$[0]', '$[0]', '$[0]');",
   doorLog,
+  refoldGuests,
 ];
