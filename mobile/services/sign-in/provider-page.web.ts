@@ -8,8 +8,8 @@ const ATTEMPT_KEY = "sign-in-attempt";
 
 export async function visitProvider(attempt: Attempt, url: string): Promise<Visit | null> {
   localStorage.setItem(ATTEMPT_KEY, JSON.stringify(attempt));
-  // Safari would keep this page alive for Back, and with it the lock on the database. It discards a
-  // page that is replaced, and the extra entry still gives Back somewhere to go.
+  // A page that is kept alive for Back could hold on to the database. One that is replaced is
+  // discarded, and the extra entry still gives Back somewhere to go.
   history.pushState(history.state, "");
   location.replace(url);
   return null;
