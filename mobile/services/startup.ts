@@ -9,6 +9,7 @@ import { ICON_FONT } from "@/components/common";
 import { attachDoor } from "@/stores/door";
 import { openDatabase } from "./database";
 import { claimHost, type Obstacle } from "./host";
+import { readInstallId } from "./install-id";
 import { restoreSession } from "./session";
 import { resumeSignIn } from "./sign-in";
 import { dropFiguresWithAccess } from "./stored-figures";
@@ -27,7 +28,8 @@ async function start(): Promise<void> {
   // Icons that are late draw themselves when the font comes.
   loadAsync(ICON_FONT).catch(() => {});
   await claimHost((stage) => useStartupStore.setState({ stage }));
-  const door = await openDoor({ sql: await openDatabase(), clock: systemClock, newId: randomUUID });
+  const [sql, installId] = await Promise.all([openDatabase(), readInstallId()]);
+  const door = await openDoor({ sql, clock: systemClock, newId: randomUUID, installId });
   attachDoor(door);
   await restoreSession();
   dropFiguresWithAccess(door);

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Icon, Pinned, Row, Text } from "@/components/common";
 import { countOfArrivals } from "@/services/live/display";
 import { useLiveStore } from "@/stores/live";
+import { joinParts } from "@/utils/words";
 import { useStyles } from "./LiveStrip.styles";
 
 export function LiveStrip({ event }: { event: Event }): ReactElement | null {
@@ -17,7 +18,7 @@ export function LiveStrip({ event }: { event: Event }): ReactElement | null {
           Live
         </Text>
         <Text variant="caption" numberOfLines={1} style={styles.title}>
-          {shown.title}
+          {joinParts(shown.detail, shown.title)}
         </Text>
         <Text variant="label" tabular>
           {`${countOfArrivals(shown)} in`}

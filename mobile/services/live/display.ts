@@ -6,6 +6,8 @@ export interface LiveContent {
   title: string;
   arrived: number;
   sold: number;
+  /** Such as "Today · 80 inside". Empty at an event of one day and no re-entry. */
+  detail: string;
   /** A display that outlives the app must end by itself at this time. */
   endsAt: string;
 }
@@ -13,7 +15,7 @@ export interface LiveContent {
 /** The arrivals count on the Lock Screen and in the Dynamic Island. */
 export interface LiveDisplay {
   start(content: LiveContent): void;
-  update(arrived: number, sold: number): void;
+  update(arrived: number, sold: number, detail: string): void;
   end(): void;
 }
 

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { notifier } from "@/services/push/notifier";
+import { joinParts } from "@/utils/words";
 import { countOfArrivals, timeOfUpdate } from "./display";
 import type { LockScreen } from "./system-display";
 
@@ -18,7 +19,7 @@ export const lockScreen: LockScreen | null = {
       enableVibrate: false,
       showBadge: false,
     });
-    const count = `${countOfArrivals(live)} in`;
+    const count = joinParts(`${countOfArrivals(live)} in`, live.detail);
     const content = { title: live.title, sound: false };
     await Notifications.scheduleNotificationAsync({
       identifier,

@@ -1,13 +1,19 @@
 import { APP_SCHEME } from "@event-organizer/core";
 import { requireOptionalNativeModule } from "expo";
+import { joinParts } from "@/utils/words";
 import type { ArrivalsProps } from "./ArrivalsActivity";
 import { countOfArrivals, type LiveContent, timeOfUpdate } from "./display";
 import type { LockScreen } from "./system-display";
 
 function propsOf(content: LiveContent): ArrivalsProps {
-  const { title, arrived, sold } = content;
+  const { title, arrived, sold, detail } = content;
   const share = Math.min(1, arrived / Math.max(1, sold));
-  return { title, count: countOfArrivals(content), share, updated: timeOfUpdate() };
+  return {
+    title,
+    count: countOfArrivals(content),
+    share,
+    updated: joinParts(detail, timeOfUpdate()),
+  };
 }
 
 function liveActivity(): LockScreen {

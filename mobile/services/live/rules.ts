@@ -1,5 +1,6 @@
 import { closingTime, type Event, isOver, openDays, toInstant } from "@event-organizer/core";
-import type { DoorState } from "@event-organizer/door";
+import type { DoorState, OpenEvent } from "@event-organizer/door";
+import { formatCount, joinParts } from "@/utils/words";
 import type { LiveContent, LiveDisplay } from "./display";
 
 export type DoorView = Pick<DoorState, "events" | "open" | "link" | "queues">;
@@ -10,6 +11,20 @@ export function canGoLive(event: Event, now: string): boolean {
 
 export function startsOnScan(event: Event, now: string): boolean {
   return canGoLive(event, now) && openDays(event.days, now).length > 0;
+}
+
+/** On a festival's day the count is that day's. */
+function countsOf({
+  arrived,
+  sold,
+  today,
+  inside,
+}: OpenEvent): Pick<LiveContent, "arrived" | "sold" | "detail"> {
+  return {
+    arrived: today?.admitted ?? arrived,
+    sold: today?.valid ?? sold,
+    detail: joinParts(today && "Today", inside !== null && `${formatCount(inside)} inside`),
+  };
 }
 
 /** What the display should say about an event, or null when it should not run. */
@@ -24,14 +39,15 @@ export function liveEventOf(
 
   // The server's figures lack this phone's unsent scans, so they must not replace fresher ones.
   const isBehind = door.link !== "online" || door.queues.some((queue) => queue.eventId === eventId);
-  const fallback = isBehind && shown?.eventId === eventId ? shown : event;
-  const { arrived, sold } =
-    door.open?.eventId === eventId && door.open.ready ? door.open : fallback;
+  const fallback = isBehind && shown?.eventId === eventId ? shown : { ...event, detail: "" };
+  const { arrived, sold, detail } =
+    door.open?.eventId === eventId && door.open.ready ? countsOf(door.open) : fallback;
   return {
     eventId: event.id,
     title: event.title,
     arrived,
     sold,
+    detail,
     endsAt: toInstant(closingTime(event)),
   };
 }
@@ -47,7 +63,9 @@ export function redraw(
     if (to) display.start(to);
     return true;
   }
-  if (!to || (from?.arrived === to.arrived && from.sold === to.sold)) return false;
-  display.update(to.arrived, to.sold);
+  if (!from || !to) return false;
+  if (from.arrived === to.arrived && from.sold === to.sold && from.detail === to.detail)
+    return false;
+  display.update(to.arrived, to.sold, to.detail);
   return true;
 }

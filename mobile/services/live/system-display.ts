@@ -37,7 +37,7 @@ export function createSystemDisplay(lockScreen: LockScreen, fallback: LiveDispla
     if (!shown) return;
     await lockScreen.show(shown).catch(() => {
       if (!content) return;
-      if (isRefused) fallback.update(content.arrived, content.sold);
+      if (isRefused) fallback.update(content.arrived, content.sold, content.detail);
       else fallback.start(content);
       isRefused = true;
     });
@@ -54,7 +54,7 @@ export function createSystemDisplay(lockScreen: LockScreen, fallback: LiveDispla
   change(null);
   return {
     start: change,
-    update: (arrived, sold) => change(content && { ...content, arrived, sold }),
+    update: (arrived, sold, detail) => change(content && { ...content, arrived, sold, detail }),
     end() {
       if (isRefused) fallback.end();
       isRefused = false;

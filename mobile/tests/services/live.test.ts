@@ -2,7 +2,7 @@ import { MINUTE } from "@event-organizer/core";
 import { createLoggingDisplay } from "@/services/live/display";
 import { runLiveDisplay } from "@/services/live/run";
 import { wipeUserCache, writeCached } from "@/services/user-cache";
-import { restoreLive, startLive, stopLive } from "@/stores/live";
+import { restoreLive, startLive, stopLive, useLiveStore } from "@/stores/live";
 import { festival } from "../support/festival";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -14,7 +14,7 @@ const THURSDAY = "2027-07-08T15:00:00.000Z";
 const started = (count: string) =>
   `start "Summer festival" at ${count}, until 2027-07-12T02:00:00.000Z`;
 const counted = (arrived: number, sold = 4) => ({
-  open: { eventId: "festival", ready: true, arrived, sold },
+  open: { eventId: "festival", ready: true, arrived, sold, today: null, inside: null },
 });
 
 let stop = () => {};
@@ -59,6 +59,15 @@ test("it starts at the first scan, and follows check-ins, undos and refunds once
     await change(count);
   }
   expect(calls).toEqual([started("1/4"), "update 2/4", "update 1/4", "update 1/3"]);
+});
+
+test("on a festival's day it counts that day, and who is inside", async () => {
+  const { calls, change } = await launch(FRIDAY);
+  const open = { ...counted(9, 20).open, today: { admitted: 3, valid: 12 } };
+  await change({ open: { ...open, inside: 3 } });
+  await change({ open: { ...open, inside: 2 } });
+  expect(calls).toEqual([started("3/12"), "update 3/12"]);
+  expect(useLiveStore.getState().shown.detail).toBe("Today · 2 inside");
 });
 
 test("a refused scan starts it too, but not a trial on the day before", async () => {

@@ -5,6 +5,7 @@ const content = {
   title: "Club night",
   arrived: 30,
   sold: 120,
+  detail: "Today",
   endsAt: "2027-06-12T05:00:00.000Z",
 };
 
@@ -56,7 +57,7 @@ test("one activity follows the count, opens the Scanner and is removed at the en
       title: "Club night",
       count: "30/120",
       share: 0.25,
-      updated: expect.stringMatching(/^Updated \d\d:\d\d$/),
+      updated: expect.stringMatching(/^Today · Updated \d\d:\d\d$/),
       url: "eventorganizer://events/club/scan",
       staleAt: Date.parse(content.endsAt),
     },
