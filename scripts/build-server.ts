@@ -1,12 +1,10 @@
 import { copyFileSync, readFileSync } from "node:fs";
-import { build } from "esbuild";
+import { build, type BuildOptions } from "esbuild";
 
 // The package depends only on the native modules, which cannot be bundled.
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
 
-await build({
-  entryPoints: ["server/src/cli.ts"],
-  outfile: "server/dist/cli.js",
+const options: BuildOptions = {
   bundle: true,
   platform: "node",
   format: "esm",
@@ -17,5 +15,12 @@ await build({
   banner: {
     js: 'const require = process.getBuiltinModule("node:module").createRequire(import.meta.url);',
   },
+};
+
+await build({ ...options, entryPoints: ["server/src/cli.ts"], outfile: "server/dist/cli.js" });
+await build({
+  ...options,
+  entryPoints: ["server/src/imports/file/unpack-thread.mjs"],
+  outfile: "server/dist/unpack-thread.mjs",
 });
 copyFileSync("server/src/db/read-thread.mjs", "server/dist/read-thread.mjs");

@@ -1,3 +1,4 @@
+export * from "./cancelling";
 export * from "./code";
 export * from "./conflicts";
 export * from "./currencies";

@@ -15,6 +15,7 @@ const ALLOWED = {
   resend: ORGANIZERS,
   invite: ORGANIZERS,
   exchange: ORGANIZERS,
+  cancelTicket: ORGANIZERS,
   importGuests: ORGANIZERS,
   correctGuest: ORGANIZERS,
   message: ORGANIZERS,

@@ -3,7 +3,13 @@ import { may, type Role } from "./roles";
 import type { Ticket, TicketRow, TicketSource } from "./schemas/tickets";
 import { type ClosedStatus, isClosed, settleTicket } from "./settle";
 
-const FLAGS = { telegramLinked: 1, paid: 2, refundable: 4, closedAfterUse: 8 } as const;
+const FLAGS = {
+  telegramLinked: 1,
+  paid: 2,
+  refundable: 4,
+  closedAfterUse: 8,
+  cancelled: 16,
+} as const;
 
 /** What the office decides of a ticket, as the ticket list carries it and a phone stores it. */
 export function packTicket(ticket: Ticket): TicketRow {
@@ -21,7 +27,8 @@ export function packTicket(ticket: Ticket): TicketRow {
     (ticket.telegramLinked ? FLAGS.telegramLinked : 0) |
       (ticket.paid ? FLAGS.paid : 0) |
       (ticket.refundable ? FLAGS.refundable : 0) |
-      (ticket.closedAfterUse ? FLAGS.closedAfterUse : 0),
+      (ticket.closedAfterUse ? FLAGS.closedAfterUse : 0) |
+      (ticket.cancelled ? FLAGS.cancelled : 0),
     isClosed(ticket.status) ? ticket.status : null,
     ticket.closedAt,
     ticket.replacesTicketId,
@@ -60,6 +67,7 @@ export function unpackTicket(row: TicketRow, eventId: string, entries: readonly 
     paid: (flags & FLAGS.paid) !== 0,
     refundable: (flags & FLAGS.refundable) !== 0,
     closedAfterUse: (flags & FLAGS.closedAfterUse) !== 0,
+    cancelled: (flags & FLAGS.cancelled) !== 0,
     closedAt: row[12],
     replacesTicketId: row[13],
     status: state.status,

@@ -96,6 +96,7 @@ test("the compact row loses nothing", () => {
     refundable: false,
     closedAt: CLUB.endsAt,
     closedAfterUse: true,
+    cancelled: true,
     guestNote: "Plus one",
     ...settleTicket("refunded", entries),
   };

@@ -9,6 +9,7 @@ import { guestRoutes } from "./guests/routes";
 import type { Routes } from "./http/api";
 import { healthRoutes } from "./http/health";
 import { serviceRoutes } from "./http/service-routes";
+import { importRoutes } from "./imports/routes";
 import { messageRoutes } from "./messages/routes";
 import { organizerLimits } from "./organizers/limits";
 import { platformRoutes } from "./platform/routes";
@@ -28,6 +29,7 @@ export const FEATURES: Routes[] = [
   teamRoutes,
   doorRoutes,
   guestRoutes,
+  importRoutes,
   ticketRoutes,
   messageRoutes,
   salesRoutes,

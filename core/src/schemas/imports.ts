@@ -49,6 +49,7 @@ export const importReportSchema = z.object({
   ),
   /** The headings of the columns that were read. */
   columns: z.array(z.string()),
+  /** Rows that cannot be used, then remarks on rows that are, then rows that do not admit. */
   problems: z.array(importProblemSchema),
   /** How many more problems there are than are listed. */
   moreProblems: z.number(),

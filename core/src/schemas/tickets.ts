@@ -64,6 +64,8 @@ export const ticketSchema = z.object({
   closedAt: z.string().nullable(),
   /** The server knew the ticket as used when its closing was asked for. */
   closedAfterUse: z.boolean(),
+  /** Void, and not by an exchange. */
+  cancelled: z.boolean(),
   /** Both oldest first, with those that were undone. */
   admissions: z.array(passageSchema),
   exits: z.array(passageSchema),
@@ -88,7 +90,9 @@ export const ticketRowSchema = z
     z.string().describe("source"),
     field.currency,
     field.issuedAt,
-    z.number().describe("Sum of telegramLinked 1, paid 2, refundable 4, closedAfterUse 8"),
+    z
+      .number()
+      .describe("Sum of telegramLinked 1, paid 2, refundable 4, closedAfterUse 8, cancelled 16"),
     z.string().nullable().describe("The status of a closed ticket"),
     field.closedAt,
     field.replacesTicketId,

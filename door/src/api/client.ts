@@ -3,8 +3,11 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
 import { ApiFailure } from "./failure";
 
-export interface Call extends Pick<AxiosRequestConfig, "method" | "url" | "params" | "data"> {
+type Request = Pick<AxiosRequestConfig, "method" | "url" | "params" | "data" | "onUploadProgress">;
+
+export interface Call extends Request {
   signal?: AbortSignal;
+  timeoutMs?: number;
 }
 
 type Reply = AxiosResponse<unknown>;
@@ -38,20 +41,21 @@ export function createApiClient(options: ClientOptions): ApiClient {
   });
 
   // axios's own time-out measures only idle time on some platforms.
-  async function exchange({ signal, ...call }: Call): Promise<Reply> {
+  async function exchange({
+    signal,
+    timeoutMs = LIMITS.callTimeoutMs,
+    ...call
+  }: Call): Promise<Reply> {
     const deadline = new AbortController();
     const abort = (): void => deadline.abort();
-    const timer = setTimeout(abort, LIMITS.callTimeoutMs);
+    const timer = setTimeout(abort, timeoutMs);
     signal?.addEventListener("abort", abort);
     if (signal?.aborted) abort();
     try {
       return await http({ ...call, signal: deadline.signal });
     } catch {
       throw deadline.signal.aborted && !signal?.aborted
-        ? new ApiFailure(
-            "timeout",
-            `No answer from the server in ${LIMITS.callTimeoutMs / SECOND} s`
-          )
+        ? new ApiFailure("timeout", `No answer from the server in ${timeoutMs / SECOND} s`)
         : new ApiFailure("unreachable", "The server cannot be reached");
     } finally {
       clearTimeout(timer);

@@ -94,6 +94,8 @@ export interface GuestRow {
   telegramLinkToken: string | null;
   telegramChatId: string | null;
   note: string | null;
+  /** Once the guest is corrected: JSON of the name and contacts as their seller last gave them. */
+  uncorrected: string | null;
   searchText: string;
   /** The start of `searchText`, short enough for an index entry. */
   sortKey: string;
@@ -118,6 +120,8 @@ export interface TicketRecord {
   closedAs: ClosedStatus | null;
   closedAt: string | null;
   closedAfterUse: Flag;
+  /** Void, and not by an exchange. */
+  cancelled: Flag;
   /** The event's version when this row last changed, which is its place in `ticketList`. */
   version: number;
   orderId: string | null;
@@ -127,6 +131,15 @@ export interface TicketRecord {
   soldAt: string | null;
   cashReceivedMinor: number | null;
   refundPending: Flag;
+}
+
+/** Finds an imported ticket that carries no seller's code, when its row is imported again. */
+export interface ImportKeyRow {
+  eventId: string;
+  key: string;
+  /** Among the row's tickets. */
+  place: number;
+  ticketId: string;
 }
 
 export interface Tables extends DoorTables, SalesTables {
@@ -142,6 +155,7 @@ export interface Tables extends DoorTables, SalesTables {
   waves: WaveRow;
   memberships: MembershipRow;
   guests: GuestRow;
+  importKeys: ImportKeyRow;
   tickets: TicketRecord;
 }
 

@@ -1,7 +1,16 @@
 import { DAY, SECOND, toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
+import type { GuestRow, TicketRecord } from "../db/tables";
 import { ApiError } from "../errors";
 import type { EventWrite } from "../events/write";
+
+/** Once an organizer has edited a buyer's details, the address is no longer the platform's. */
+export function isPlatformAddress(
+  { orderId }: Pick<TicketRecord, "orderId">,
+  { uncorrected }: Pick<GuestRow, "uncorrected">
+): boolean {
+  return orderId !== null && uncorrected === null;
+}
 
 /**
  * Counts mails to addresses that the platform did not supply, so that an account cannot turn the

@@ -3,7 +3,7 @@ import type { Context } from "../context";
 import type { Closing } from "../db/delivery-tables";
 import type { Db } from "../db/tables";
 import type { EventWrite } from "../events/write";
-import { spendMails } from "./mail-limit";
+import { isPlatformAddress, spendMails } from "./mail-limit";
 import { addressOf, type NewDelivery, queueDeliveries } from "./outbox";
 
 /** After an exchange, the guest who paid may not be the one who holds the ticket. */
@@ -48,11 +48,11 @@ export async function queueClosingNotice(
   if (successor) return;
   const guests = await write.db
     .selectFrom("guests")
-    .select(["id", "name", "email", "telegramChatId"])
+    .select(["id", "name", "email", "telegramChatId", "uncorrected"])
     .where("id", "in", notice === "refunded" && buyerId ? [holderId, buyerId] : [holderId])
     .execute();
   for (const { id: person, ...guest } of guests) {
-    const boughtOnline = person === buyerId && orderId !== null;
+    const boughtOnline = person === buyerId && isPlatformAddress({ orderId }, guest);
     for (const channel of channelSchema.options) {
       const address = addressOf(guest, channel);
       if (address === null) continue;

@@ -1,10 +1,13 @@
 import {
   guestDetailSchema,
   guestPageSchema,
+  guestPatchSchema,
   guestQuerySchema,
+  guestSchema,
   idField,
 } from "@event-organizer/core";
 import { idParams, type Routes } from "../http/api";
+import { correctGuest } from "./correct";
 import { readGuest } from "./detail";
 import { searchGuests } from "./search";
 
@@ -34,5 +37,18 @@ export const guestRoutes: Routes = (api, context) => {
       },
     },
     ({ params, role }) => readGuest(context, params.id, params.guestId, role)
+  );
+
+  api.patch(
+    "/events/:id/guests/:guestId",
+    {
+      config: { action: "correctGuest" },
+      schema: {
+        params: idParams.extend({ guestId: idField }),
+        body: guestPatchSchema,
+        response: { 200: guestSchema },
+      },
+    },
+    ({ params, body }) => correctGuest(context, params.id, params.guestId, body)
   );
 };

@@ -45,12 +45,12 @@ function addressees(db: Db, { eventId, audience, channels }: Selection): Fragmen
   const open = db
     .selectFrom("tickets")
     .innerJoin("guests", "guests.id", "tickets.guestId")
-    .select(["email", "telegramChatId as chat", "name", "orderId", "status"])
+    .select(["email", "telegramChatId as chat", "name", "orderId", "uncorrected", "status"])
     .where("tickets.eventId", "=", eventId)
     .where("closedAt", "is", null);
   const byChannel: Record<Channel, Fragment> = {
     email: sql`select email as person, 'email' as channel, email as address, min(name) as name,
-        case when count("orderId") = 0 then 1 else 0 end as metered
+        min(case when "orderId" is null or uncorrected is not null then 1 else 0 end) as metered
       from ${open} as open where email is not null group by email having ${BELONGS[audience]}`,
     telegram: sql`select coalesce(min(email), chat) as person, 'telegram' as channel,
         chat as address, min(name) as name, 0 as metered

@@ -1,6 +1,7 @@
 import {
   idField,
   isMalformed,
+  isTicketCode,
   NAME_LENGTH,
   type Order,
   type OrderBatch,
@@ -15,6 +16,7 @@ import { readStock } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
 import { announceSales } from "../sales/notifications";
 import { insertGuests, type NewGuest } from "../store/guests";
+import { markSellerCodes } from "../store/seller-codes";
 import { insertTickets, type NewTicket } from "../store/tickets";
 import { OrderDesk, type Rejection } from "./order-desk";
 import { orderGuestId } from "./ticket-ids";
@@ -138,6 +140,7 @@ function takeSlice(context: Context, batch: OrderBatch): Promise<OrderResults> {
     await insertMany(db, "orders", rows);
     const guests = await insertGuests(write, newGuests);
     const tickets = await insertTickets(write, newTickets);
+    if (tickets.some(({ code }) => !isTicketCode(code))) await markSellerCodes(write);
     if (batch.deliver) {
       const guestById = new Map(guests.map((guest) => [guest.id, guest]));
       const posts = tickets.flatMap((ticket) => {

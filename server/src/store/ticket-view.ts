@@ -59,6 +59,7 @@ export function toTicket(row: GuestTicket, role: Role): Ticket {
     refundable: row.soldTicketId !== null && !isClosed(status),
     closedAt: row.closedAt,
     closedAfterUse: !!row.closedAfterUse,
+    cancelled: !!row.cancelled,
     admissions,
     exits,
   };

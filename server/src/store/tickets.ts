@@ -74,6 +74,7 @@ export async function insertTickets(
       closedAs: null,
       closedAt: null,
       closedAfterUse: 0,
+      cancelled: 0,
       version: event.version,
       orderId: ticket.orderId ?? null,
       waveId: ticket.waveId ?? null,
@@ -109,15 +110,17 @@ export interface Closing extends Pick<TicketRecord, "id" | "ticketTypeId" | "sta
 export async function closeTickets(
   write: EventWrite,
   tickets: readonly Closing[],
-  to: ClosedStatus
+  how: ClosedStatus | "cancelled"
 ): Promise<void> {
+  if (tickets.length === 0) return;
+  const [to, cancelled] = how === "cancelled" ? (["void", 1] as const) : ([how, 0] as const);
   const closed = { status: to, closedAs: to, closedAt: write.now, refundPending: 0 } as const;
   await updateMany(
     write.db,
     "tickets",
     tickets.map(({ id, status, afterUse = status === "used" }) => ({
       where: { id },
-      set: { ...closed, closedAfterUse: afterUse ? 1 : 0 },
+      set: { ...closed, cancelled, closedAfterUse: afterUse ? 1 : 0 },
     }))
   );
   await republish(

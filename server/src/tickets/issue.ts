@@ -1,7 +1,7 @@
 import { isOver, type Issue, ISSUE_ACTIONS, type Issued } from "@event-organizer/core";
 import type { Context } from "../context";
 import type { GuestRow, TicketRecord } from "../db/tables";
-import { spendMails } from "../delivery/mail-limit";
+import { isPlatformAddress, spendMails } from "../delivery/mail-limit";
 import { queueClosingNotice } from "../delivery/notices";
 import { queueTickets } from "../delivery/outbox";
 import { telegramLink } from "../delivery/telegram-link";
@@ -31,7 +31,7 @@ async function deliver(
   ticket: TicketRecord,
   guest: GuestRow
 ): Promise<void> {
-  const isMetered = !!context.outside.email && !!guest.email && ticket.orderId === null;
+  const isMetered = !!context.outside.email && !!guest.email && !isPlatformAddress(ticket, guest);
   const overLimit = await spendMails(context, write, isMetered ? 1 : 0);
   // Cash has changed hands, so the sale stands without its mail.
   if (overLimit && ticket.source !== "cash") throw overLimit;

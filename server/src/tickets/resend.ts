@@ -1,7 +1,7 @@
 import { type Channel, isClosed } from "@event-organizer/core";
 import type { Context } from "../context";
 import { findPause } from "../delivery/channel-pause";
-import { spendMails } from "../delivery/mail-limit";
+import { isPlatformAddress, spendMails } from "../delivery/mail-limit";
 import { addressOf, OUTBOX_TOPIC, queueTickets, requireChannel } from "../delivery/outbox";
 import { ApiError } from "../errors";
 import { writeEvent } from "../events/write";
@@ -53,7 +53,7 @@ export async function resendTicket(
       .returning("id")
       .executeTakeFirst();
     if (hastened) return;
-    const isMetered = channel === "email" && ticket.orderId === null;
+    const isMetered = channel === "email" && !isPlatformAddress(ticket, guest);
     const overLimit = await spendMails(context, write, Number(isMetered));
     if (overLimit) throw overLimit;
     await queueTickets(context, write, [{ ticket, guest, channel, isMetered }]);

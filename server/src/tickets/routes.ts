@@ -6,6 +6,7 @@ import {
   resendSchema,
 } from "@event-organizer/core";
 import { idParams, noContent, type Routes } from "../http/api";
+import { cancelTicket } from "./cancel";
 import { issueTicket } from "./issue";
 import { refundTicket } from "./refund";
 import { refundWorker } from "./refund-worker";
@@ -41,6 +42,18 @@ export const ticketRoutes: Routes = (api, context) => {
     async ({ userId, params, body }) => ({
       ticket: await refundTicket(context, userId, params.id, body?.confirmUsed ?? false),
     })
+  );
+
+  api.post(
+    "/tickets/:id/cancel",
+    {
+      schema: {
+        summary: "Void an invitation, an imported ticket or a free cash sale",
+        params: idParams,
+        response: { 200: refundedSchema },
+      },
+    },
+    async ({ userId, params }) => ({ ticket: await cancelTicket(context, userId, params.id) })
   );
 
   api.post(
