@@ -22,6 +22,11 @@ export async function refundTicket(ticketId: string, confirmUsed: boolean): Prom
   return (await api().read(refundedSchema, call)).ticket;
 }
 
+export async function cancelTicket(ticketId: string): Promise<Ticket> {
+  const call = { method: "POST", url: `${ticketPath(ticketId)}/cancel`, data: {} };
+  return (await api().read(refundedSchema, call)).ticket;
+}
+
 export function resendTicket(ticketId: string, channel: Channel): Promise<void> {
   return api().send({ method: "POST", url: `${ticketPath(ticketId)}/resend`, data: { channel } });
 }

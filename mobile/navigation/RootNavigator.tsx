@@ -5,10 +5,12 @@ import { useSaleNotifications } from "@/hooks/use-sale-notifications";
 import { AccountScreen } from "@/screens/AccountScreen";
 import { ConflictsScreen } from "@/screens/ConflictsScreen";
 import { DoorsScreen } from "@/screens/DoorsScreen";
+import { EditGuestScreen } from "@/screens/EditGuestScreen";
 import { EventFormScreen } from "@/screens/EventFormScreen";
 import { EventsScreen } from "@/screens/EventsScreen";
 import { GuestDetailScreen } from "@/screens/GuestDetailScreen";
 import { HistoryScreen } from "@/screens/HistoryScreen";
+import { ImportScreen } from "@/screens/ImportScreen";
 import { IssueTicketScreen } from "@/screens/IssueTicketScreen";
 import { LeaveTeamScreen } from "@/screens/LeaveTeamScreen";
 import { SignInScreen } from "@/screens/SignInScreen";
@@ -70,6 +72,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen name="IssueTicket" component={IssueTicketScreen} />
             <Stack.Screen name="GuestDetail" component={GuestDetailScreen} />
+            <Stack.Screen name="EditGuest" component={EditGuestScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Conflicts" component={ConflictsScreen} />
             <Stack.Screen name="Doors" component={DoorsScreen} />

@@ -14,6 +14,8 @@ const TAB_BEHIND: Record<string, keyof TabRoutes> = {
   Doors: "Scan",
   IssueTicket: "Guests",
   GuestDetail: "Guests",
+  EditGuest: "Guests",
+  Import: "Guests",
   Team: "Settings",
 };
 
@@ -53,6 +55,8 @@ export const links: LinkingOptions<Linked> = {
       Team: "events/:eventId/team",
       IssueTicket: "events/:eventId/issue",
       GuestDetail: "events/:eventId/guests/:guestId",
+      EditGuest: "events/:eventId/guests/:guestId/edit",
+      Import: "events/:eventId/import",
       History: "events/:eventId/history",
       Conflicts: "events/:eventId/conflicts",
       Doors: "events/:eventId/doors",

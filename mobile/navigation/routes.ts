@@ -20,6 +20,8 @@ export type StackRoutes = {
   Team: InEvent;
   IssueTicket: InEvent & { guestId?: string; replacesTicketId?: string };
   GuestDetail: InEvent & { guestId: string };
+  EditGuest: InEvent & { guestId: string };
+  Import: InEvent;
   History: InEvent;
   Conflicts: InEvent;
   Doors: InEvent;

@@ -1,11 +1,13 @@
-import { SECOND } from "@event-organizer/core";
+import { may, SECOND } from "@event-organizer/core";
 import type { LocalGuest } from "@event-organizer/door";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import {
   CardList,
   Column,
   EmptyState,
   ErrorState,
+  IconButton,
   LoadingState,
   Notice,
   Screen,
@@ -23,6 +25,7 @@ import { arrivalMark, leadingTickets, ticketLabel } from "@/utils/guest-words";
 function Identity({ guest }: { guest: LocalGuest }): ReactElement {
   const { status } = useEvent();
   const tickets = leadingTickets(guest.tickets);
+  const note = tickets[0]?.guestNote;
   return (
     <Column gap="xs">
       <Text variant="heading" role="heading" selectable>
@@ -33,6 +36,7 @@ function Identity({ guest }: { guest: LocalGuest }): ReactElement {
           {contact}
         </Text>
       ))}
+      {note ? <Notice title="Note" message={note} /> : null}
       {tickets.length > 1 ? <Text variant="label">{arrivalMark(tickets)?.label}</Text> : null}
       {tickets[0] ? <UnusableContact ticket={tickets[0]} /> : null}
       <ListNotice />
@@ -45,6 +49,7 @@ function Identity({ guest }: { guest: LocalGuest }): ReactElement {
 
 export function GuestDetailScreen({ route }: ScreenProps<"GuestDetail">): ReactElement {
   const { eventId, guestId } = route.params;
+  const navigation = useNavigation();
   const scene = useScene(5 * SECOND);
   const {
     data: guest,
@@ -76,8 +81,16 @@ export function GuestDetailScreen({ route }: ScreenProps<"GuestDetail">): ReactE
     );
   }
 
+  const edit =
+    guest && may(scene.event.role, "correctGuest") ? (
+      <IconButton
+        icon="create-outline"
+        label="Edit guest"
+        onPress={() => navigation.navigate("EditGuest", { eventId, guestId })}
+      />
+    ) : null;
   return (
-    <Screen title="Guest" subtitle={scene.event.title} scroll={false}>
+    <Screen title="Guest" subtitle={scene.event.title} scroll={false} actions={edit}>
       {body()}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type GuestFilter, LIMITS } from "@event-organizer/core";
+import { type GuestFilter, LIMITS, may } from "@event-organizer/core";
 import type { LocalGuest } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
@@ -16,6 +16,7 @@ import {
   Row,
 } from "@/components/common";
 import { GuestRow } from "@/components/guests/GuestRow";
+import { HowTicketsGetIn } from "@/components/guests/HowTicketsGetIn";
 import { ListNotice } from "@/components/guests/ListNotice";
 import { NearHeading } from "@/components/guests/NearHeading";
 import { useEvent, useOpenEvent } from "@/hooks/use-event";
@@ -53,17 +54,13 @@ function NoGuests({ isNarrowed }: { isNarrowed: boolean }): ReactElement {
       message="Try fewer letters, or another filter."
     />
   ) : (
-    <EmptyState
-      icon="people-outline"
-      title="No guests yet"
-      message="They appear here as tickets are sold or issued."
-    />
+    <HowTicketsGetIn />
   );
 }
 
 export function GuestsScreen(): ReactElement {
   const styles = useStyles();
-  const { id: eventId } = useEvent();
+  const { id: eventId, role } = useEvent();
   const navigation = useNavigation();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<GuestFilter>("all");
@@ -114,6 +111,13 @@ export function GuestsScreen(): ReactElement {
               }
               style={styles.search}
             />
+            {may(role, "importGuests") ? (
+              <IconButton
+                icon="cloud-upload-outline"
+                label="Import guests"
+                onPress={() => navigation.navigate("Import", { eventId })}
+              />
+            ) : null}
             <IconButton
               icon="add"
               label="Issue ticket"

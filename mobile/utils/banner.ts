@@ -68,7 +68,8 @@ function detailOf(scene: Scene, result: ScanResult, ticket: Ticket): string {
   if (result === "wrongDay") return goodDays(scene, ticket);
   if (result === "wrongDoor") return "This door does not take that ticket type";
   if (result === "cancelled") return "Its tickets no longer admit";
-  return ticket.status === "void" ? "Replaced by a newer ticket" : "This ticket no longer admits";
+  const isReplaced = ticket.status === "void" && !ticket.cancelled;
+  return isReplaced ? "Replaced by a newer ticket" : "This ticket no longer admits";
 }
 
 function noVerdict(word: string, detail: string): Banner {

@@ -22,9 +22,8 @@ export const RESULT_WORDS: Record<ScanResult, { word: string; tone: Tone }> = {
 
 /** A void ticket settles as `refunded`, though no money went back. */
 export function resultWord(result: ScanResult, ticket: Ticket | null): string {
-  return result === "refunded" && ticket?.status === "void"
-    ? "Replaced"
-    : RESULT_WORDS[result].word;
+  if (result !== "refunded" || ticket?.status !== "void") return RESULT_WORDS[result].word;
+  return ticket.cancelled ? "Cancelled" : "Replaced";
 }
 
 export function typeName(event: Event, ticket: Pick<Ticket, "ticketTypeId">): string {

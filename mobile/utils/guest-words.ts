@@ -19,12 +19,16 @@ interface Mark {
   tone: Tone;
 }
 
-export const STATUS_MARKS: Record<TicketStatus, Mark> = {
+const STATUS_MARKS: Record<TicketStatus, Mark> = {
   valid: { label: "Not checked in", tone: "muted" },
   used: { label: "Checked in", tone: "success" },
   refunded: { label: "Refunded", tone: "danger" },
   void: { label: "Replaced", tone: "muted" },
 };
+
+export function statusMark({ status, cancelled }: Ticket): Mark {
+  return cancelled ? { label: "Cancelled", tone: "danger" } : STATUS_MARKS[status];
+}
 
 export const SOURCE_NAMES: Record<TicketSource, string> = {
   online: "Bought online",
@@ -46,7 +50,7 @@ export function amountWords(tickets: readonly Ticket[]): string {
   const [first] = tickets;
   if (!first) return "";
   if (first.amountPaidMinor === null) {
-    if (isClosed(first.status)) return STATUS_MARKS[first.status].label;
+    if (isClosed(first.status)) return statusMark(first).label;
     return tickets.some(({ paid }) => paid) ? "Paid" : "Free";
   }
   const total = tickets.reduce((sum, ticket) => sum + (ticket.amountPaidMinor ?? 0), 0);
@@ -90,8 +94,7 @@ export function distinction({ email, phone, tickets }: LocalGuest): string {
 export function arrivalMark(tickets: readonly Ticket[]): Mark | null {
   const [first] = tickets;
   if (!first) return null;
-  if (isClosed(first.status))
-    return first.amountPaidMinor === null ? null : STATUS_MARKS[first.status];
+  if (isClosed(first.status)) return first.amountPaidMinor === null ? null : statusMark(first);
   const arrived = tickets.filter(({ status }) => status === "used").length;
   const tone = arrived > 0 ? "success" : "muted";
   if (tickets.length > 1) return { label: `${arrived} of ${tickets.length} in`, tone };

@@ -9,7 +9,7 @@ import { signalBanner } from "@/services/feedback";
 import { getDoor } from "@/stores/door";
 import { type Banner, bannerFor } from "@/utils/banner";
 import { type Scene, typeName } from "@/utils/door-words";
-import { amountWords, SOURCE_NAMES, STATUS_MARKS } from "@/utils/guest-words";
+import { amountWords, SOURCE_NAMES, statusMark } from "@/utils/guest-words";
 import { joinParts } from "@/utils/words";
 
 interface TicketCardProps {
@@ -38,7 +38,7 @@ export function TicketCard({ scene, ticket, label }: TicketCardProps): ReactElem
           {joinParts(amountWords([ticket]), typeName(event, ticket))}
         </Text>
         <Row wrap>
-          <Badge {...STATUS_MARKS[ticket.status]} testID="ticket-status" />
+          <Badge {...statusMark(ticket)} testID="ticket-status" />
           <Text variant="caption" tone="muted">
             {joinParts(SOURCE_NAMES[ticket.source], label)}
           </Text>

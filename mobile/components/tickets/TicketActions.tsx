@@ -1,11 +1,13 @@
-import { type Event, isClosed, may, type Ticket } from "@event-organizer/core";
+import { type Event, isCancellable, isClosed, may, type Ticket } from "@event-organizer/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Button, Notice, Row, Text } from "@/components/common";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { QrButton } from "./QrButton";
 import { ResendButton } from "./ResendButton";
 import { styles } from "./TicketActions.styles";
 import { TicketRecord } from "./TicketRecord";
+import { useCancel } from "./use-cancel";
 import { recordOf, useGuestRecord } from "./use-guest-record";
 import { useRefund } from "./use-refund";
 
@@ -17,6 +19,7 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
   const guest = useGuestRecord(ticket);
   const reload = (): void => void guest.refetch();
   const refund = useRefund(ticket, guest);
+  const cancel = useCancel(ticket);
 
   const record = recordOf(guest.data, ticket);
   const isOpen = !isClosed(ticket.status);
@@ -24,6 +27,7 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
   const canResend = isOpen && may(event.role, "resend");
   const canExchange = ticket.status === "valid" && may(event.role, "exchange");
   const canRefund = isOpen && ticket.refundable && may(event.role, "refund");
+  const canCancel = isCancellable(ticket) && may(event.role, "cancelTicket");
   const look = { weight: "outlined", size: "small", style: styles.button } as const;
 
   return (
@@ -53,6 +57,7 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
                 style={styles.button}
               />
             ) : null}
+            {canResend ? <QrButton {...look} ticket={ticket} /> : null}
             {canExchange ? (
               <Button
                 {...look}
@@ -77,10 +82,20 @@ export function TicketActions({ event, ticket }: { event: Event; ticket: Ticket 
                 onPress={refund.run}
               />
             ) : null}
+            {canCancel ? (
+              <Button
+                {...look}
+                label="Cancel ticket"
+                tone="danger"
+                disabled={!isOnline}
+                busy={cancel.isBusy}
+                onPress={cancel.run}
+              />
+            ) : null}
           </Row>
           {isOnline ? null : (
             <Text variant="caption" tone="muted">
-              These need a connection.
+              Sending or changing a ticket needs a connection.
             </Text>
           )}
         </>
