@@ -62,8 +62,8 @@ function Messages({ kept }: { kept: Draft | null }): ReactElement {
   return (
     <Page scrollRef={scrollRef}>
       <OfflineNotice message="Sending needs a connection. Your text stays here." />
-      <PausedChannels paused={paused} />
       <Choice label="Messages" options={VIEWS} value={view} onChange={setView} />
+      <PausedChannels paused={paused} />
       {view === "write" ? <ComposeForm composer={composer} available={channels} /> : null}
       {view === "sent" && messages.length === 0 ? (
         <EmptyState

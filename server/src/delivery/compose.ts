@@ -30,6 +30,7 @@ async function readLetterhead(db: Db, eventId: string): Promise<Letterhead> {
     .innerJoin("users", "users.id", "events.ownerId")
     .select(["title", "displayName", "email", "emailVerified"])
     .where("events.id", "=", eventId)
+    .where("events.deletedAt", "is", null)
     .executeTakeFirst();
   const { title, displayName, email, emailVerified } = found ?? withdraw("The event was deleted");
   const takesReplies = emailVerified && email && !HIDDEN_ADDRESS.test(email);

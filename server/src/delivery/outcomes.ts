@@ -107,7 +107,7 @@ export async function recordOutcomes(
     if ((await lockMessage(db, id))?.stoppedAt) stopped.add(id);
   }
   for (const outcome of outcomes) {
-    const { eventId, messageId, person, metered } = outcome.delivery;
+    const { id, eventId, messageId, notice, person, metered } = outcome.delivery;
     const changes = await changesAfter(context, outcome, stopped.has(messageId));
     const recorded = await updateClaimed(db, outcome.delivery)
       .set({ ...changes, claim: null })
@@ -116,5 +116,7 @@ export async function recordOutcomes(
     if (!recorded || recorded.status === "queued") continue;
     if (messageId && person) await countIfFinished(db, messageId, person);
     if (recorded.status === "failed") await returnMails(context, eventId, metered);
+    // No screen shows it, and the invitee's address must not outlast their account.
+    if (notice === "invitation") await db.deleteFrom("deliveries").where("id", "=", id).execute();
   }
 }

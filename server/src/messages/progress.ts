@@ -1,3 +1,4 @@
+import { type RawBuilder, sql, type SqlBool } from "kysely";
 import { isAmong } from "../db/bulk";
 import type { DeliveryRow, MessageRow } from "../db/delivery-tables";
 import type { Db } from "../db/tables";
@@ -23,13 +24,20 @@ export async function isStopped(db: Db, id: string): Promise<boolean> {
   return message?.stoppedAt !== null;
 }
 
+/** `people` are in order. Without their range, PostgreSQL may read all of a message's rows. */
+export function isOneOf(people: readonly string[]): RawBuilder<SqlBool> {
+  const [first = "", last = ""] = [people[0], people.at(-1)];
+  return sql`(${isAmong("person", people)} and person between ${first} and ${last})`;
+}
+
 /** A person counts when all their deliveries are over, and as failed if one of them failed. */
 async function tally(db: Db, id: string, people: string[]): Promise<Record<Counter, number>> {
   const deliveries = await db
     .selectFrom("deliveries")
     .select(["person", "status"])
     .where("messageId", "=", id)
-    .where(isAmong("person", people))
+    .where("status", "in", ["queued", "failed"])
+    .where(isOneOf(people))
     .execute();
   const having = (wanted: DeliveryRow["status"]): Set<string | null> =>
     new Set(deliveries.filter(({ status }) => status === wanted).map(({ person }) => person));

@@ -9,7 +9,7 @@ import { returnMails, spendMails } from "../delivery/mail-limit";
 import { OUTBOX_TOPIC, PRIORITY, requireChannel } from "../delivery/outbox";
 import { type EventWrite, writeEvent } from "../events/write";
 import { formerAddresses } from "./audience";
-import { lockMessage, recount } from "./progress";
+import { isOneOf, lockMessage, recount } from "./progress";
 import { readMessage, toMessage } from "./view";
 
 const NO_TICKET = "No longer has a ticket";
@@ -21,7 +21,7 @@ function updateThose(db: Db, messageId: string, status: Status, people: string[]
     .updateTable("deliveries")
     .where("messageId", "=", messageId)
     .where("status", "=", status)
-    .where(isAmong("person", people));
+    .where(isOneOf(people));
 }
 
 function countMetered(rows: readonly Pick<DeliveryRow, "metered">[]): number {

@@ -1,4 +1,4 @@
-import { formatMoney, may, ROLES, SECOND } from "@event-organizer/core";
+import { formatMoney, SECOND } from "@event-organizer/core";
 import type { Context } from "../context";
 import { isAmong } from "../db/bulk";
 import type { Db } from "../db/tables";
@@ -6,6 +6,7 @@ import { oneLine } from "../delivery/letters";
 import { pause } from "../delivery/pause";
 import { SendFailure } from "../outside/send-failure";
 import type { TelegramBot } from "../outside/telegram";
+import { NOTIFIED_ROLES } from "../sales/notifications";
 import { unlinkUser } from "./link";
 
 /** A chat hears of a sale at once, and of those within the next half minute together. */
@@ -41,11 +42,7 @@ async function readNews(reader: Db, head: number, resting: string[]): Promise<Ma
     .where("chatId", "is not", null)
     .where((eb) => eb.not(isAmong("saleAlerts.userId", resting)))
     .where("memberships.status", "=", "active")
-    .where(
-      "role",
-      "in",
-      ROLES.filter((role) => may(role, "seeFigures"))
-    )
+    .where("role", "in", NOTIFIED_ROLES)
     .whereRef("notifications.position", ">", "saleAlerts.position")
     .where("notifications.position", "<=", head)
     .groupBy(["saleAlerts.userId", "events.id"])

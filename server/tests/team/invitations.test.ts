@@ -15,6 +15,8 @@ test("an invitation is mailed with the app's address, where mail is set up and w
   expect(subject).toBe("Join the team of Club night");
   for (const part of ["Door staff", email, env.PUBLIC_URL]) expect(text).toContain(part);
   expect(html).toContain(`href="${env.PUBLIC_URL}"`);
+  const kept = office.server.context.db.selectFrom("deliveries").select("address");
+  await expect.poll(() => kept.execute()).toEqual([]);
 
   expect(await invite(office, "next@example.com")).toMatchObject({ mailed: false });
   expect(await invite(await openBoxOffice({ bare: true }))).toMatchObject({ mailed: false });

@@ -18,6 +18,7 @@ const extendOutbox: Migrate = async ({ schema }, { text }) => {
     .column("channel")
     .where(sql.ref("priority"), "=", 2)
     .execute();
+  await schema.dropIndex("deliveriesByPerson").execute();
   await schema
     .createIndex("deliveriesByStatus")
     .on("deliveries")
