@@ -2,11 +2,16 @@ import type { Sql, SqlValue } from "@event-organizer/door";
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import { Platform } from "react-native";
 
+/**
+ * A browser has no shared memory for a write-ahead log; with this lock SQLite needs none. There a
+ * write costs about the same whatever its size, so a new database gets large pages.
+ */
+const BROWSER_PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768;";
+
 /** Statements stay prepared: on the web each call is a round trip to a worker. */
 export async function openDatabase(): Promise<Sql> {
   const database = await openDatabaseAsync("door.db");
-  // A browser has no shared memory for a write-ahead log. With this lock SQLite needs none.
-  if (Platform.OS === "web") await database.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+  if (Platform.OS === "web") await database.execAsync(BROWSER_PRAGMAS);
   // A plain fsync there leaves a commit in the drive's cache, where a dying battery loses it.
   if (Platform.OS === "ios") await database.execAsync("PRAGMA fullfsync = ON");
 
