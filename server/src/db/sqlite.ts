@@ -62,10 +62,20 @@ function keepStatements(database: Database.Database): void {
   });
 }
 
+function openFile(file: string): Database.Database {
+  try {
+    return new Database(file, { timeout: LOCK_WAIT_MS });
+  } catch (cause) {
+    throw new Error(`Cannot open ${file}. The server's user must be able to read and write it`, {
+      cause,
+    });
+  }
+}
+
 export function sqliteDialect(file: string): Dialect {
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const unlock = file === IN_MEMORY ? () => {} : lockDatabase(file);
-  const database = new Database(file, { timeout: LOCK_WAIT_MS });
+  const database = openFile(file);
   database.pragma("journal_mode = WAL");
   // Under WAL the default lets a power cut take back a commit, and with it an acknowledged scan.
   database.pragma("synchronous = FULL");
