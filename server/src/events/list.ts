@@ -1,5 +1,5 @@
 import type { Event } from "@event-organizer/core";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { isAmong } from "../db/bulk";
 import type { Db } from "../db/tables";
 import { readStocks, toEvent } from "./view";
@@ -7,26 +7,27 @@ import { readStocks, toEvent } from "./view";
 /** Roughly, of days, ticket types and waves as JSON. An ordinary event has one or two thousand. */
 const DETAIL_BYTES = { event: 64_000, list: 3_000_000, type: 400, wave: 200 };
 
+/** By subqueries, since grouping a join would copy each event's days for each of its types. */
 function summarize(db: Db, userId: string) {
-  const waves = sql`(select count(*) from waves where waves."eventId" = events.id)`;
-  const total = (column: string) => sql<number>`coalesce(sum(${sql.ref(column)}), 0)`;
+  const overTypes = (value: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`(select coalesce(sum(${value}), 0) from "ticketTypes" where "eventId" = events.id)`;
+  const typeBytes = overTypes(sql`octet_length("validDates") + ${sql.lit(DETAIL_BYTES.type)}`);
+  const waveBytes = sql`(select count(*) * ${sql.lit(DETAIL_BYTES.wave)}
+    from waves where "eventId" = events.id)`;
   return db
     .selectFrom("memberships")
     .innerJoin("events", "events.id", "memberships.eventId")
-    .leftJoin("ticketTypes", "ticketTypes.eventId", "events.id")
     .select([
       "events.id",
       "memberships.role",
       "memberships.id as membershipId",
-      total("sold").as("sold"),
-      total("arrived").as("arrived"),
-      total("capacity").as("capacity"),
-      sql<number>`octet_length(days) + ${waves} * ${sql.lit(DETAIL_BYTES.wave)}
-        + sum(octet_length("validDates") + ${sql.lit(DETAIL_BYTES.type)})`.as("detailBytes"),
+      overTypes(sql`sold`).as("sold"),
+      overTypes(sql`arrived`).as("arrived"),
+      overTypes(sql`capacity`).as("capacity"),
+      sql<number>`octet_length(days) + ${typeBytes} + ${waveBytes}`.as("detailBytes"),
     ])
     .where("memberships.userId", "=", userId)
     .where("memberships.status", "=", "active")
-    .groupBy(["events.id", "memberships.id"])
     .orderBy(sql`role <> 'owner'`)
     .orderBy("detailBytes")
     .execute();
