@@ -20,6 +20,8 @@ import { decodeOpaque, encodeOpaque } from "../http/opaque";
 import { SORT_KEY_LENGTH, toGuest } from "../store/guests";
 import { selectTickets, toTicket } from "../store/ticket-view";
 
+const PAGE_TICKETS = 4000;
+
 const afterSchema = z.tuple([z.string().refine((sortKey) => !sortKey.includes("\0")), idField]);
 
 type Condition = RawBuilder<SqlBool>;
@@ -85,6 +87,20 @@ export async function ticketsByGuest(
   return byGuest;
 }
 
+/** How many of the guests fit into a page with all their tickets. The first always does. */
+async function countFitting(db: Db, guestIds: string[]): Promise<number> {
+  const counts = await db
+    .selectFrom("tickets")
+    .select(({ fn }) => ["guestId", fn.countAll<number>().as("count")])
+    .where(isAmong("guestId", guestIds))
+    .groupBy("guestId")
+    .execute();
+  const byGuest = new Map(counts.map(({ guestId, count }) => [guestId, count]));
+  let tickets = 0;
+  const firstPast = guestIds.findIndex((id) => (tickets += byGuest.get(id) ?? 0) > PAGE_TICKETS);
+  return firstPast === -1 ? guestIds.length : Math.max(1, firstPast);
+}
+
 export async function searchGuests(
   db: Db,
   eventId: string,
@@ -102,7 +118,11 @@ export async function searchGuests(
     .orderBy("id")
     .limit(limit + 1)
     .execute();
-  const last = rows.splice(limit).length > 0 ? rows.at(-1) : undefined;
+  const fitting = await countFitting(
+    db,
+    rows.slice(0, limit).map(({ id }) => id)
+  );
+  const last = rows.splice(fitting).length > 0 ? rows.at(-1) : undefined;
   const tickets = await ticketsByGuest(
     db,
     rows.map(({ id }) => id),

@@ -4,6 +4,7 @@ import { afterAll, expect, test, vi } from "vitest";
 import { listEventTables } from "../../src/db/event-tables";
 import { addMember, buyTickets, CLUB, createEvent, FEST } from "../support/builders";
 import { bodyOf, type Caller, outcomeOf } from "../support/caller";
+import { POSTGRES_URL } from "../support/database";
 import { doorOf } from "../support/door";
 import { startServer } from "../support/server";
 
@@ -97,4 +98,14 @@ test("a deleted event is gone at once, and its rows follow, also across a restar
   expect((await doorOf(owner, kept).read()).tickets).toHaveLength(3);
   await bodyOf(owner.delete(`/events/${event.id}`));
   await expect.poll(rowsLeft).toBe(0);
+});
+
+test.skipIf(POSTGRES_URL)("a slice of a deletion finds its rows by an index", async () => {
+  const { db } = server.context;
+  const unindexed = [];
+  for (const name of await listEventTables(db)) {
+    const plan = sql`explain query plan select * from ${sql.table(name)} where "eventId" = ''`;
+    if (!JSON.stringify((await plan.execute(db)).rows).includes("SEARCH")) unindexed.push(name);
+  }
+  expect(unindexed).toEqual([]);
 });

@@ -118,3 +118,22 @@ test("a search reaches past the part of a long name that sorts it", async () => 
   await buyTickets(server, event, [{ name, email: "tail@example.com" }]);
   expect(await names(event, { q: "zed tail sss" })).toEqual([name]);
 });
+
+test("a page ends early rather than hold more than 4,000 tickets", async () => {
+  const event = await createEvent(owner);
+  const ticket = { ticketTypeId: event.ticketTypes[0]!.id, amountPaidMinor: 0, currency: "EUR" };
+  const orders = [..."ABCDE"].map((name) => ({
+    id: name,
+    paymentRef: name,
+    guest: { name },
+    tickets: Array(1000).fill(ticket),
+  }));
+  const batch = { eventId: event.id, deliver: false, orders };
+  await bodyOf(server.platform.post("/platform/orders", batch));
+  const first = await page(event, {});
+  expect(first.guests.map(({ tickets }) => tickets.length)).toEqual([1000, 1000, 1000, 1000]);
+  expect(await page(event, { after: first.next! })).toMatchObject({
+    guests: [{ name: "E" }],
+    next: null,
+  });
+});
