@@ -39,6 +39,45 @@ test("the tabs follow a change of role", async ({ server, owner, newPhone }) => 
   await expect(phone.page.getByRole("tab")).toHaveText([/Guests/, /Scan/]);
 });
 
+test.describe("on a server with named organizers", () => {
+  test.use({ serverOptions: { env: { ORGANIZERS: "owner@example.com" } } });
+
+  test("door staff see why they cannot create, open a huge event, and leave its team", async ({
+    server,
+    owner,
+    newPhone,
+  }) => {
+    const waves = Array(20).fill({ priceMinor: 0, currency: "EUR" });
+    const ticketTypes = Array(100).fill({ name: "Entry", capacity: 5, waves });
+    const event = await createEvent(owner, { ...underWay(), ticketTypes });
+    const [ticket] = await buyTickets(server, event, 1);
+    const phone = await newPhone({ as: await addMember(server, owner, event, "door") });
+    const { page, button } = phone;
+    const reason = page.getByText("Only this server's organizers can create events");
+    await page.goto("/");
+    await expect(page.getByTestId("event-row")).toContainText("1/500 sold");
+    await expect(reason).toBeVisible();
+    await expect(button("New event")).toBeHidden();
+
+    await page.getByTestId("event-row").click();
+    await expect(phone.verdict).toContainText("Ready to scan");
+    await phone.typeCode(ticket!.code);
+    await expect(phone.verdict).toContainText("Valid");
+
+    await page.goto("/");
+    await button("Account").click();
+    await button(/Leave a team/).click();
+    await button("Leave").click();
+    await button("Leave team").click();
+    await expect(page.getByText("No events are shared with you")).toBeVisible();
+    expect((await owner.get(`/events/${event.id}/memberships`)).body.memberships).toHaveLength(1);
+    await page.goto("/");
+    await expect(page.getByText("No events yet")).toBeVisible();
+    await expect(reason).toBeVisible();
+    await expect(button("Create")).toBeHidden();
+  });
+});
+
 test("a link to an event that is not the user's leads to the list", async ({ owner, newPhone }) => {
   const phone = await newPhone({ as: owner });
   await phone.page.goto("/events/elsewhere/history");
