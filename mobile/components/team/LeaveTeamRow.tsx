@@ -11,7 +11,7 @@ export function LeaveTeamRow(): ReactElement | null {
   return (
     <Card rows>
       <ListRow
-        icon="exit-outline"
+        icon="people-outline"
         title="Leave a team"
         detail="Events that others have shared with you"
         onPress={() => navigation.navigate("LeaveTeam")}
