@@ -19,6 +19,8 @@ export const LIMITS = {
   eventDays: 366,
   ticketTypes: 100,
   waves: 20,
+  /** In one cash sale at the door. */
+  walkUpTickets: 20,
   /** Fits a 32-bit column. */
   quantity: 10_000_000,
   /** Leaves room for sums, which are exact up to 9 × 10¹⁵. */

@@ -1,6 +1,11 @@
 import type { Entry } from "./entry";
 import { may, type Role } from "./roles";
-import type { Ticket, TicketRow, TicketSource } from "./schemas/tickets";
+import {
+  saleConflictSchema,
+  type Ticket,
+  type TicketRow,
+  type TicketSource,
+} from "./schemas/tickets";
 import { type ClosedStatus, isClosed, settleTicket } from "./settle";
 
 const FLAGS = {
@@ -35,7 +40,8 @@ export function packTicket(ticket: Ticket): TicketRow {
     ticket.amountPaidMinor,
     ticket.paymentRef,
   ];
-  if (ticket.guestNote !== null) row.push(ticket.guestNote);
+  if (ticket.saleConflict) row.push(ticket.guestNote, ticket.saleConflict);
+  else if (ticket.guestNote !== null) row.push(ticket.guestNote);
   return row;
 }
 
@@ -68,6 +74,7 @@ export function unpackTicket(row: TicketRow, eventId: string, entries: readonly 
     refundable: (flags & FLAGS.refundable) !== 0,
     closedAfterUse: (flags & FLAGS.closedAfterUse) !== 0,
     cancelled: (flags & FLAGS.cancelled) !== 0,
+    saleConflict: row[17] ? (saleConflictSchema.safeParse(row[17]).data ?? null) : null,
     closedAt: row[12],
     replacesTicketId: row[13],
     status: state.status,

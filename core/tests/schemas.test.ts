@@ -98,6 +98,7 @@ test("the compact row loses nothing", () => {
     closedAfterUse: true,
     cancelled: true,
     guestNote: "Plus one",
+    saleConflict: { sellerId: "seller", kinds: ["soldPastCapacity"] },
     ...settleTicket("refunded", entries),
   };
   expect(unpackTicket(ticketRowSchema.parse(packTicket(ticket)), "event", entries)).toEqual(ticket);

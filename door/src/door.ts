@@ -2,6 +2,7 @@ import { describeIssues, deviceNameField } from "@event-organizer/core";
 import { changeUser } from "./actions/change-user";
 import { rememberTicket } from "./actions/remember-ticket";
 import { scan } from "./actions/scan";
+import { sell } from "./actions/sell";
 import { undo } from "./actions/undo";
 import type { Engine } from "./engine";
 import type { DoorPorts, Sql } from "./ports";
@@ -19,6 +20,7 @@ import { markConflictsSeen, readConflicts } from "./views/conflicts";
 import { readGuests, searchGuests } from "./views/guests";
 import { markRejectedUndosSeen, readHistory, readRejectedUndos } from "./views/history";
 import { StateView } from "./views/state";
+import { readOffers, readPhoneCash } from "./views/till";
 
 export async function openDoor(ports: DoorPorts): Promise<Door> {
   const database = await Database.open(ports.sql);
@@ -134,6 +136,18 @@ export async function openDoor(ports: DoorPorts): Promise<Door> {
       sync.queued();
       await publish("records");
     },
+
+    async sell(eventId, order) {
+      const outcome = await sell(engine, sync.apiInReach(), eventId, order);
+      sync.queued();
+      await publish("records");
+      return outcome;
+    },
+    async offers(eventId) {
+      const event = engine.events.get(eventId);
+      return event ? read((sql) => readOffers(engine, sql, event)) : [];
+    },
+    phoneCash: (eventId) => read((sql) => readPhoneCash(engine, sql, eventId)),
 
     ticket: (eventId, input) => read((sql) => ticketByCode(engine, sql, eventId, input)),
     searchGuests: (eventId, search) => read((sql) => searchGuests(engine, sql, eventId, search)),

@@ -1,4 +1,12 @@
-import type { Event, FeedPage, FeedQuery, Receipt, Upload } from "@event-organizer/core";
+import type {
+  Event,
+  FeedPage,
+  FeedQuery,
+  Issue,
+  Issued,
+  Receipt,
+  Upload,
+} from "@event-organizer/core";
 
 export type SqlValue = string | number | null;
 
@@ -20,6 +28,7 @@ export interface DoorApi {
   listEvents(signal: AbortSignal): Promise<Event[]>;
   readFeed(eventId: string, request: PageRequest, signal: AbortSignal): Promise<FeedPage>;
   sendScans(eventId: string, upload: Upload, signal: AbortSignal): Promise<Receipt>;
+  issueTicket(issue: Issue, signal: AbortSignal): Promise<Issued>;
 }
 
 export interface Clock {
@@ -45,7 +54,7 @@ export const systemClock: Clock = {
 export interface DoorPorts {
   sql: Sql;
   clock: Clock;
-  /** Unique across phones, and at most 64 characters. */
+  /** Unguessable, since ticket codes are made from it, and at most 64 characters. */
   newId(): string;
   /** Something of this phone that no backup carries to another. */
   installId?: string | null;

@@ -7,11 +7,13 @@ import type {
   GuestFilter,
   Passage,
   Rejection,
+  SaleConflictKind,
   ScanResult,
   Team,
   Ticket,
 } from "@event-organizer/core";
 import type { DoorApi } from "./ports";
+import type { CashOrder, Offer, PhoneCash, SaleOutcome } from "./till-types";
 
 // Every `Ticket` here is settled with all the entries that this phone holds, sent or not.
 
@@ -64,13 +66,14 @@ export interface RejectedUndo {
 
 export interface TicketConflicts {
   ticket: Ticket;
+  /** Of its passages. Those of its sale are the ticket's `saleConflict`. */
   conflicts: Conflict[];
   isNew: boolean;
 }
 
 export interface ConflictPage {
   /** Only tickets that have a conflict of this kind. */
-  kind?: ConflictKind;
+  kind?: ConflictKind | SaleConflictKind;
   offset?: number;
   limit?: number;
 }
@@ -103,8 +106,10 @@ export interface Queue {
   eventId: string;
   /** Null once the user has changed, unless the event is the new user's too. */
   title: string | null;
-  /** Entries that the server has not confirmed. */
+  /** Entries and cash sales that the server has not confirmed. */
   pending: number;
+  /** Those of them that are sales. */
+  pendingSales: number;
   /** Those of them that are another person's undos, made before the phone had that person's key. */
   awaitingAuthor: number;
   /** Why the server refuses the whole queue. It is kept and tried again. */
@@ -207,6 +212,12 @@ export interface Door {
   recheck(eventId: string, input: string): Promise<"absent" | "arrived" | "unanswered">;
   /** Throws an error fit to show when the role or the time does not allow it. */
   undo(ticket: Pick<Ticket, "eventId" | "code">, passage: Pick<Passage, "id">): Promise<void>;
+
+  /** Never throws, and waits at most 3 s for a silent server. To admit the guests, `scan` them. */
+  sell(eventId: string, order: CashOrder): Promise<SaleOutcome>;
+  /** The ticket types that the user may sell for cash. */
+  offers(eventId: string): Promise<Offer[]>;
+  phoneCash(eventId: string): Promise<PhoneCash>;
 
   /** A lookup that records nothing. */
   ticket(eventId: string, input: string): Promise<Ticket | null>;

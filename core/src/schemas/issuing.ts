@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ownCodeField } from "./door-sales";
 import { amountField, idField } from "./fields";
 import { guestInputSchema, guestSchema } from "./guests";
 import { channelSchema } from "./messages";
@@ -13,7 +14,9 @@ export const issueSchema = z
     eventId: idField,
     ticketTypeId: idField,
     mode: issueModeSchema,
-    /** An exchange keeps its guest by default. */
+    /** For a cash sale, the code that the phone made. */
+    code: ownCodeField.nullish(),
+    /** A cash sale needs none, and an exchange keeps its guest by default. */
     guest: guestInputSchema.nullish(),
     replacesTicketId: idField.nullish(),
     /** Without it, the exact price. */
@@ -22,7 +25,7 @@ export const issueSchema = z
     /** The price that the screen showed. */
     expectedPriceMinor: amountField.nullish(),
   })
-  .refine(({ mode, guest }) => mode === "exchange" || guest, {
+  .refine(({ mode, guest }) => mode !== "invitation" || guest, {
     path: ["guest"],
     error: "Enter the guest's name",
   })

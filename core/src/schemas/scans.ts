@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { batchOf } from "./batch";
+import { doorSaleSchema } from "./door-sales";
 import { doorNameField, type SignedEntry, signedEntrySchema } from "./entries";
 import { idField, instantField, optionalText } from "./fields";
 import { directionSchema, scanResultSchema } from "./tickets";
@@ -30,6 +31,8 @@ function optionalBatchOf<T extends z.ZodType>(item: T, idKey: string) {
 export const uploadSchema = z.object({
   deviceId: idField,
   deviceName: deviceNameField,
+  /** Applied before the scans. */
+  sales: optionalBatchOf(doorSaleSchema, "id"),
   scans: batchOf(uploadedScanSchema, "id"),
   /** Applied after this batch's scans. */
   undos: optionalBatchOf(uploadedUndoSchema, "scanId"),
@@ -42,7 +45,8 @@ export const uploadSchema = z.object({
 });
 export type ParsedUpload = z.output<typeof uploadSchema>;
 
-export type Upload = Omit<z.input<typeof uploadSchema>, "scans" | "undos" | "entries"> & {
+export type Upload = Omit<z.input<typeof uploadSchema>, "sales" | "scans" | "undos" | "entries"> & {
+  sales?: z.input<typeof doorSaleSchema>[];
   scans: UploadedScan[];
   undos?: UploadedUndo[];
   entries?: SignedEntry[];
@@ -63,6 +67,13 @@ export type Rejection = z.infer<typeof rejectionSchema>;
 const idSchema = z.string().nullable();
 
 export const receiptSchema = z.object({
+  sales: z.array(
+    z.object({
+      id: idSchema,
+      ticketId: idSchema,
+      rejected: z.literal("invalid").nullable().catch("invalid"),
+    })
+  ),
   scans: z.array(
     z.object({
       id: idSchema,

@@ -39,6 +39,22 @@ export const passageSchema = z.object({
 });
 export type Passage = z.infer<typeof passageSchema>;
 
+export const saleConflictKindSchema = z.enum([
+  "soldPastCapacity",
+  "soldAtAnotherPrice",
+  "soldWithoutPermission",
+  "sellerUnverified",
+]);
+export type SaleConflictKind = z.infer<typeof saleConflictKindSchema>;
+
+/** What was wrong with a cash sale that the server could only record. */
+export const saleConflictSchema = z.object({
+  /** With `sellerUnverified` its signature did not hold, and this is who sent it. */
+  sellerId: z.string(),
+  kinds: z.array(saleConflictKindSchema),
+});
+export type SaleConflict = z.infer<typeof saleConflictSchema>;
+
 export const ticketSchema = z.object({
   id: z.string(),
   eventId: z.string(),
@@ -66,6 +82,8 @@ export const ticketSchema = z.object({
   closedAfterUse: z.boolean(),
   /** Void, and not by an exchange. */
   cancelled: z.boolean(),
+  /** Closing the ticket settles it. */
+  saleConflict: saleConflictSchema.nullable(),
   /** Both oldest first, with those that were undone. */
   admissions: z.array(passageSchema),
   exits: z.array(passageSchema),
@@ -99,6 +117,7 @@ export const ticketRowSchema = z
     field.amountPaidMinor,
     field.paymentRef,
     field.guestNote.optional(),
+    z.unknown().optional().describe("saleConflict"),
   ])
   .rest(z.unknown());
 export type TicketRow = z.infer<typeof ticketRowSchema>;

@@ -15,7 +15,9 @@ export async function changeUser(engine: Engine, userId: string | null): Promise
       DELETE FROM counters;
       DELETE FROM provisional_tickets;
       DELETE FROM entries WHERE origin = 'heard';
-      DELETE FROM queues WHERE event_id NOT IN (SELECT event_id FROM entries);
+      DELETE FROM queues WHERE event_id NOT IN (
+        SELECT event_id FROM entries UNION SELECT event_id FROM sales
+      );
       UPDATE queues SET title = '', parked = NULL;
     `);
     await phone.save(tx, { userId, eventsLoaded: 0 });

@@ -2,7 +2,7 @@ import { isClosed, packTicket, type Ticket } from "@event-organizer/core";
 import type { Engine } from "../engine";
 import { PRIORITY } from "../store/database";
 import { listsOf } from "../store/lists";
-import { findInList, storeTickets } from "../store/ticket-list";
+import { findInList, storeProvisional } from "../store/ticket-list";
 
 /** A call's reply can be older than the list, so of a known ticket it gives only the closing. */
 export function rememberTicket({ database, events }: Engine, ticket: Ticket): Promise<void> {
@@ -12,11 +12,7 @@ export function rememberTicket({ database, events }: Engine, ticket: Ticket): Pr
     for (const list of await listsOf(tx, event.id)) {
       const [known] = await findInList(tx, event.id, list, [ticket.id]);
       if (known && (isClosed(known.ticket.status) || !isClosed(ticket.status))) continue;
-      await storeTickets(tx, event, list, [packTicket(ticket)]);
-      await tx.query("INSERT OR IGNORE INTO provisional_tickets VALUES (?, ?)", [
-        list.id,
-        ticket.id,
-      ]);
+      await storeProvisional(tx, event, list, [packTicket(ticket)]);
     }
   });
 }

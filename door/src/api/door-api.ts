@@ -1,6 +1,7 @@
 import {
   FEED_FORMAT,
   feedPageSchema,
+  issuedSchema,
   receiptSchema,
   tolerantEventSchema,
 } from "@event-organizer/core";
@@ -34,5 +35,7 @@ export function createDoorApi(client: ApiClient): DoorApi {
         data,
         signal,
       }),
+    issueTicket: (data, signal) =>
+      client.read(issuedSchema, { method: "POST", url: "/tickets", data, signal }),
   };
 }

@@ -19,9 +19,9 @@ export type Delivery = "pending" | "logged" | "waiting" | "sent" | "rejected";
 
 export interface StoredQueue extends Queue {
   mark: string | null;
-  /** Entries that a round would send. */
+  /** Entries and sales that a round would send. */
   due: number;
-  /** Of the latest entry. */
+  /** Of the latest entry or sale. */
   lastUsedAt: string;
 }
 
@@ -60,6 +60,7 @@ export async function discardQueue(tx: Transaction, eventId: string): Promise<vo
   );
   if (gone.length === 0) throw new Error("Only the scans of a deleted event can be discarded");
   await tx.query("DELETE FROM entries WHERE event_id = ? AND origin <> 'heard'", [eventId]);
+  await tx.query("DELETE FROM sales WHERE event_id = ?", [eventId]);
 }
 
 export async function readQueues(
@@ -69,14 +70,19 @@ export async function readQueues(
 ): Promise<StoredQueue[]> {
   const count = (delivery: Delivery): string =>
     `(SELECT count(*) FROM entries WHERE event_id = q.event_id AND ${QUEUED} = '${delivery}')`;
+  const sales = (delivery: Delivery): string =>
+    `(SELECT count(*) FROM sales WHERE event_id = q.event_id AND delivery = '${delivery}')`;
   const queues = await sql.query<Omit<StoredQueue, "due"> & { logged: number }>(
     `SELECT event_id AS eventId, nullif(title, '') AS title, mark, parked,
-      ${count("pending")} AS pending, ${count("logged")} AS logged,
+      ${count("pending")} + ${sales("pending")} AS pending, ${sales("pending")} AS pendingSales,
+      ${count("logged")} + ${sales("logged")} AS logged,
       (SELECT count(*) FROM entries INDEXED BY entries_unsigned
         WHERE event_id = q.event_id AND origin <> 'heard' AND signature IS NULL
           AND delivery = 'pending' AND data ->> 1 = 'undo' AND data ->> 6 IS NOT ?) AS awaitingAuthor,
-      ifnull((SELECT data ->> 3 FROM entries INDEXED BY entries_held
-        WHERE event_id = q.event_id AND origin <> 'heard' ORDER BY key DESC LIMIT 1), '') AS lastUsedAt
+      max(ifnull((SELECT data ->> 3 FROM entries INDEXED BY entries_held
+        WHERE event_id = q.event_id AND origin <> 'heard' ORDER BY key DESC LIMIT 1), ''),
+        ifnull((SELECT data ->> 'soldAt' FROM sales
+          WHERE key = (SELECT max(key) FROM sales WHERE event_id = q.event_id)), '')) AS lastUsedAt
     FROM queues q WHERE event_id = ifnull(?, event_id) ORDER BY event_id`,
     [userId, onlyEventId]
   );

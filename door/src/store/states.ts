@@ -14,7 +14,7 @@ import { BY_CODE, findTickets, IN_JSON, type StoredTicket } from "./tickets";
 
 /**
  * The results of the rule for one ticket, kept so that counts, filters and the list of conflicts
- * need not settle every ticket. A verdict never reads it. A valid ticket with no passage has no row.
+ * need not settle every ticket. A verdict never reads it. A valid ticket with no passage or conflict has no row.
  */
 export interface State {
   ticketTypeId: string;
@@ -32,17 +32,18 @@ export type StoredVisit = [day: string, isInside: 0 | 1, ...admittingDevices: st
 const UNTOUCHED = { conflict: null, conflictAt: null, visits: "[]", isDaily: 0 } as const;
 const NAMED_CONFLICTS = 20;
 
-function conflictKey({ id }: Ticket, conflicts: Conflict[]): string | null {
+function conflictKey({ id, saleConflict }: Ticket, conflicts: Conflict[]): string | null {
+  const ofSale = saleConflict?.kinds.map((kind) => `${kind}:${id}`) ?? [];
   if (conflicts.length <= NAMED_CONFLICTS) {
     const names = conflicts.map(({ kind, passage }) => `${kind}:${passage.id}`);
-    return names.sort().join() || null;
+    return [...names.sort(), ...ofSale].join() || null;
   }
-  return [id, conflicts.length, ...new Set(conflicts.map(({ kind }) => kind))].join();
+  return [id, conflicts.length, ...new Set(conflicts.map(({ kind }) => kind)), ...ofSale].join();
 }
 
 function stateOf(ticket: Ticket, event: Event): State {
   const { ticketTypeId, status } = ticket;
-  if (ticket.admissions.length + ticket.exits.length === 0) {
+  if (ticket.admissions.length + ticket.exits.length === 0 && !ticket.saleConflict) {
     return { ticketTypeId, status, ...UNTOUCHED };
   }
   const { passages, visits } = judgePassages(ticket, event);
@@ -59,7 +60,7 @@ function stateOf(ticket: Ticket, event: Event): State {
     ticketTypeId,
     status,
     conflict: conflictKey(ticket, conflicts),
-    conflictAt: conflicts.at(-1)?.passage.scannedAt ?? null,
+    conflictAt: conflicts.at(-1)?.passage.scannedAt ?? (ticket.saleConflict && ticket.issuedAt),
     visits: JSON.stringify(stored),
     isDaily: rulesOf(event, ticketTypeId).admits === "daily" ? 1 : 0,
   };

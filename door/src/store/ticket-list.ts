@@ -139,6 +139,20 @@ export async function storeTickets(
   ]);
 }
 
+/** Stores rows that the feed has yet to bring. */
+export async function storeProvisional(
+  tx: Transaction,
+  event: Event,
+  list: List,
+  rows: TicketRow[]
+): Promise<void> {
+  await storeTickets(tx, event, list, rows);
+  await tx.query("INSERT OR IGNORE INTO provisional_tickets SELECT ?, value FROM json_each(?)", [
+    list.id,
+    JSON.stringify(rows.map(([id]) => id)),
+  ]);
+}
+
 export async function provisionalTickets(sql: Sql, listId: number): Promise<string[]> {
   const rows = await sql.query<{ id: string }>(
     "SELECT id FROM provisional_tickets WHERE list_id = ?",

@@ -7,6 +7,7 @@ import { PRIORITY } from "../store/database";
 import { readTags } from "../store/events";
 import { newestList } from "../store/lists";
 import { readQueues } from "../store/queue";
+import { findSales } from "../store/sales";
 import { provisionalTickets } from "../store/ticket-list";
 import { tidyUp } from "../store/tidy-up";
 import type { Freshness } from "../types";
@@ -113,11 +114,15 @@ export class Downloader {
   private async startOf(sql: Sql, { userId }: Connection, eventId: string): Promise<Start> {
     const list = await newestList(sql, eventId);
     const [queue] = await readQueues(sql, userId, eventId);
+    // The feed cannot bring a sale that the server has not got.
+    const unsent = await findSales(sql, eventId, "delivery = 'pending'");
+    const unsentIds = new Set(unsent.map(({ sale }) => sale.id));
+    const provisional = list ? await provisionalTickets(sql, list.id) : [];
     return {
       since: list?.cursor,
       tags: (await readTags(sql, eventId)) ?? undefined,
       pending: queue?.pending ?? 0,
-      provisional: list ? await provisionalTickets(sql, list.id) : [],
+      provisional: provisional.filter((id) => !unsentIds.has(id)),
     };
   }
 

@@ -6,6 +6,7 @@ import type { Transaction } from "../store/database";
 import { advanceList, newestList, startList } from "../store/lists";
 import { dropUnlogged, signUnsigned, storeLog } from "../store/log";
 import { openQueue } from "../store/queue";
+import { relistSales, signUnsignedSales } from "../store/sales";
 import { provisionalTickets, storeTickets } from "../store/ticket-list";
 
 export interface FetchedPage {
@@ -36,7 +37,10 @@ export async function storePage(
   if (!held || newest?.cursor !== request.since) return null;
 
   const event = await events.saveParts(tx, held, page, request.tags ?? null);
-  if (page.team) await signUnsigned(tx, eventId, userId, page.team.keys.member);
+  if (page.team) {
+    await signUnsigned(tx, eventId, userId, page.team.keys.member);
+    await signUnsignedSales(tx, eventId, userId, page.team.keys.member);
+  }
   await openQueue(tx, event);
   await phone.setClock(tx, time);
 
@@ -47,11 +51,12 @@ export async function storePage(
   await advanceList(tx, eventId, list, page);
   const isNewlyLive = !page.more && list.state === "loading";
   if (isNewlyLive) await dropUnlogged(tx, event, list.logId);
+  const lacksSales = isNewlyLive && (await relistSales(tx, event, list));
 
   return {
     total: (await newestList(tx, eventId))?.total ?? 0,
     provisional: await provisionalTickets(tx, list.id),
     isNewlyLive,
-    isResendDue: page.reset || givesWork,
+    isResendDue: page.reset || givesWork || lacksSales,
   };
 }

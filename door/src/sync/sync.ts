@@ -52,6 +52,11 @@ export class Sync {
     return { followed: this.followed, freshness: this.feed.freshness, ...this.link.status() };
   }
 
+  /** Null where a call would only keep someone waiting. */
+  apiInReach(): DoorApi | null {
+    return this.link.status().link === "offline" ? null : (this.session?.api ?? null);
+  }
+
   connect(userId: string, api: DoorApi): void {
     this.disconnect();
     this.session = { userId, api, end: new AbortController() };

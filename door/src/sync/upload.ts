@@ -11,10 +11,13 @@ import {
   type StoredQueue,
   storeReceipt,
 } from "../store/queue";
+import { nextSales, storeSalesReceipt } from "../store/sales";
 import { settleCodes } from "../store/states";
 
 /** After a failure, in case the link is too slow for a full batch. */
 const CAUTIOUS_BATCH = 100;
+/** A sale costs the server more than a scan, and other doors wait for its commit. */
+const SALES_BATCH = 100;
 /** For this long after its last use, an empty queue still checks that the server has it all. */
 const WATCHED_MS = 7 * DAY;
 
@@ -79,18 +82,20 @@ export class Uploader {
   private async sendBatch({ api, signal, userId }: Connection, eventId: string): Promise<boolean> {
     const { database, events, phone, clock } = this.engine;
     const sender = { userId, isMember: events.get(eventId) !== null };
-    const { queue, batch } = await database.alone(PRIORITY.sync, async (sql) => ({
+    const { queue, sales, batch } = await database.alone(PRIORITY.sync, async (sql) => ({
       queue: (await readQueues(sql, userId, eventId))[0],
+      sales: await nextSales(sql, eventId, sender, SALES_BATCH),
       batch: await nextBatch(sql, eventId, sender, this.batchSize),
     }));
     if (!queue) return false;
 
     const inBatch = (state: Delivery): number =>
-      batch.filter(({ delivery }) => delivery === state).length;
-    const dueNow = batch.length - inBatch("waiting");
+      [...sales, ...batch].filter(({ delivery }) => delivery === state).length;
+    const dueNow = sales.length + batch.length - inBatch("waiting");
     const upload = {
       deviceId: phone.record.deviceId,
       deviceName: phone.record.deviceName,
+      sales: sales.map(({ sale }) => sale),
       scans: [],
       entries: batch.map(({ signed }) => signed),
       pending: queue.pending - inBatch("pending"),
@@ -106,12 +111,12 @@ export class Uploader {
       const event = events.get(eventId);
       if (event) await settleCodes(tx, event, stored.rejectedCodes);
       await phone.setClock(tx, reading);
-      return stored.unanswered;
+      return stored.unanswered + (await storeSalesReceipt(tx, eventId, sales, receipt));
     });
-    const wasEmpty = batch.length === 0 && !receipt.forgotten;
+    const wasEmpty = sales.length + batch.length === 0 && !receipt.forgotten;
     this.engine.announce(wasEmpty ? "status" : "records");
     if (unanswered > 0) {
-      throw new ApiFailure("unreadable", `The server's receipt leaves out ${unanswered} scans`);
+      throw new ApiFailure("unreadable", `The server's receipt leaves out ${unanswered} items`);
     }
     this.batchSize = Math.min(LIMITS.batchItems, this.batchSize * 2);
     if (receipt.forgotten) return true;

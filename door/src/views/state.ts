@@ -70,10 +70,11 @@ export class StateView {
     const { followed, freshness, link, linkProblem } = this.syncStatus();
     const queues = (await readQueues(sql, phone.record.userId))
       .filter(({ pending }) => pending > 0)
-      .map(({ eventId, title, pending, awaitingAuthor, parked }) => ({
+      .map(({ eventId, title, pending, pendingSales, awaitingAuthor, parked }) => ({
         eventId,
         title: events.get(eventId)?.title ?? title,
         pending,
+        pendingSales,
         awaitingAuthor,
         parked,
       }));

@@ -1,3 +1,4 @@
+import type { Admits } from "@event-organizer/core";
 import type { DeliveryTables } from "./delivery-tables";
 
 export interface OrderRow {
@@ -24,7 +25,18 @@ export interface RefundRow {
   retryAt: string | null;
 }
 
+/** What a ticket type needs to come back. */
+export interface RemovedTypeRow {
+  eventId: string;
+  id: string;
+  name: string;
+  validDates: string;
+  admits: Admits;
+  reentry: 0 | 1;
+}
+
 export interface SalesTables extends DeliveryTables {
+  removedTypes: RemovedTypeRow;
   orders: OrderRow;
   pageVisits: { eventId: string; date: string; visits: number };
   refunds: RefundRow;

@@ -131,6 +131,8 @@ export interface TicketRecord {
   soldAt: string | null;
   cashReceivedMinor: number | null;
   refundPending: Flag;
+  /** JSON of `SaleConflict`. */
+  saleConflict: string | null;
 }
 
 /** Finds an imported ticket that carries no seller's code, when its row is imported again. */

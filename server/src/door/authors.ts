@@ -1,5 +1,12 @@
 import { timingSafeEqual } from "node:crypto";
-import { DAY, type EntryFacts, type Role, signEntry } from "@event-organizer/core";
+import {
+  DAY,
+  type DoorSale,
+  type EntryFacts,
+  type Role,
+  signEntry,
+  signSale,
+} from "@event-organizer/core";
 import type { EventWrite } from "../events/write";
 import { listMembers } from "../team/memberships";
 import { readKeys } from "./keys";
@@ -20,6 +27,7 @@ export interface Authors {
   /** Null for someone who was never on the team. */
   sender(userId: string): Author | null;
   of(entry: EntryFacts, signature: string | null, sender: Author): Author;
+  ofSale(sale: DoorSale, sender: Author): Author;
 }
 
 function isSame(given: string, right: string): boolean {
@@ -42,12 +50,22 @@ export async function readAuthors({
     return { userId, role, hasAccess: role !== null || isInGrace, isUnverified: false };
   }
 
+  function signer(
+    userId: string,
+    signature: string | null,
+    sign: (key: string) => string,
+    sender: Author
+  ): Author {
+    if (signature === null) return sender;
+    const isGenuine = isSame(signature, sign(keys.of(userId)));
+    return isGenuine ? standing(userId) : { ...sender, isUnverified: true };
+  }
+
   return {
     sender: (userId) => (team.has(userId) ? standing(userId) : null),
-    of(entry, signature, sender) {
-      if (signature === null) return sender;
-      const isGenuine = isSame(signature, signEntry(keys.of(entry.userId), entry));
-      return isGenuine ? standing(entry.userId) : { ...sender, isUnverified: true };
-    },
+    of: (entry, signature, sender) =>
+      signer(entry.userId, signature, (key) => signEntry(key, entry), sender),
+    ofSale: (sale, sender) =>
+      signer(sale.userId ?? "", sale.signature ?? null, (key) => signSale(key, sale), sender),
   };
 }

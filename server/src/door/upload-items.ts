@@ -10,6 +10,7 @@ import {
   type UploadedScan,
   type UploadedUndo,
 } from "@event-organizer/core";
+import type { SentSale } from "../tickets/door-sales";
 import type { Author, Authors } from "./authors";
 import type { Ledger } from "./ledger";
 
@@ -36,8 +37,8 @@ function wellFormed<Item extends object>(items: (Item | MalformedItem)[]): Item[
   return items.filter((item): item is Item => !isMalformed(item));
 }
 
-export function sizeOf({ scans, undos, entries }: ParsedUpload): number {
-  return scans.length + undos.length + entries.length;
+export function sizeOf({ sales, scans, undos, entries }: ParsedUpload): number {
+  return sales.length + scans.length + undos.length + entries.length;
 }
 
 /** The ids of an upload's entries, and of those that they undo. */
@@ -49,6 +50,18 @@ export function idsIn({ scans, undos, entries }: ParsedUpload): string[] {
       .map(unpackFacts)
       .flatMap(({ id, undoes }) => (undoes === null ? id : [id, undoes])),
   ];
+}
+
+export function salesIn(authors: Authors, { upload, sender }: Delivery): SentSale[] {
+  return wellFormed(upload.sales).map((sale) => ({ sale, seller: authors.ofSale(sale, sender) }));
+}
+
+export function answerSales({ sales }: ParsedUpload, stored: Set<string>): Receipt["sales"] {
+  return sales.map(({ id }) =>
+    id !== null && stored.has(id)
+      ? { id, ticketId: id, rejected: null }
+      : { id, ticketId: null, rejected: "invalid" }
+  );
 }
 
 /** Enters an upload's items, and returns the function that answers them once the ledger is saved. */

@@ -3,11 +3,20 @@ import type { Context } from "../context";
 import { readEventRow } from "../events/view";
 import { type EventWrite, writeEvent } from "../events/write";
 import { notMember } from "../team/access";
+import { receiveSales } from "../tickets/door-sales";
 import { type Authors, readAuthors } from "./authors";
 import { lookUpHeads, readMark, writeMark } from "./cursor";
 import { noteContacts } from "./doors";
 import { Ledger } from "./ledger";
-import { type Answers, type Delivery, enterItems, idsIn, sizeOf } from "./upload-items";
+import {
+  type Answers,
+  answerSales,
+  type Delivery,
+  enterItems,
+  idsIn,
+  salesIn,
+  sizeOf,
+} from "./upload-items";
 
 export interface SentUpload {
   userId: string;
@@ -16,7 +25,9 @@ export interface SentUpload {
 
 type Scope = Pick<EventWrite, "db" | "event" | "now">;
 
-const NO_ANSWERS: Answers = { scans: [], undos: [], entries: [] };
+type AllAnswers = Answers & Pick<Receipt, "sales">;
+
+const NO_ANSWERS: AllAnswers = { sales: [], scans: [], undos: [], entries: [] };
 
 /** The uploads of present and former members, whose doors are noted as seen. */
 async function takeDeliveries(
@@ -50,7 +61,7 @@ async function takeDeliveries(
 
 async function acknowledge(
   { db, event, now }: Scope,
-  answered: { upload: ParsedUpload; answers: Answers }[]
+  answered: { upload: ParsedUpload; answers: AllAnswers }[]
 ): Promise<Map<ParsedUpload, Receipt>> {
   const heads = answered.map(({ upload }) => (upload.mark ? readMark(upload.mark) : null));
   const isKnown = await lookUpHeads(
@@ -86,6 +97,11 @@ export async function receiveUploads(
   return writeEvent(context, eventId, async (write) => {
     const authors = await readAuthors(write);
     const deliveries = await takeDeliveries(write, authors, sent);
+    const sales = await receiveSales(
+      context,
+      write,
+      deliveries.flatMap((delivery) => salesIn(authors, delivery))
+    );
     const ledger = await Ledger.open(
       write,
       deliveries.flatMap(({ upload }) => idsIn(upload))
@@ -94,10 +110,13 @@ export async function receiveUploads(
       upload: delivery.upload,
       answer: enterItems(ledger, authors, delivery),
     }));
-    write.quiet = !(await ledger.save());
+    write.quiet = !(await ledger.save()) && !sales.isAnyNew;
     return acknowledge(
       write,
-      entered.map(({ upload, answer }) => ({ upload, answers: answer() }))
+      entered.map(({ upload, answer }) => ({
+        upload,
+        answers: { ...answer(), sales: answerSales(upload, sales.stored) },
+      }))
     );
   });
 }

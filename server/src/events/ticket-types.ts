@@ -2,6 +2,7 @@ import { type EventInput, hasPrice } from "@event-organizer/core";
 import { insertMany } from "../db/bulk";
 import type { Db, TicketTypeRow, WaveRow } from "../db/tables";
 import { newId } from "../ids";
+import { keepRemovedTypes } from "./removed-types";
 import type { StockedType } from "./view";
 
 type TypeInput = EventInput["ticketTypes"][number];
@@ -52,6 +53,11 @@ export async function saveTicketTypes(
       total: before?.total ?? 0,
     };
   });
+  await keepRemovedTypes(
+    db,
+    eventId,
+    stock.filter(({ id }) => !types.some((type) => type.id === id))
+  );
   await db.deleteFrom("waves").where("eventId", "=", eventId).execute();
   await db.deleteFrom("ticketTypes").where("eventId", "=", eventId).execute();
   await insertMany(db, "ticketTypes", types);

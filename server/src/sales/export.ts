@@ -27,7 +27,7 @@ const STATUSES: Record<TicketStatus, string> = {
   valid: "Not checked in",
   used: "Checked in",
   refunded: "Refunded",
-  void: "Cancelled",
+  void: "Replaced",
 };
 
 const COLUMNS = [
@@ -85,20 +85,6 @@ async function rowWriter(db: Db, event: EventRow): Promise<(record: GuestTicket)
       .where("eventId", "=", event.id)
       .execute()
   );
-  const doors = byId(
-    await db
-      .selectFrom("doors")
-      .select(["deviceId as id", "name"])
-      .where("eventId", "=", event.id)
-      .execute()
-  );
-  const exchanges = await db
-    .selectFrom("tickets")
-    .select("replacesTicketId")
-    .where("eventId", "=", event.id)
-    .where("replacesTicketId", "is not", null)
-    .execute();
-  const replaced = new Set(exchanges.map(({ replacesTicketId }) => replacesTicketId));
 
   return (record) => {
     const { id, status, amountPaidMinor, currency } = record;
@@ -112,11 +98,11 @@ async function rowWriter(db: Db, event: EventRow): Promise<(record: GuestTicket)
       Amount: priceText(amountPaidMinor, currency),
       Revenue: priceText(isClosed(status) ? 0 : amountPaidMinor, currency),
       Currency: currency,
-      Status: replaced.has(id) ? "Replaced" : STATUSES[status],
+      Status: record.cancelled ? "Cancelled" : STATUSES[status],
       Seller: members.get(record.issuedBy),
       "First check-in":
         first && wallClock(first.scannedAt, event.timezone).format("YYYY-MM-DD HH:mm:ss"),
-      Door: first && (first.doorName ?? doors.get(first.deviceId) ?? first.deviceId),
+      Door: first && (first.doorName ?? first.deviceId),
       "Payment reference": asText(record.paymentRef),
       "Ticket id": id,
     };

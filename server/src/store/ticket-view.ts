@@ -60,6 +60,7 @@ export function toTicket(row: GuestTicket, role: Role): Ticket {
     closedAt: row.closedAt,
     closedAfterUse: !!row.closedAfterUse,
     cancelled: !!row.cancelled,
+    saleConflict: row.saleConflict && !isClosed(status) ? JSON.parse(row.saleConflict) : null,
     admissions,
     exits,
   };

@@ -23,7 +23,8 @@ type Optional =
   | "waveId"
   | "soldTicketId"
   | "soldAt"
-  | "cashReceivedMinor";
+  | "cashReceivedMinor"
+  | "saleConflict";
 
 export type NewTicket = Pick<TicketRecord, Given> & {
   [Column in Optional]?: TicketRecord[Column] | null;
@@ -82,6 +83,7 @@ export async function insertTickets(
       soldAt: ticket.soldAt ?? null,
       cashReceivedMinor: ticket.cashReceivedMinor ?? null,
       refundPending: 0,
+      saleConflict: ticket.saleConflict ?? null,
     };
   });
   await insertMany(db, "tickets", records);

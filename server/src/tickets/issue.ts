@@ -1,9 +1,15 @@
-import { isOver, type Issue, ISSUE_ACTIONS, type Issued } from "@event-organizer/core";
+import {
+  type Issue,
+  ISSUE_ACTIONS,
+  type Issued,
+  maySell,
+  type Role,
+  saleGuestId,
+  walkUpSchema,
+  whyNotOnSale,
+} from "@event-organizer/core";
 import type { Context } from "../context";
-import type { GuestRow, TicketRecord } from "../db/tables";
-import { isPlatformAddress, spendMails } from "../delivery/mail-limit";
 import { queueClosingNotice } from "../delivery/notices";
-import { queueTickets } from "../delivery/outbox";
 import { telegramLink } from "../delivery/telegram-link";
 import { ApiError, notFound } from "../errors";
 import { readStock } from "../events/view";
@@ -15,55 +21,32 @@ import { insertGuests, toGuest } from "../store/guests";
 import { toTicket } from "../store/ticket-view";
 import { insertTickets } from "../store/tickets";
 import { requireAccess, requireRole } from "../team/access";
+import { deliverTickets } from "./deliver";
 import { findTicket, readGuest, readTicket } from "./read";
 import { AGREE_TERMS } from "./terms";
 
-function requireOnSale({ event, now }: EventWrite): void {
-  if (event.status !== "published") {
-    throw new ApiError("conflict", `A ${event.status} event issues no tickets`);
-  }
-  if (isOver(event, Date.parse(now))) throw new ApiError("conflict", "The event is over");
-}
-
-async function deliver(
-  context: Context,
-  write: EventWrite,
-  ticket: TicketRecord,
-  guest: GuestRow
-): Promise<void> {
-  const isMetered = !!context.outside.email && !!guest.email && !isPlatformAddress(ticket, guest);
-  const overLimit = await spendMails(context, write, isMetered ? 1 : 0);
-  // Cash has changed hands, so the sale stands without its mail.
-  if (overLimit && ticket.source !== "cash") throw overLimit;
-  await queueTickets(context, write, [
-    {
-      ticket,
-      guest,
-      channel: "email",
-      isMetered: isMetered && !overLimit,
-      refusal: overLimit?.message,
-    },
-    { ticket, guest, channel: "telegram" },
-  ]);
-}
+const WALK_UP = walkUpSchema.parse(null);
 
 async function create(
   context: Context,
   write: EventWrite,
   issue: Issue,
+  role: Role,
   made: { id: string; issuedBy: string }
 ): Promise<void> {
-  requireOnSale(write);
+  const closed = whyNotOnSale(write.event, write.now);
+  if (closed) throw new ApiError("conflict", closed);
   const stock = await readStock(write.db, write.event.id);
   const type = stock.find(({ id }) => id === issue.ticketTypeId);
   if (!type) throw notFound("ticket type");
-  const { guestId = newId(), ...terms } = await AGREE_TERMS[issue.mode](write, issue, type);
-  if (issue.guest) await insertGuests(write, [{ ...issue.guest, id: guestId }]);
+  if (!maySell(role, type)) throw new ApiError("forbidden", `${type.name} is not sold at the door`);
+  const { guestId: keptId, ...terms } = await AGREE_TERMS[issue.mode](write, issue, type);
+  const guestId = keptId ?? (issue.mode === "cash" ? saleGuestId(made.id) : newId());
+  if (!keptId) await insertGuests(write, [{ ...(issue.guest ?? WALK_UP), id: guestId }]);
   const tickets = await insertTickets(write, [
     { ...terms, ...made, guestId, ticketTypeId: type.id, source: issue.mode },
   ]);
-  const guest = await readGuest(write.db, guestId);
-  for (const ticket of tickets) await deliver(context, write, ticket, guest);
+  await deliverTickets(context, write, tickets, [await readGuest(write.db, guestId)]);
   if (terms.replacesTicketId) {
     await queueClosingNotice(context, write, terms.replacesTicketId, "replaced");
   }
@@ -82,7 +65,7 @@ export async function issueTicket(
   const isNew = await writeEvent(context, issue.eventId, async (write) => {
     const earlier = await findTicket(write.db, id);
     if (!earlier && !isOrderTicketId(id)) {
-      await create(context, write, issue, { id, issuedBy: userId });
+      await create(context, write, issue, role, { id, issuedBy: userId });
       return true;
     }
     if (earlier?.issuedBy !== userId || earlier.eventId !== issue.eventId) {

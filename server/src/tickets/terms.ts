@@ -20,7 +20,20 @@ const invitation: Agree = ({ now }, { overCapacity }, type) => {
   return { amountPaidMinor: 0, soldAt: now };
 };
 
-const cash: Agree = ({ event, now }, issue, type) => {
+async function requireFreeCode({ db, event }: EventWrite, code: string): Promise<void> {
+  const holder = await db
+    .selectFrom("tickets")
+    .select("id")
+    .where("eventId", "=", event.id)
+    .where("code", "=", code)
+    .executeTakeFirst();
+  if (holder) throw new ApiError("conflict", "Another ticket of the event has that code");
+}
+
+const cash: Agree = async (write, issue, type) => {
+  const { event, now } = write;
+  const { code } = issue;
+  if (code) await requireFreeCode(write, code);
   requirePlace(type);
   const wave = currentWave(type.waves, Date.parse(now));
   if (!wave) throw new ApiError("no_price", `Every price wave of ${type.name} has ended`);
@@ -33,7 +46,7 @@ const cash: Agree = ({ event, now }, issue, type) => {
   if (cashReceivedMinor < priceMinor) {
     throw new ApiError("invalid", `The cash received is less than the price, ${price}`);
   }
-  return { amountPaidMinor: priceMinor, cashReceivedMinor, waveId: wave.id, soldAt: now };
+  return { code, amountPaidMinor: priceMinor, cashReceivedMinor, waveId: wave.id, soldAt: now };
 };
 
 const exchange: Agree = async (write, issue, type) => {

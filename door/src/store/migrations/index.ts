@@ -2,6 +2,7 @@ import type { Sql } from "../../ports";
 import { ticketsAndQueue } from "./001-tickets-and-queue";
 import { doorLog } from "./003-door-log";
 import { refoldGuests } from "./004-refold-guests";
+import { sales } from "./005-sales";
 
 export type Migration = string | ((sql: Sql) => Promise<void>);
 
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
   "UPDATE tickets SET data = json_remove(data, '$[0]', '$[0]', '$[0]');",
   doorLog,
   refoldGuests,
+  sales,
 ];
