@@ -29,13 +29,16 @@ test("a group of four takes one scan and one tap, and a guest with no phone two 
     { name: "Ana Philips", email: "ana@example.com" },
     { name: "Ana Philips", email: "philips@example.com" },
   ]);
+  const { guestId } = (await ticketsOnServer(owner, event)).find(({ id }) => id === shown.id)!;
+  await bodyOf(owner.patch(`/events/${event.id}/guests/${guestId}`, { note: "Table 4" }));
   const phone = await newPhone({ as: owner });
   const { page } = phone;
   await phone.openScanner(event);
   await phone.goOffline();
+  await expect(page.getByRole("radio", { name: "Out" })).toBeHidden();
 
   await phone.holdUp(shown.code);
-  await expectBanner(phone, "green", "Özge Müller", "VIP", "1 of 4 in");
+  await expectBanner(phone, "green", "Özge Müller", "VIP", "Table 4", "1 of 4 in");
   await phone.button("Admit the other 3").click();
   await expectBanner(phone, "green", "3 valid", "4 of 4 in");
   await expectArrived(phone, "4/8");

@@ -1,4 +1,4 @@
-import type { Ticket } from "@event-organizer/core";
+import type { Direction, Event, Ticket } from "@event-organizer/core";
 import { createSightingFilter, type ScanOutcome } from "@event-organizer/door";
 import { useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
@@ -7,8 +7,9 @@ import { createFinder, type Finder } from "@/services/finder";
 import type { TicketList } from "@/services/typed-code";
 import { getDoor } from "@/stores/door";
 import { afterRecheck, type Banner } from "@/utils/banner";
-import { bannerForAll } from "@/utils/order";
-import { useEvent } from "./use-event";
+import { bannerForAll, type DoorGate } from "@/utils/order";
+import { hasReentry } from "@/utils/presence";
+import { useEvent, useOpenEvent } from "./use-event";
 
 export interface LastScan {
   /** Rises with each banner. */
@@ -24,25 +25,42 @@ export interface Scanner {
   /** A store of its own, so that a scan renders the banner and nothing else. */
   last: StoreApi<LastScan | null>;
   finder: Finder;
+  /** What the In/Out switch was last set to. `useGate` has what applies. */
+  chosen: StoreApi<Direction>;
+  turn: (direction: Direction) => void;
   /** For the camera, which repeats a code for as long as it sees it. */
   sight: (text: string) => void;
-  /** By hand, with one banner for all of them. */
+  /** By hand, in the direction that applies, with one banner for all of them. */
   checkIn: (tickets: readonly Ticket[]) => Promise<void>;
+}
+
+/** An organizer can take re-entry away during the night, and the switch goes with it. */
+function directionAt(event: Event | undefined, chosen: Direction): Direction {
+  return event && hasReentry(event) ? chosen : "in";
 }
 
 function createScanner(eventId: string): Scanner {
   const door = getDoor();
   const last = createStore<LastScan | null>(() => null);
+  const chosen = createStore<Direction>(() => "in");
   const isNewSighting = createSightingFilter();
+  const currentEvent = (): Event | undefined =>
+    door.getState().events?.find(({ id }) => id === eventId);
+  let banners = 0;
+
+  function judge(text: string, manual: boolean): Promise<ScanOutcome> {
+    const direction = directionAt(currentEvent(), chosen.getState());
+    return door.scan(eventId, text, { manual, direction });
+  }
 
   function show([first, ...others]: ScanOutcome[]): void {
     const state = door.getState();
-    const event = state.events?.find(({ id }) => id === eventId);
+    const event = currentEvent();
     if (!event || !first) return;
     const now = door.now();
     const banner = bannerForAll([first, ...others], { event, state, now });
     const guestId = first.kind === "verdict" ? (first.ticket?.guestId ?? null) : null;
-    const number = (last.getState()?.number ?? 0) + 1;
+    const number = ++banners;
     const scanId = first.kind === "verdict" && first.result === "ok" ? first.scanId : null;
     last.setState({ number, banner, at: now, guestId, scanId }, true);
     signalBanner(banner);
@@ -56,7 +74,7 @@ function createScanner(eventId: string): Scanner {
   }
 
   function scan(text: string): void {
-    void door.scan(eventId, text).then((outcome) => {
+    void judge(text, false).then((outcome) => {
       show([outcome]);
       // If it fails, the banner keeps the list's age.
       if (outcome.kind === "verdict" && outcome.result === "unknown") recheck(text).catch(() => {});
@@ -72,13 +90,16 @@ function createScanner(eventId: string): Scanner {
   return {
     last,
     finder: createFinder(list, scan),
+    chosen,
+    turn(direction) {
+      if (direction !== chosen.getState()) last.setState(null, true);
+      chosen.setState(direction, true);
+    },
     sight(text) {
       if (isNewSighting(text, Date.now())) scan(text);
     },
     async checkIn(tickets) {
-      show(
-        await Promise.all(tickets.map(({ code }) => door.scan(eventId, code, { manual: true })))
-      );
+      show(await Promise.all(tickets.map(({ code }) => judge(code, true))));
     },
   };
 }
@@ -92,4 +113,10 @@ export function useScanner(): Scanner {
 /** Whether matches are shown. */
 export function useIsSearching({ finder }: Scanner): boolean {
   return useStore(finder.state, ({ query }) => query !== "");
+}
+
+/** Which way this door lets guests through, and which ticket types. */
+export function useGate({ chosen }: Scanner): DoorGate {
+  const direction = directionAt(useEvent(), useStore(chosen));
+  return { direction, entrance: useOpenEvent((open) => open.entrance) ?? null };
 }

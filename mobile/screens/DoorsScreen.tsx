@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Card, Screen, Text } from "@/components/common";
 import { DeviceNameForm } from "@/components/door/DeviceNameForm";
 import { DoorRow } from "@/components/door/DoorRow";
+import { EntranceForm } from "@/components/door/EntranceForm";
 import { useScene } from "@/hooks/use-scene";
 import { usePending } from "@/stores/door";
 import { useSessionStore } from "@/stores/session";
@@ -40,6 +41,7 @@ export function DoorsScreen(): ReactElement {
   return (
     <Screen title="Doors" subtitle={event.title}>
       <DeviceNameForm />
+      <EntranceForm />
       <Card rows>
         <DoorRow
           {...{ scene, userId, pending }}

@@ -16,14 +16,14 @@ import {
 import { ListNotice } from "@/components/guests/ListNotice";
 import { TicketCard } from "@/components/guests/TicketCard";
 import { UnusableContact } from "@/components/tickets/UnusableContact";
-import { useEvent } from "@/hooks/use-event";
 import { useLocal } from "@/hooks/use-local";
 import { useScene } from "@/hooks/use-scene";
 import type { ScreenProps } from "@/navigation/routes";
+import type { Scene } from "@/utils/door-words";
 import { arrivalMark, leadingTickets, ticketLabel } from "@/utils/guest-words";
 
-function Identity({ guest }: { guest: LocalGuest }): ReactElement {
-  const { status } = useEvent();
+function Identity({ guest, scene }: { guest: LocalGuest; scene: Scene }): ReactElement {
+  const { status } = scene.event;
   const tickets = leadingTickets(guest.tickets);
   const note = tickets[0]?.guestNote;
   return (
@@ -37,7 +37,9 @@ function Identity({ guest }: { guest: LocalGuest }): ReactElement {
         </Text>
       ))}
       {note ? <Notice title="Note" message={note} /> : null}
-      {tickets.length > 1 ? <Text variant="label">{arrivalMark(tickets)?.label}</Text> : null}
+      {tickets.length > 1 ? (
+        <Text variant="label">{arrivalMark(tickets, scene)?.label}</Text>
+      ) : null}
       {tickets[0] ? <UnusableContact ticket={tickets[0]} /> : null}
       <ListNotice />
       {status === "cancelled" ? (
@@ -73,7 +75,7 @@ export function GuestDetailScreen({ route }: ScreenProps<"GuestDetail">): ReactE
     return (
       <CardList
         data={guest.tickets}
-        ListHeaderComponent={<Identity guest={guest} />}
+        ListHeaderComponent={<Identity guest={guest} scene={scene} />}
         renderItem={({ item }) => (
           <TicketCard scene={scene} ticket={item} label={ticketLabel(item, guest.tickets)} />
         )}

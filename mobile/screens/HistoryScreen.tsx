@@ -8,7 +8,7 @@ import { useScene } from "@/hooks/use-scene";
 import { getDoor } from "@/stores/door";
 import { showError } from "@/stores/toast";
 import { exactMoment, type Scene } from "@/utils/door-words";
-import { aftermath, historyMark, REJECTIONS } from "@/utils/history-words";
+import { aftermath, countedFor, historyMark, REJECTIONS } from "@/utils/history-words";
 import { joinParts } from "@/utils/words";
 import { styles } from "./HistoryScreen.styles";
 
@@ -20,6 +20,8 @@ function HistoryRow({ scene, entry }: { scene: Scene; entry: HistoryEntry }): Re
   const { ticket, code } = entry;
   const facts = joinParts(
     exactMoment(scene, entry.scannedAt),
+    countedFor(scene, entry),
+    entry.direction === "out" && entry.result !== "ok" && "Leaving",
     entry.manual && "By hand",
     entry.delivery === "pending" && "Not sent yet"
   );

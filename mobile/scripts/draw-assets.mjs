@@ -1,4 +1,4 @@
-// Writes the icons and the three verdict sounds. Run it after changing one, and commit the result.
+// Writes the icons and the verdicts' sounds. Run it after changing one, and commit the result.
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
@@ -67,6 +67,15 @@ await Promise.all([
       [1976, 0.13],
     ],
     [1, 0.2]
+  ),
+  writeSound(
+    "assets/out.wav",
+    [
+      [1175, 0.07],
+      [880, 0.07],
+      [587, 0.14],
+    ],
+    [1, 0.3]
   ),
   writeSound(
     "assets/yellow.wav",

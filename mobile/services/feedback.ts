@@ -5,6 +5,7 @@ import { playSound } from "./sounds";
 const BUZZES = {
   green: { count: 1, ms: 80 },
   yellow: { count: 2, ms: 160 },
+  out: { count: 1, ms: 400 },
   red: { count: 3, ms: 260 },
 };
 const PAUSE_MS = 100;

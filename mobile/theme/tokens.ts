@@ -57,6 +57,7 @@ export const signalColors = {
   green: { ground: "#22c55e", ink: "#04210f" },
   yellow: { ground: "#facc15", ink: "#241a00" },
   red: { ground: "#c81e1e", ink: "#ffffff" },
+  out: { ground: "#6d28d9", ink: "#ffffff" },
   none: { ground: "#334155", ink: "#ffffff" },
 };
 export type Signal = keyof typeof signalColors;

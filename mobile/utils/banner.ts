@@ -1,15 +1,10 @@
-import {
-  admissionBefore,
-  MINUTE,
-  type ScanResult,
-  type Ticket,
-  validDays,
-} from "@event-organizer/core";
+import { type ScanResult, type Ticket, validDays } from "@event-organizer/core";
 import type { ScanOutcome } from "@event-organizer/door";
 import type { Signal } from "@/theme";
 import { formatAge, formatDate, formatMoment } from "./dates";
-import { doorName, memberName, resultWord, type Scene, typeName } from "./door-words";
-import { formatCount, joinParts } from "./words";
+import { resultWord, type Scene, typeName } from "./door-words";
+import { entranceWords, exitWords, usedWords, welcomeWords } from "./visit-words";
+import { formatCount } from "./words";
 
 export interface Banner {
   signal: Signal;
@@ -32,22 +27,7 @@ const SIGNALS: Record<ScanResult, Signal> = {
   cancelled: "red",
   unknown: "red",
 };
-const JUST_NOW_MS = 10 * MINUTE;
 const DAYS_NAMED = 3;
-
-function earlierEntry(scene: Scene, ticket: Ticket): string {
-  const { event, state, now } = scene;
-  const entry = admissionBefore(ticket, event, now);
-  if (!entry) return "";
-  const isJustNowHere =
-    entry.deviceId === state.deviceId &&
-    Date.parse(now) - Date.parse(entry.scannedAt) < JUST_NOW_MS;
-  return joinParts(
-    formatMoment(event, entry.scannedAt, now),
-    isJustNowHere ? `This phone, ${formatAge(entry.scannedAt, now)}` : doorName(scene, entry),
-    memberName(scene, entry.userId)
-  );
-}
 
 function goodDays({ event }: Scene, ticket: Ticket): string {
   const days = validDays(event, ticket.ticketTypeId).map(({ date }) => formatDate(date));
@@ -63,10 +43,13 @@ function notOnList({ event, state, now }: Scene): string {
 }
 
 function detailOf(scene: Scene, result: ScanResult, ticket: Ticket): string {
-  if (result === "ok") return "";
-  if (result === "used") return earlierEntry(scene, ticket);
+  if (result === "ok") return welcomeWords(scene, ticket);
+  if (result === "used") return usedWords(scene, ticket);
   if (result === "wrongDay") return goodDays(scene, ticket);
-  if (result === "wrongDoor") return "This door does not take that ticket type";
+  if (result === "wrongDoor") {
+    const { event, state } = scene;
+    return `${typeName(event, ticket)} ticket. ${entranceWords(event, state.open?.entrance ?? [])}`;
+  }
   if (result === "cancelled") return "Its tickets no longer admit";
   const isReplaced = ticket.status === "void" && !ticket.cancelled;
   return isReplaced ? "Replaced by a newer ticket" : "This ticket no longer admits";
@@ -102,8 +85,8 @@ export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {
     case "notSaved":
       return noVerdict("Scan not saved", `Free some storage and scan again. ${outcome.reason}`);
     case "verdict": {
-      const { result, ticket } = outcome;
-      return {
+      const { result, direction, ticket } = outcome;
+      const banner = {
         signal: SIGNALS[result],
         word: resultWord(result, ticket),
         subject: ticket?.guestName ?? null,
@@ -111,6 +94,10 @@ export function bannerFor(outcome: ScanOutcome, scene: Scene): Banner {
         note: ticket?.guestNote,
         detail: ticket ? detailOf(scene, result, ticket) : notOnList(scene),
       };
+      const isExit = ticket && direction === "out" && result === "ok";
+      return isExit
+        ? { ...banner, signal: "out", word: "Out", detail: exitWords(scene, ticket) }
+        : banner;
     }
   }
 }

@@ -10,6 +10,7 @@ import {
 import type { LocalGuest } from "@event-organizer/door";
 import type { Tone } from "@/theme";
 import { typeName } from "./door-words";
+import { type Moment, presenceOf } from "./presence";
 import { joinParts } from "./words";
 
 const CODE_ENDING = 6;
@@ -26,8 +27,18 @@ const STATUS_MARKS: Record<TicketStatus, Mark> = {
   void: { label: "Replaced", tone: "muted" },
 };
 
-export function statusMark({ status, cancelled }: Ticket): Mark {
+const OUT: Mark = { label: "Out", tone: "accent" };
+
+function statusMark({ status, cancelled }: Ticket): Mark {
   return cancelled ? { label: "Cancelled", tone: "danger" } : STATUS_MARKS[status];
+}
+
+/** For a ticket's card, where a pass starts each day anew. */
+export function cardMark(ticket: Ticket, moment: Moment): Mark {
+  const presence = presenceOf(ticket, moment);
+  if (presence === "out") return { ...OUT, label: "Checked out" };
+  const isDue = ticket.status === "used" && presence === null;
+  return isDue ? { label: "Not checked in today", tone: "muted" } : statusMark(ticket);
 }
 
 export const SOURCE_NAMES: Record<TicketSource, string> = {
@@ -91,12 +102,14 @@ export function distinction({ email, phone, tickets }: LocalGuest): string {
 }
 
 /** For a row, of `leadingTickets`. One ticket that is simply not used yet needs no mark. */
-export function arrivalMark(tickets: readonly Ticket[]): Mark | null {
+export function arrivalMark(tickets: readonly Ticket[], moment: Moment): Mark | null {
   const [first] = tickets;
   if (!first) return null;
   if (isClosed(first.status)) return first.amountPaidMinor === null ? null : statusMark(first);
-  const arrived = tickets.filter(({ status }) => status === "used").length;
+  const presences = tickets.map((ticket) => presenceOf(ticket, moment));
+  const arrived = presences.filter((presence) => presence === "in").length;
   const tone = arrived > 0 ? "success" : "muted";
   if (tickets.length > 1) return { label: `${arrived} of ${tickets.length} in`, tone };
+  if (presences[0] === "out") return OUT;
   return arrived > 0 ? { label: "In", tone } : null;
 }

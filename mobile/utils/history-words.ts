@@ -1,6 +1,14 @@
-import { admissionBefore, type Rejection } from "@event-organizer/core";
+import {
+  admissionBefore,
+  DATE_FORMAT,
+  judgePassages,
+  type Rejection,
+  rulesOf,
+  venueClock,
+} from "@event-organizer/core";
 import type { HistoryEntry } from "@event-organizer/door";
 import type { Tone } from "@/theme";
+import { formatDate } from "./dates";
 import { doorName, exactMoment, RESULT_WORDS, resultWord, type Scene } from "./door-words";
 
 export const REJECTIONS: Record<Rejection, string> = {
@@ -16,6 +24,17 @@ export function historyMark(entry: HistoryEntry): { label: string; tone: Tone } 
   if (entry.undoneAt) return { label: "Undone", tone: "muted" };
   if (entry.direction === "out" && entry.result === "ok") return { label: "Out", tone: "accent" };
   return { label: resultWord(entry.result, entry.ticket), tone: RESULT_WORDS[entry.result].tone };
+}
+
+/** Names the day of a pass that a scan after midnight counts for. */
+export function countedFor(
+  { event }: Scene,
+  { id, ticket, scannedAt }: HistoryEntry
+): string | null {
+  if (!ticket || rulesOf(event, ticket.ticketTypeId).admits !== "daily") return null;
+  const day = judgePassages(ticket, event).passages.find(({ passage }) => passage.id === id)?.day;
+  const isOtherDate = day && day !== venueClock(event, scannedAt).format(DATE_FORMAT);
+  return isOtherDate ? `For ${formatDate(day)}` : null;
 }
 
 /** What happened to a scan after its banner, if anything did. */

@@ -1,19 +1,32 @@
-import { type Ticket, verdictFor } from "@event-organizer/core";
+import { type Gate, type Ticket, verdictFor } from "@event-organizer/core";
 import type { ScanOutcome } from "@event-organizer/door";
 import { type Banner, bannerFor } from "./banner";
 import { type Scene, typeName } from "./door-words";
+import { type Moment, visitToday } from "./presence";
 import { formatCount, joinParts } from "./words";
 
-type Moment = Pick<Scene, "event" | "now">;
+export type DoorGate = Required<Gate>;
 
-/** A guest's tickets that a scan would find green or yellow now. The others bring no one tonight. */
-export function splitOrder(
-  tickets: readonly Ticket[],
-  { event, now }: Moment
-): { waiting: Ticket[]; inside: Ticket[] } {
-  const judged = (result: string): Ticket[] =>
-    tickets.filter((ticket) => verdictFor(ticket, event, now) === result);
-  return { waiting: judged("ok"), inside: judged("used") };
+export interface OrderSplit {
+  /** The tickets that a scan at this gate would let through now. */
+  next: Ticket[];
+  inside: number;
+  /** Those that came today or could come in here now. The others bring no one. */
+  total: number;
+}
+
+export function splitOrder(tickets: readonly Ticket[], moment: Moment, gate: DoorGate): OrderSplit {
+  const isLeaving = gate.direction === "out";
+  const way = { entrance: isLeaving ? null : gate.entrance };
+  const counted = tickets.flatMap((ticket) => {
+    const result = verdictFor(ticket, moment.event, moment.now, way);
+    const visit = result === "used" ? visitToday(ticket, moment) : undefined;
+    const place = result === "ok" ? "waiting" : visit?.last.direction;
+    return place ? [{ ticket, place }] : [];
+  });
+  const at = (wanted: string): Ticket[] =>
+    counted.filter(({ place }) => place === wanted).map(({ ticket }) => ticket);
+  return { next: at(isLeaving ? "in" : "waiting"), inside: at("in").length, total: counted.length };
 }
 
 export function ticketsByType(tickets: readonly Ticket[]): [Ticket, ...Ticket[]][] {
@@ -32,7 +45,7 @@ function typeCounts({ event }: Moment, tickets: readonly Ticket[]): string {
   return types.map((ofType) => count(ofType) + typeName(event, ofType[0])).join(", ");
 }
 
-/** One banner for tickets that were checked in together. It is green only if each of them was. */
+/** One banner for tickets that were checked together. One refusal among them decides it. */
 export function bannerForAll(outcomes: [ScanOutcome, ...ScanOutcome[]], scene: Scene): Banner {
   const admitted = outcomes.flatMap((outcome) =>
     outcome.kind === "verdict" && outcome.result === "ok" ? (outcome.ticket ?? []) : []
@@ -41,7 +54,14 @@ export function bannerForAll(outcomes: [ScanOutcome, ...ScanOutcome[]], scene: S
   const banner = bannerFor(refused ?? outcomes[0], scene);
   if (outcomes.length === 1) return banner;
   const count = formatCount(admitted.length);
-  if (!refused) return { ...banner, word: `${count} valid`, type: typeCounts(scene, admitted) };
-  const part = `${count} of these ${formatCount(outcomes.length)} admitted`;
+  if (!refused) {
+    const word = `${count} ${banner.signal === "out" ? "out" : "valid"}`;
+    // What holds for only some of them is said if it is a warning, and not if it is a greeting.
+    const details = new Set(outcomes.map((outcome) => bannerFor(outcome, scene).detail));
+    const mixed = banner.signal === "out" ? "No re-entry for some" : "";
+    const detail = details.size === 1 ? banner.detail : mixed;
+    return { ...banner, word, type: typeCounts(scene, admitted), detail };
+  }
+  const part = `${count} of these ${formatCount(outcomes.length)} went through`;
   return { ...banner, detail: joinParts(part, banner.detail) };
 }

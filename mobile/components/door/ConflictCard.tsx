@@ -3,8 +3,9 @@ import type { TicketConflicts } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Badge, Card, Column, Icon, ListRow, Row, Text } from "@/components/common";
+import { formatDate } from "@/utils/dates";
 import { exactMoment, resultWord, type Scene, typeName } from "@/utils/door-words";
-import { formatCount } from "@/utils/words";
+import { formatCount, joinParts } from "@/utils/words";
 import { useStyles } from "./ConflictCard.styles";
 import { Passages } from "./Passages";
 
@@ -41,7 +42,10 @@ export function ConflictCard({
     <Card rows testID="conflict" style={isNew && styles.fresh}>
       <ListRow
         title={ticket.guestName}
-        detail={typeName(scene.event, ticket)}
+        detail={joinParts(
+          typeName(scene.event, ticket),
+          isDaily && [...days].map(formatDate).join(", ")
+        )}
         onPress={() =>
           navigation.navigate("GuestDetail", { eventId: ticket.eventId, guestId: ticket.guestId })
         }

@@ -3,7 +3,8 @@ import type { LocalGuest } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { Badge, ListRow, Text } from "@/components/common";
-import { useEvent } from "@/hooks/use-event";
+import { useEvent, useOpenEvent } from "@/hooks/use-event";
+import { getDoor } from "@/stores/door";
 import {
   amountWords,
   arrivalMark,
@@ -26,10 +27,12 @@ export const GuestRow = memo(function GuestRow({
   showsRefunds,
 }: GuestRowProps): ReactElement {
   const event = useEvent();
+  // A new day changes a pass's mark, though not its ticket.
+  useOpenEvent((open) => open.today?.date);
   const navigation = useNavigation();
   const refunded = guest.tickets.filter(({ status }) => status === "refunded");
   const tickets = showsRefunds && refunded.length > 0 ? refunded : leadingTickets(guest.tickets);
-  const mark = arrivalMark(tickets);
+  const mark = arrivalMark(tickets, { event, now: getDoor().now() });
   const isStruck = tickets.some(
     (ticket) => isClosed(ticket.status) && ticket.amountPaidMinor !== null
   );

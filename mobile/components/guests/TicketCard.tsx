@@ -1,4 +1,4 @@
-import { isClosed, judgePassages, type Ticket } from "@event-organizer/core";
+import { isClosed, judgePassages, type Ticket, verdictFor } from "@event-organizer/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Badge, Button, Card, Column, Notice, Row, TapShield, Text } from "@/components/common";
@@ -9,7 +9,7 @@ import { signalBanner } from "@/services/feedback";
 import { getDoor } from "@/stores/door";
 import { type Banner, bannerFor } from "@/utils/banner";
 import { type Scene, typeName } from "@/utils/door-words";
-import { amountWords, SOURCE_NAMES, statusMark } from "@/utils/guest-words";
+import { amountWords, cardMark, SOURCE_NAMES } from "@/utils/guest-words";
 import { joinParts } from "@/utils/words";
 
 interface TicketCardProps {
@@ -31,6 +31,9 @@ export function TicketCard({ scene, ticket, label }: TicketCardProps): ReactElem
     await door.settled();
   });
 
+  // An unused ticket always has the button, whose refusal says what is wrong with it.
+  const mayEnter = ticket.status === "valid" || verdictFor(ticket, event, scene.now) === "ok";
+
   return (
     <Card testID="ticket">
       <Column gap="xs">
@@ -38,13 +41,13 @@ export function TicketCard({ scene, ticket, label }: TicketCardProps): ReactElem
           {joinParts(amountWords([ticket]), typeName(event, ticket))}
         </Text>
         <Row wrap>
-          <Badge {...statusMark(ticket)} testID="ticket-status" />
+          <Badge {...cardMark(ticket, scene)} testID="ticket-status" />
           <Text variant="caption" tone="muted">
             {joinParts(SOURCE_NAMES[ticket.source], label)}
           </Text>
         </Row>
       </Column>
-      {ticket.status === "valid" ? (
+      {mayEnter ? (
         <View>
           <Button label="Check in" icon="checkmark" busy={checkIn.isBusy} onPress={checkIn.run} />
           <TapShield patient />

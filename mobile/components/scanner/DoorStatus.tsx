@@ -14,7 +14,10 @@ export function DoorStatus(): ReactElement {
   const scene = useScene(MINUTE);
   const pending = usePending(scene.event.id);
   // Until the list is whole, the server's figures are nearer the truth than a count of the copy.
-  const { arrived, sold } = useOpenEvent((open) => (open.ready ? open : null)) ?? scene.event;
+  const open = useOpenEvent((each) => (each.ready ? each : null));
+  const { arrived, sold } = open ?? scene.event;
+  const { admitted, valid } = open?.today ?? { admitted: arrived, valid: sold };
+  const inside = open?.inside ?? null;
   const { link } = scene.state;
   const isDown = link === "offline" || link === "failing" || link === "outdated";
   const syncNow = (
@@ -26,8 +29,13 @@ export function DoorStatus(): ReactElement {
         <Text role="heading" variant="strong" numberOfLines={1} style={styles.words}>
           {scene.event.title}
         </Text>
+        {inside === null ? null : (
+          <Text variant="caption" tone="muted" tabular testID="inside">
+            {formatCount(inside)} inside
+          </Text>
+        )}
         <Text variant="heading" tabular testID="arrived">
-          {formatCount(arrived)}/{formatCount(sold)}
+          {formatCount(admitted)}/{formatCount(valid)}
         </Text>
       </View>
       <View style={[styles.line, styles.state]}>
@@ -43,7 +51,7 @@ export function DoorStatus(): ReactElement {
           <Badge testID="pending" label={`${formatCount(pending)} pending`} tone="warning" />
         ) : (
           <Text variant="caption" tone="muted">
-            arrived
+            {open?.today ? "today" : "arrived"}
           </Text>
         )}
       </View>

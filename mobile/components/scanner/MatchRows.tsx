@@ -6,29 +6,47 @@ import { Pressable } from "react-native";
 import { Badge, Button, Row, Text } from "@/components/common";
 import { useEvent } from "@/hooks/use-event";
 import { getDoor } from "@/stores/door";
+import type { Tone } from "@/theme";
 import { RESULT_WORDS, resultWord, typeName } from "@/utils/door-words";
 import { distinction, leadingTickets } from "@/utils/guest-words";
-import { splitOrder, ticketsByType } from "@/utils/order";
+import { type DoorGate, type OrderSplit, splitOrder, ticketsByType } from "@/utils/order";
+import { type Moment, visitToday } from "@/utils/presence";
 import { useStyles } from "./MatchRows.styles";
 
 interface MatchProps<Tickets = Ticket[]> {
   guest: LocalGuest;
   tickets: Tickets;
+  gate: DoorGate;
   hasNamesake: boolean;
   onCheckIn: (ticket: Ticket) => void;
 }
 
-/** Its Check in takes a ticket that would be green. With none left, the banner says why. */
+function markOf(
+  ticket: Ticket,
+  { next, inside, total }: OrderSplit,
+  moment: Moment,
+  gate: DoorGate
+): { label: string; tone: Tone } | null {
+  if (total > 1) return { label: `${inside} of ${total} in`, tone: next[0] ? "muted" : "warning" };
+  const result = verdictFor(ticket, moment.event, moment.now, gate);
+  if (result !== "ok")
+    return { label: resultWord(result, ticket), tone: RESULT_WORDS[result].tone };
+  if (visitToday(ticket, moment)?.last.direction === "out") return { label: "Out", tone: "accent" };
+  return gate.direction === "out" && inside === 0 ? { label: "Not in", tone: "muted" } : null;
+}
+
+/** Its button takes a ticket that would go through. With none left, the banner says why. */
 function MatchRow(props: MatchProps<[Ticket, ...Ticket[]]>): ReactElement {
-  const { guest, tickets, hasNamesake, onCheckIn } = props;
+  const { guest, tickets, gate, hasNamesake, onCheckIn } = props;
   const styles = useStyles();
   const event = useEvent();
   const navigation = useNavigation();
-  const now = getDoor().now();
-  const { waiting, inside } = splitOrder(tickets, { event, now });
-  const ticket = waiting[0] ?? tickets[0];
-  const result = verdictFor(ticket, event, now);
-  const total = waiting.length + inside.length;
+  const moment = { event, now: getDoor().now() };
+  const order = splitOrder(tickets, moment, gate);
+  const ticket = order.next[0] ?? tickets[0];
+  const isReady = order.next.length > 0;
+  const mark = markOf(ticket, order, moment, gate);
+  const deed = gate.direction === "in" ? "Check in" : "Check out";
   const type = typeName(event, ticket);
   const contact = hasNamesake ? distinction(guest) : (guest.email ?? guest.phone);
 
@@ -47,14 +65,7 @@ function MatchRow(props: MatchProps<[Ticket, ...Ticket[]]>): ReactElement {
           <Text variant="label" tone="muted" numberOfLines={1} style={styles.type}>
             {type}
           </Text>
-          {total > 1 ? (
-            <Badge
-              label={`${inside.length} of ${total} in`}
-              tone={waiting[0] ? "muted" : "warning"}
-            />
-          ) : result === "ok" ? null : (
-            <Badge label={resultWord(result, ticket)} tone={RESULT_WORDS[result].tone} />
-          )}
+          {mark ? <Badge {...mark} /> : null}
         </Row>
         {contact ? (
           <Text variant="caption" tone="muted" numberOfLines={1}>
@@ -63,11 +74,11 @@ function MatchRow(props: MatchProps<[Ticket, ...Ticket[]]>): ReactElement {
         ) : null}
       </Pressable>
       <Button
-        label="Check in"
-        spokenLabel={`Check in ${guest.name}, ${type}`}
+        label={deed}
+        spokenLabel={`${deed} ${guest.name}, ${type}`}
         size="small"
-        weight={result === "ok" ? "filled" : "outlined"}
-        tone={result === "ok" ? "accent" : "muted"}
+        weight={isReady ? "filled" : "outlined"}
+        tone={isReady ? "accent" : "muted"}
         onPress={() => onCheckIn(ticket)}
       />
     </Row>

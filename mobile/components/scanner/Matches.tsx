@@ -8,7 +8,7 @@ import { ListNotice } from "@/components/guests/ListNotice";
 import { NearHeading } from "@/components/guests/NearHeading";
 import { useEvent } from "@/hooks/use-event";
 import { GUEST_PAGE, useGuestSearch } from "@/hooks/use-guest-search";
-import type { Scanner } from "@/hooks/use-scanner";
+import { type Scanner, useGate } from "@/hooks/use-scanner";
 import { miscountedCode } from "@/services/typed-code";
 import { namesakes } from "@/utils/guest-words";
 import { MatchRows } from "./MatchRows";
@@ -50,6 +50,7 @@ function soughtTickets({ tickets }: LocalGuest, query: string): Ticket[] {
 export function Matches({ scanner }: { scanner: Scanner }): ReactElement {
   const { id: eventId } = useEvent();
   const query = useStore(scanner.finder.state, (state) => state.query);
+  const gate = useGate(scanner);
   const found = useGuestSearch(eventId, query, "all");
   const { items: guests, answered } = found;
   const items = useMemo(() => guests && bestFirst(guests, answered), [guests, answered]);
@@ -70,6 +71,7 @@ export function Matches({ scanner }: { scanner: Scanner }): ReactElement {
             key={guest.id}
             guest={guest}
             tickets={soughtTickets(guest, answered)}
+            gate={gate}
             hasNamesake={alike.has(guest.id)}
             onCheckIn={checkIn}
           />

@@ -4,7 +4,7 @@ import { Row, Text } from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { useEvent } from "@/hooks/use-event";
 import { useLocal } from "@/hooks/use-local";
-import type { Scanner } from "@/hooks/use-scanner";
+import { type Scanner, useGate } from "@/hooks/use-scanner";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
 import { palettes } from "@/theme";
@@ -21,7 +21,7 @@ interface OrderLineProps {
   /** Of the banner, which is read anew for each. */
   number: number;
   colors: BannerColors;
-  onAdmit: Scanner["checkIn"];
+  scanner: Scanner;
 }
 
 /** Read after the verdict is shown, so that no guest waits for it. */
@@ -29,32 +29,36 @@ export function OrderLine({
   guestId,
   number,
   colors,
-  onAdmit,
+  scanner,
 }: OrderLineProps): ReactElement | null {
   const event = useEvent();
   const { data: guest } = useLocal(["order", event.id, guestId, number], (door) =>
     door.guest(event.id, guestId)
   );
-  const { waiting, inside } = splitOrder(guest?.tickets ?? [], { event, now: getDoor().now() });
-  const count = formatCount(waiting.length);
+  const gate = useGate(scanner);
+  const moment = { event, now: getDoor().now() };
+  const { next, inside, total } = splitOrder(guest?.tickets ?? [], moment, gate);
+  const count = formatCount(next.length);
+  const others = `the other ${next.length === 1 ? "one" : count}`;
+  const label = gate.direction === "in" ? `Admit ${others}` : `Let ${others} out`;
 
   const admit = useAction(async () => {
     const question = {
-      title: `Admit ${count} guests?`,
-      message: `This uses up the remaining tickets of ${guest?.name}.`,
-      confirmLabel: `Admit ${count}`,
+      title: `${label}?`,
+      message: `That is all the rest of ${guest?.name}'s order.`,
+      confirmLabel: gate.direction === "in" ? `Admit ${count}` : `Let ${count} out`,
     };
-    if (waiting.length <= MOST_WITHOUT_ASKING || (await confirm(question))) await onAdmit(waiting);
+    if (next.length <= MOST_WITHOUT_ASKING || (await confirm(question)))
+      await scanner.checkIn(next);
   });
 
-  const total = waiting.length + inside.length;
   if (total < 2) return null;
   return (
     <Row style={styles.line}>
       <Text variant="heading" tabular style={[styles.count, { color: colors.ink }]}>
-        {formatCount(inside.length)} of {formatCount(total)} in
+        {formatCount(inside)} of {formatCount(total)} in
       </Text>
-      {waiting.length > 0 ? (
+      {next.length > 0 ? (
         <Pressable
           role="button"
           disabled={admit.isBusy}
@@ -66,7 +70,7 @@ export function OrderLine({
           ]}
         >
           <Text variant="strong" centered style={{ color: palettes.light.text }}>
-            Admit the other {waiting.length === 1 ? "one" : count}
+            {label}
           </Text>
         </Pressable>
       ) : null}

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { type IconName, TapShield, Text } from "@/components/common";
 import { useEvent, useOpenEvent } from "@/hooks/use-event";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { type LastScan, type Scanner, useIsSearching } from "@/hooks/use-scanner";
+import { type LastScan, type Scanner, useGate, useIsSearching } from "@/hooks/use-scanner";
 import type { Finder } from "@/services/finder";
 import { useAppParts } from "@/stores/app-parts";
 import { cameraColors, type Signal, signalColors } from "@/theme";
@@ -20,8 +20,11 @@ const ICONS: Record<Signal, IconName> = {
   green: "checkmark-circle",
   yellow: "time",
   red: "close-circle",
+  out: "exit",
   none: "hourglass",
 };
+/** A dead code must not lead to the live tickets of its order. */
+const WITH_ORDER: Signal[] = ["green", "yellow", "out"];
 /** A green left standing would pass the next guest, whose code was never read. */
 const LIT_MS = 8 * SECOND;
 const FLASH_MS = 100;
@@ -29,14 +32,17 @@ const FLASH_MS = 100;
 const HEIGHT = { short: 152, tall: 176 };
 const TALL_SCREEN = 700;
 
-function Waiting(): ReactElement {
+function Waiting({ scanner }: { scanner: Scanner }): ReactElement {
   const isReady = useOpenEvent((open) => open.ready);
   const hasPart = useOpenEvent((open) => !!open.download?.loaded);
+  const isOut = useGate(scanner).direction === "out";
   const isOnline = useIsOnline();
   const hasDecoder = useAppParts((parts) => parts.hasDecoder);
   const [word, detail] = isReady
     ? hasDecoder
-      ? ["Ready to scan", "The ticket list is on this phone."]
+      ? isOut
+        ? ["Ready to scan out", "For guests who are leaving. It lets no one in."]
+        : ["Ready to scan", "The ticket list is on this phone."]
       : ["Getting the code reader", "Names and typed codes work already."]
     : isOnline || hasPart
       ? ["Getting the ticket list", "Stay connected until it is complete."]
@@ -82,7 +88,7 @@ export function VerdictBanner({ scanner }: { scanner: Scanner }): ReactElement {
 
   const colors = scan && isLit ? signalColors[scan.banner.signal] : cameraColors;
   const guestId = scan?.guestId;
-  const mayBringOthers = scan?.banner.signal === "green" || scan?.banner.signal === "yellow";
+  const mayBringOthers = scan && WITH_ORDER.includes(scan.banner.signal);
 
   return (
     <View
@@ -116,18 +122,13 @@ export function VerdictBanner({ scanner }: { scanner: Scanner }): ReactElement {
             loud={isLit && scan.banner.signal !== "none"}
           />
         ) : (
-          <Waiting />
+          <Waiting scanner={scanner} />
         )}
       </Pressable>
       {scan ? (
         <Fragment key={scan.number}>
           {guestId && mayBringOthers ? (
-            <OrderLine
-              guestId={guestId}
-              number={scan.number}
-              colors={colors}
-              onAdmit={scanner.checkIn}
-            />
+            <OrderLine guestId={guestId} number={scan.number} colors={colors} scanner={scanner} />
           ) : null}
           {guestId && scan.scanId ? (
             <UndoWatch last={scanner.last} guestId={guestId} scanId={scan.scanId} />

@@ -6,6 +6,7 @@ const GROUNDS = {
   green: "rgb(34, 197, 94)",
   yellow: "rgb(250, 204, 21)",
   red: "rgb(200, 30, 30)",
+  out: "rgb(109, 40, 217)",
   none: "rgb(51, 65, 85)",
   unlit: "rgb(11, 13, 16)",
 };

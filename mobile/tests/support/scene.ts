@@ -18,6 +18,8 @@ export function sceneAt(dayAndTime: string, state = {}) {
       ticketTypes: [
         { id: "pass", name: "Pass", validDates: [] },
         { id: "sunday", name: "Sunday", validDates: ["2027-07-11"] },
+        { id: "weekend", name: "Weekend", validDates: [], admits: "daily", reentry: true },
+        { id: "daily", name: "Daily", validDates: [], admits: "daily", reentry: false },
       ],
     },
     state: {

@@ -7,11 +7,11 @@ import {
   namesakes,
   ticketLabel,
 } from "@/utils/guest-words";
-import { ticketWith } from "../support/scene";
+import { sceneAt, ticketWith } from "../support/scene";
 
 function row(statuses, changes = {}) {
   const tickets = leadingTickets(statuses.map((status) => ticketWith({ status, ...changes })));
-  return [amountWords(tickets), arrivalMark(tickets)?.label];
+  return [amountWords(tickets), arrivalMark(tickets, sceneAt("09T22:00:00"))?.label];
 }
 
 const euros = (whole) => formatMoney(whole * 100, "EUR");
