@@ -32,7 +32,7 @@ async function freePort(): Promise<number> {
 }
 
 /** A throwaway PostgreSQL on loopback, or null when its programs are not installed. */
-export async function startPostgres(): Promise<Cluster | null> {
+export async function startPostgres({ fsync = false } = {}): Promise<Cluster | null> {
   const programs = findPrograms();
   if (!programs) return null;
   const folder = mkdtempSync(join(tmpdir(), "event-organizer-pg-"));
@@ -45,7 +45,7 @@ export async function startPostgres(): Promise<Cluster | null> {
 
   const port = await freePort();
   run("initdb", "--username=postgres", "--auth=trust", "--encoding=UTF8", "--no-sync");
-  const options = `-h 127.0.0.1 -p ${port} -k '' -c max_connections=300 -c fsync=off`;
+  const options = `-h 127.0.0.1 -p ${port} -k '' -c max_connections=300 -c fsync=${fsync}`;
   run("pg_ctl", "--log=postgres.log", "--options", options, "start");
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
