@@ -1,3 +1,4 @@
+export * from "./account-deletion";
 export * from "./cancelling";
 export * from "./code";
 export * from "./conflicts";

@@ -1,4 +1,6 @@
 import {
+  type DeletionPlan,
+  deletionPlanSchema,
   type Session,
   sessionSchema,
   type SignIn,
@@ -13,6 +15,14 @@ export function readSignInOptions(): Promise<SignInOptions> {
 
 export function createSession(data: SignIn): Promise<Session> {
   return api().read(sessionSchema, { method: "POST", url: "/auth/session", data });
+}
+
+export function readDeletionPlan(): Promise<DeletionPlan> {
+  return api().read(deletionPlanSchema, { url: "/me/deletion" });
+}
+
+export function deleteAccount(): Promise<void> {
+  return api().send({ method: "DELETE", url: "/me" });
 }
 
 export function deleteSession(): Promise<void> {

@@ -95,6 +95,39 @@ test("sign-out warns of pending scans, and a stranger sees only that they are he
   await expect(phone.page.getByText("This account is not on that event's team")).toBeVisible();
 });
 
+test.describe("with a privacy policy", () => {
+  test.use({ serverOptions: { env: { PRIVACY_URL: "https://example.com/privacy" } } });
+
+  test("deleting an account says first what becomes of its events", async ({
+    server,
+    owner,
+    newPhone,
+  }) => {
+    const event = await createEvent(owner, underWay());
+    await createEvent(owner, { title: "Some idea", status: "draft" });
+    const [ticket] = await buyTickets(server, event, 1);
+    const phone = await newPhone({ as: owner });
+    const { page } = phone;
+    await page.goto("/account");
+    await page.evaluate("window.open = (url) => (window.opened = url), null");
+    await phone.button("Privacy policy").click();
+    await expect.poll(() => page.evaluate("window.opened")).toBe("https://example.com/privacy");
+    await phone.button("Delete account").click();
+    await expect(page.getByText("Guests hold tickets for “Club night”")).toBeInViewport();
+
+    await server.platform.post("/platform/refunds", { ticketId: ticket.id });
+    await phone.button("Delete account").click();
+    await expect(page.getByRole("dialog")).toContainText(
+      /are deleted: “Some idea”.*with no owner: “Club night”/s
+    );
+    await phone.button("Delete my account").click();
+    await expect(page.getByTestId("toast")).toContainText("Your account is deleted");
+    await expect(phone.button("Continue with Apple")).toBeVisible();
+    await expect(phone.button("Privacy policy")).toBeVisible();
+    expect((await owner.get("/events")).status).toBe(401);
+  });
+});
+
 test.describe("in demo mode", () => {
   test.use({ serverOptions: { demo: true } });
 

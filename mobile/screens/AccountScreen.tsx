@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { SERVER_URL } from "@/api/server-url";
+import { DeleteAccount } from "@/components/account/DeleteAccount";
+import { PrivacyLink } from "@/components/account/PrivacyLink";
 import { SaleAlerts } from "@/components/account/SaleAlerts";
 import { Button, Card, ListRow, Screen, Text } from "@/components/common";
 import { LeaveTeamRow } from "@/components/team/LeaveTeamRow";
@@ -52,6 +54,8 @@ export function AccountScreen(): ReactElement {
         tone="danger"
         onPress={() => askThenSignOut(pending).catch(showError)}
       />
+      <PrivacyLink />
+      <DeleteAccount />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  deletionPlanSchema,
   providerSchema,
   pushDeviceSchema,
   sessionSchema,
@@ -14,7 +15,10 @@ import { type Api, noContent, type Routes } from "../http/api";
 import { bearerToken } from "../http/guard";
 import { publicOrigin } from "../http/origins";
 import { rateLimit } from "../http/rate-limit";
+import { appleTokens } from "./apple-tokens";
+import { deleteAccount } from "./delete-account";
 import { handOnAddress, providerReplySchema } from "./hand-on";
+import { planDeletion } from "./owned-events";
 import { IdentityProvider } from "./providers";
 import { closeSession } from "./sessions";
 import { signIn, signInOptions } from "./sign-in";
@@ -24,6 +28,7 @@ const open = { config: { caller: "anyone" }, bodyLimit: 64 * 1024 } as const;
 
 export const accountRoutes: Routes = (api, context) => {
   const { settings } = context;
+  const apple = appleTokens(context);
   const countFailure = rateLimit(api, { perMinute: 100, what: "failed sign-ins" });
   // The demo's issuer has no address until the server listens.
   let known: IdentityProvider[] | undefined;
@@ -42,7 +47,11 @@ export const accountRoutes: Routes = (api, context) => {
     "/auth/session",
     { ...open, schema: { body: signInSchema, response: { 200: sessionSchema } } },
     (request) =>
-      signIn(context, providers(), request.body).catch(async (error: unknown) => {
+      signIn(
+        context,
+        { providers: providers(), apple, origin: publicOrigin(settings, request) },
+        request.body
+      ).catch(async (error: unknown) => {
         if (error instanceof ApiError && error.code === "unauthorized") await countFailure(request);
         throw error;
       })
@@ -50,6 +59,15 @@ export const accountRoutes: Routes = (api, context) => {
 
   api.delete("/auth/session", { schema: { response: noContent } }, async (request, reply) => {
     await closeSession(context, bearerToken(request));
+    return reply.code(204).send();
+  });
+
+  api.get("/me/deletion", { schema: { response: { 200: deletionPlanSchema } } }, (request) =>
+    planDeletion(context, request.userId)
+  );
+
+  api.delete("/me", { schema: { response: noContent } }, async (request, reply) => {
+    await deleteAccount(context, apple, request.userId);
     return reply.code(204).send();
   });
 

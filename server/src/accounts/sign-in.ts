@@ -1,15 +1,27 @@
-import type { Session, signInSchema, SignInOptions } from "@event-organizer/core";
+import type { Provider, Session, signInSchema, SignInOptions } from "@event-organizer/core";
 import type { z } from "zod";
 import type { Context } from "../context";
 import { ApiError } from "../errors";
+import type { AppleTokens } from "./apple-tokens";
 import type { IdentityProvider } from "./providers";
 import { openSession } from "./sessions";
 import { spendNonce, welcomeUser } from "./users";
 
+interface Issuers {
+  providers: IdentityProvider[];
+  apple: AppleTokens | null;
+  /** This server's, to which they return. */
+  origin: string;
+}
+
+function redirectUriOf(origin: string, provider: Provider): string {
+  return `${origin}/api/auth/return/${provider}`;
+}
+
 export async function signIn(
   context: Context,
-  providers: IdentityProvider[],
-  { provider, idToken, nonce, displayName }: z.output<typeof signInSchema>
+  { providers, apple, origin }: Issuers,
+  { provider, idToken, nonce, displayName, authorizationCode }: z.output<typeof signInSchema>
 ): Promise<Session> {
   const issuer = providers.find(({ settings }) => settings.provider === provider);
   if (!issuer) throw new ApiError("not_configured", `Sign-in with ${provider} is not set up`);
@@ -22,6 +34,20 @@ export async function signIn(
     emailVerified: claims.email_verified,
   });
   await spendNonce(context, user.id, claims);
+  if (provider === "apple" && authorizationCode) {
+    const token = await apple?.redeem(
+      authorizationCode,
+      claims.sub,
+      redirectUriOf(origin, provider)
+    );
+    if (token) {
+      await context.db
+        .updateTable("users")
+        .set("appleToken", token)
+        .where("id", "=", user.id)
+        .execute();
+    }
+  }
   return { accessToken: await openSession(context, user.id), user };
 }
 
@@ -39,7 +65,7 @@ export async function signInOptions(
         provider,
         clientId: clientIds[0] ?? "",
         authorizationEndpoint: demo ? origin + endpoint.pathname : endpoint.href,
-        redirectUri: `${origin}/api/auth/return/${provider}`,
+        redirectUri: redirectUriOf(origin, provider),
       };
     })
   );

@@ -16,6 +16,8 @@ export interface UserRow {
   email: string | null;
   emailVerified: Flag;
   signedInAt: string;
+  /** Apple's refresh token, kept to revoke the sign-in when the account is deleted. */
+  appleToken: string | null;
 }
 
 export interface EventRow {

@@ -129,7 +129,8 @@ export function inviteMember(
   });
 }
 
-function unlessWithdrawn(error: unknown): void {
+/** For work on a membership that may be gone by now, or its whole event. */
+export function unlessWithdrawn(error: unknown): void {
   if (!(error instanceof ApiError && error.code === "not_found")) throw error;
 }
 

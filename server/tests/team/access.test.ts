@@ -54,6 +54,8 @@ const ROUTES: [route: string, allowed: string[], body?: (stage: Stage) => unknow
   ["GET /posters/{id}/{size}", ANYONE],
   ["DELETE /auth/session", USERS],
   ["POST /me/devices", USERS, () => ({ deviceId: "phone" })],
+  ["GET /me/deletion", USERS],
+  ["DELETE /me", USERS],
   ["GET /me/notifications", USERS],
   ["GET /me/telegram", USERS],
   ["POST /me/telegram", USERS],

@@ -10,6 +10,7 @@ import { refunds } from "./007-refunds";
 import { deletion } from "./008-deletion";
 import { refoldGuests } from "./009-refold-guests";
 import { imports } from "./010-imports";
+import { appleTokens } from "./011-apple-tokens";
 import { doorSales } from "./012-door-sales";
 import type { ColumnTypes, Migrate } from "./columns";
 
@@ -24,6 +25,7 @@ export const MIGRATIONS: Record<string, Migrate> = {
   "008-deletion": deletion,
   "009-refold-guests": refoldGuests,
   "010-imports": imports,
+  "011-apple-tokens": appleTokens,
   "012-door-sales": doorSales,
 };
 
