@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { expectBanner } from "./support/door";
 import {
   addPoster,
@@ -160,8 +161,13 @@ test.describe("in June 2027", () => {
     await pickFile(phone, "huge.png", "image/png", await picture(8200, 8000).png().toBuffer());
     await expect(page.getByRole("alert")).toContainText("at most 65 megapixels");
 
-    await pickFile(phone, "wide.png", "image/png", await picture(1500, 500).png().toBuffer());
+    const clear = await picture(1500, 500).ensureAlpha(0).png().toBuffer();
+    await pickFile(phone, "wide.png", "image/png", clear);
     await expectPosterAspect(phone, 3);
+    await page.emulateMedia({ colorScheme: "dark" });
+    const shown = await page.getByRole("img", { name: "Poster" }).screenshot();
+    const { channels } = await sharp(shown).stats();
+    expect(channels.slice(0, 3).map(({ mean }) => Math.round(mean / 10))).toEqual([15, 15, 15]);
     await nextStep(phone, "Review");
     await phone.button("Save draft").click();
 

@@ -42,7 +42,8 @@ test("three accounts share a party and a past event, one has none, and the file 
     const seen = events.map((event) => `${event.role} ${event.status}`).sort();
     expect(seen).toEqual(role === "newcomer" ? [] : [`${role} ended`, `${role} published`]);
   }
-  const { posterUrl } = await bodyOf(owner.get(PARTY));
+  const { posterUrl, ticketTypes } = await bodyOf(owner.get(PARTY));
+  expect(ticketTypes.at(-1)).toMatchObject({ name: "Both nights", admits: "daily", reentry: true });
   expect((await fetch(server.url + posterUrl)).status).toBe(200);
   const { orders, days } = await bodyOf(owner.get(`${PARTY}/stats?days=30`));
   expect(orders).toBeGreaterThan(24);
