@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import type { Feed, Ticket } from "@event-organizer/core";
+import { type Entry, type Feed, isClosed, passagesOf, type Ticket } from "@event-organizer/core";
 import { bodyOf } from "../../server/tests/support/caller";
 import { entriesOn } from "../../server/tests/support/door";
-import { expectedResult, expectedTicket, type ModelScan, type ModelTicket } from "./model";
+import { type Case, expectedDay, expectedResult, expectedTicket, type ModelRules } from "./model";
 import type { Phone } from "./phone";
 import type { Venue } from "./venue";
 
@@ -11,106 +11,147 @@ export interface Findings {
   diverged: string[];
 }
 
+type Counts = Record<"arrived" | "sold", number>;
+
 const ALL = 10_000;
 
-/** Checks a healed night against the model. */
-export async function audit(venue: Venue): Promise<Findings> {
-  const { server, event, owner, banners, undos, network, phones } = venue;
-  const findings: Findings = { lost: [], diverged: [...venue.problems] };
-  const check = (what: string, found: unknown, expected: unknown): void => {
-    if (isDeepStrictEqual(found, expected)) return;
-    findings.diverged.push(`${what}: ${JSON.stringify(found)}, not ${JSON.stringify(expected)}`);
-  };
+/** A healed night: what the server holds, and what the model makes of it. */
+class Audit {
+  readonly findings: Findings;
+  private readonly rules: ModelRules;
+  private readonly cases: Map<string, Case>;
 
-  const entries = await entriesOn(server);
-  const scans: ModelScan[] = entries
-    .filter(({ kind }) => kind !== "undo")
-    .map(({ id, code, countsAt, madeAt, refusal }) => ({
-      id,
-      code,
-      time: countsAt,
-      madeAt,
-      shown: refusal ?? "ok",
-      undone: entries.some(({ undoes }) => undoes === id),
-    }));
-  const feed: Feed = await bodyOf(owner.get(`/events/${event.id}/tickets`));
-  const sold: ModelTicket[] = feed.tickets.map(({ code, closedAt }) => ({ code, closedAt }));
-  const expected = new Map(sold.map((ticket) => [ticket.code, expectedTicket(ticket, scans)]));
-  const statuses = [...expected.values()].map(({ status }) => status);
-  const counts = {
-    arrived: statuses.filter((status) => status === "used").length,
-    sold: statuses.filter((status) => status !== "refunded").length,
-  };
-
-  for (const { scanId, code, shown, scannedAt } of banners) {
-    const stored = scans.filter((scan) => scan.id === scanId);
-    // The server may only move a time back, from the future.
-    const [scan] = stored;
-    if (
-      stored.length !== 1 ||
-      scan?.code !== code ||
-      scan.shown !== shown ||
-      scan.time > scannedAt
-    ) {
-      findings.lost.push(`Scan ${scanId} is on the server as ${JSON.stringify(stored)}`);
-    }
-  }
-  for (const { id, undone } of scans) {
-    check(
-      `Scan ${id} came from a phone`,
-      phones.some(({ idsMade }) => idsMade.has(id)),
-      true
+  constructor(
+    private readonly venue: Venue,
+    private readonly entries: Entry[],
+    private readonly feed: Feed
+  ) {
+    this.findings = { lost: [], diverged: [...venue.problems] };
+    this.rules = { days: venue.occasion.days, ticketTypes: feed.event.ticketTypes };
+    this.cases = new Map(
+      feed.tickets.map(({ code, ticketTypeId: typeId, status, closedAt }) => {
+        const ticket = { code, typeId, closedAs: isClosed(status) ? status : null, closedAt };
+        return [code, { ticket, entries, rules: this.rules }];
+      })
     );
-    if (undone) check(`Someone undid ${id}`, undos.tried.has(id), true);
-    else if (undos.confirmed.has(id) && !network.refusedUndos.has(id)) {
-      findings.lost.push(`The undo of ${id} is not on the server`);
+  }
+
+  check(what: string, found: unknown, expected: unknown): void {
+    if (isDeepStrictEqual(found, expected)) return;
+    const [is, shouldBe] = [found, expected].map((value) => JSON.stringify(value));
+    this.findings.diverged.push(`${what}: ${is}, not ${shouldBe}`);
+  }
+
+  checkBanners(): void {
+    const { banners, touched } = this.venue;
+    for (const { scanId, code, direction, shown, scannedAt, userId } of banners) {
+      const stored = this.entries.filter(({ id }) => id === scanId);
+      const [entry] = stored;
+      const said = [1, code, direction, shown, scannedAt];
+      const kept = [stored.length, entry?.code, entry?.kind, entry?.refusal ?? "ok", entry?.madeAt];
+      if (!entry || !isDeepStrictEqual(kept, said)) {
+        this.findings.lost.push(`Scan ${scanId} is on the server as ${JSON.stringify(stored)}`);
+        continue;
+      }
+      this.check(`The author of ${scanId}`, [entry.userId, entry.unverified], [userId, false]);
+      if (entry.afterRemoval)
+        this.check(`${scanId} by a former member`, touched.removed.has(userId), true);
     }
   }
 
-  function checkCopy(who: string, tickets: Ticket[], count: typeof counts | null): void {
-    check(`${who} tickets`, tickets.map(({ code }) => code).sort(), [...expected.keys()].sort());
-    check(`${who} count`, { arrived: count?.arrived, sold: count?.sold }, counts);
-    for (const { code, status, checkedInAt, admissions } of tickets) {
-      const standing = admissions.filter(({ undoneAt }) => !undoneAt).map(({ id }) => id);
-      const model = expected.get(code);
-      check(
-        `${who} ticket ${code}`,
-        [status, checkedInAt, standing],
+  checkUndos(): void {
+    const { undos, network, phones, touched } = this.venue;
+    for (const { id, undoes } of this.entries) {
+      this.check(
+        `${id} came from a phone`,
+        phones.some(({ idsMade }) => idsMade.has(id)),
+        true
+      );
+      if (undoes) this.check(`Someone undid ${undoes}`, undos.tried.has(undoes), true);
+    }
+    for (const scanId of undos.confirmed) {
+      const refusal = network.refusedUndos.get(scanId);
+      const hadLostRight = (id: string): boolean =>
+        touched.removed.has(id) || touched.demoted.has(id);
+      const wasRefused = refusal && (refusal.reason === "too_late" || hadLostRight(refusal.userId));
+      if (!wasRefused && !this.entries.some(({ undoes }) => undoes === scanId)) {
+        this.findings.lost.push(`The undo of ${scanId} is not on the server`);
+      }
+    }
+  }
+
+  checkCopy(who: string, tickets: Ticket[], counts: Counts | null): void {
+    const expected = new Map([...this.cases].map(([code, one]) => [code, expectedTicket(one)]));
+    const statuses = [...expected.values()].map(({ status }) => status);
+    const arrived = statuses.filter((status) => status === "used").length;
+    const sold = arrived + statuses.filter((status) => status === "valid").length;
+    this.check(
+      `${who} tickets`,
+      tickets.map(({ code }) => code).sort(),
+      [...expected.keys()].sort()
+    );
+    this.check(`${who} count`, [counts?.arrived, counts?.sold], [arrived, sold]);
+    for (const ticket of tickets) {
+      const standing = passagesOf(ticket).filter(({ undoneAt }) => !undoneAt);
+      const model = expected.get(ticket.code);
+      this.check(
+        `${who} ticket ${ticket.code}`,
+        [ticket.status, ticket.checkedInAt, standing.map(({ id }) => id)],
         [model?.status, model?.checkedInAt, model?.standing]
       );
     }
   }
 
-  async function checkPhone({ door, user }: Phone, who: string): Promise<void> {
-    if (!door) return check(`${who} runs`, false, true);
-    const state = await door.settled();
+  async checkPhone({ door, user }: Phone, who: string): Promise<void> {
+    const { event } = this.venue;
+    if (!door) return this.check(`${who} app runs`, false, true);
+    const { queues, events, open, link } = await door.settled();
     const { guests } = await door.searchGuests(event.id, { query: "", filter: "all", limit: ALL });
     const tickets = guests.flatMap((guest) => guest.tickets);
-    check(`${who} queues`, state.queues, []);
+    this.check(`${who} queues`, queues, []);
     if ((await user.get(`/events/${event.id}`)).status === 403) {
-      return check(`${who} after its removal`, [state.events, tickets], [[], []]);
+      return this.check(`${who} copy after its removal`, [events, tickets], [[], []]);
     }
 
-    checkCopy(who, tickets, state.open);
-    const inOrder = (list: Ticket[]): unknown =>
-      list
-        .map(({ code, admissions }) => [code, admissions] as const)
-        .sort(([a], [b]) => (a < b ? -1 : 1));
-    check(`${who} admissions`, inOrder(tickets), inOrder(feed.tickets));
+    this.check(`${who} sync`, [link, open?.freshness], ["online", "current"]);
+    this.checkCopy(who, tickets, open);
+    const byCode = (list: Ticket[]): unknown =>
+      new Map(list.map((each) => [each.code, passagesOf(each)]));
+    this.check(`${who} passages`, byCode(tickets), byCode(this.feed.tickets));
+    const cases = [...this.cases.values()];
+    const day = expectedDay(cases, this.rules, door.now());
+    this.check(
+      `${who} day`,
+      open?.today && { ...open.today, inside: open.inside ?? day?.inside },
+      day
+    );
 
     const listed = (await door.conflicts(event.id))
       .flatMap(({ conflicts }) => conflicts.filter(({ kind }) => kind === "admittedTwice"))
       .map(({ passage }) => passage.id);
-    const doubles = [...expected.values()].flatMap(({ admittedTwice }) => admittedTwice);
-    check(`${who} conflicts`, listed.sort(), doubles.sort());
+    const doubles = cases.flatMap((one) => expectedTicket(one).admittedTwice);
+    this.check(`${who} conflicts`, listed.sort(), doubles.sort());
 
-    for (const { id, result } of await door.history(event.id, { limit: ALL })) {
-      const scan = scans.find((each) => each.id === id);
-      check(`${who} result of ${id}`, result, scan && expectedResult(scan, sold, scans));
+    for (const { id, code, result } of await door.history(event.id, { limit: ALL })) {
+      const entry = this.entries.find((each) => each.id === id);
+      this.check(
+        `${who} result of ${id}`,
+        result,
+        entry && expectedResult(this.cases.get(code), entry)
+      );
     }
   }
+}
 
-  checkCopy("The server's", feed.tickets, feed.event);
-  for (const [index, phone] of phones.entries()) await checkPhone(phone, `Phone ${index}'s`);
-  return findings;
+/** Checks a healed night against the model. */
+export async function audit(venue: Venue): Promise<Findings> {
+  const feed: Feed = await bodyOf(venue.owner.get(`/events/${venue.event.id}/tickets`));
+  const night = new Audit(venue, await entriesOn(venue.server), feed);
+  night.checkBanners();
+  night.checkUndos();
+  night.checkCopy("The server's", feed.tickets, feed.event);
+  for (const [index, phone] of venue.phones.entries()) {
+    await night.checkPhone(phone, `Phone ${index}'s`);
+  }
+  return night.findings;
 }

@@ -1,28 +1,29 @@
-import { LIMITS, type Receipt, SECOND, type Upload } from "@event-organizer/core";
+import {
+  type FeedPage,
+  LIMITS,
+  type Receipt,
+  type Upload,
+  unpackFacts,
+} from "@event-organizer/core";
 import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios";
-import type { TestServer } from "../../server/tests/support/server";
+import type { Backend, Reply } from "./backend";
 import type { Chance } from "./chance";
 import { letPhonesRun, type Time } from "./time";
-
-interface Reply {
-  status: number;
-  data: string;
-}
 
 export interface Radio {
   hasSignal: boolean;
   /** False on a link that lets only reading through, so that the feed overtakes the queue. */
   canUpload: boolean;
-  /** `Network.writes` when this phone's feed was last served. A long poll waits for it to move. */
-  writesSeen: number;
+  /** False on a link that lets only uploads through. Other requests hang. */
+  canDownload: boolean;
+  onPage(since: string | undefined, page: FeedPage): void;
 }
 
 interface Exchange {
   radio: Radio;
   request: InternalAxiosRequestConfig;
-  sentAt: number;
-  /** Null until the server has answered. */
-  reply: Reply | null;
+  /** Null on the way there, and `held` until the server answers. */
+  reply: Reply | "held" | null;
   finish(reply: Reply | null): void;
 }
 
@@ -38,50 +39,54 @@ const ERROR_PAGES: Reply[] = [
 /** Holds every request and reply until the night moves it on, loses it or spoils it. */
 export class Network {
   isFaulty = true;
-  writes = 0;
-  /** Scans whose undo the server has refused for good. */
-  readonly refusedUndos = new Set<string>();
+  /** Why the server refused a scan's undo for good, and whose it was. */
+  readonly refusedUndos = new Map<string, { reason: string; userId: string }>();
   private readonly exchanges = new Set<Exchange>();
+  /** The phone chooses each page's size, which is scaled down so that a small list takes many. */
+  private readonly pageScale: number;
 
   constructor(
-    private readonly server: TestServer,
+    private readonly backend: Backend,
     private readonly time: Time,
     private readonly chance: Chance
-  ) {}
+  ) {
+    this.pageScale = chance.pick([1, 20, 60, 120]);
+  }
 
   /** A request that the phone has given up on may still reach the server. */
   adapterFor(radio: Radio): AxiosAdapter {
     return (request) =>
       new Promise((resolve, reject) => {
-        const finish = (reply: Reply | null): void =>
-          reply
-            ? resolve({ ...reply, statusText: "", headers: {}, config: request })
-            : reject(new Error("No answer"));
+        let isOver = false;
+        const finish = (reply: Reply | null): void => {
+          const isPage =
+            reply?.status === 200 && request.params?.format && !ERROR_PAGES.includes(reply);
+          if (isPage && !isOver) radio.onPage(request.params.since, JSON.parse(reply.data));
+          isOver = true;
+          if (reply) resolve({ ...reply, statusText: "", headers: {}, config: request });
+          else reject(new Error("No answer"));
+        };
         if (!radio.hasSignal || (request.data && !radio.canUpload)) return finish(null);
         request.signal?.addEventListener?.("abort", () => finish(null));
         this.time.after(LIMITS.callTimeoutMs, () => finish(null));
-        this.exchanges.add({ radio, request, sentAt: this.time.now, reply: null, finish });
+        this.exchanges.add({ radio, request, reply: null, finish });
       });
   }
 
+  /** The requests of one step reach the server together, so that uploads share their commits. */
   async step(): Promise<void> {
+    const arriving: Exchange[] = [];
     for (const exchange of Array.from(this.exchanges)) {
-      if (this.isHeld(exchange) || (this.isFaulty && this.chance.happens(0.3))) continue;
-      await (this.isFaulty && this.chance.happens(0.12)
-        ? this.spoil(exchange)
-        : this.move(exchange));
+      const { radio, request, reply } = exchange;
+      const isBlocked = !radio.hasSignal || (!request.data && !radio.canDownload);
+      if (isBlocked || reply === "held" || (this.isFaulty && this.chance.happens(0.3))) continue;
+      if (this.isFaulty && this.chance.happens(0.12)) this.spoil(exchange);
+      else if (reply) this.end(exchange, reply);
+      else arriving.push(exchange);
       await letPhonesRun();
     }
-  }
-
-  private isHeld({ radio, request, reply, sentAt }: Exchange): boolean {
-    const isWaiting = this.time.now < sentAt + (request.params?.wait ?? 0) * SECOND;
-    return !radio.hasSignal || (!reply && isWaiting && radio.writesSeen === this.writes);
-  }
-
-  private async move(exchange: Exchange): Promise<void> {
-    if (exchange.reply) return this.end(exchange, exchange.reply);
-    exchange.reply = await this.serve(exchange);
+    for (const exchange of arriving) void this.serve(exchange);
+    await this.backend.idle();
   }
 
   private spoil(exchange: Exchange): void {
@@ -99,29 +104,29 @@ export class Network {
     exchange.finish(reply);
   }
 
-  private async serve({ radio, request }: Exchange): Promise<Reply> {
-    const isUpload = request.method === "post";
-    const { format } = request.params ?? {};
-    const query = JSON.parse(JSON.stringify({ ...request.params, wait: 0 }));
-    // Short pages, so that a small list still comes in several.
-    const limit = String(this.chance.between(10, 60));
-    const { statusCode: status, body: data } = await this.server.app.inject({
-      method: isUpload ? "POST" : "GET",
-      url: `/api${request.url}`,
-      query: format ? { ...query, limit } : {},
-      headers: request.headers.toJSON(true) as Record<string, string>,
-      payload: request.data,
+  private async serve(exchange: Exchange): Promise<void> {
+    const { method, url, params, headers, data } = exchange.request;
+    const limit = params?.limit && Math.ceil(params.limit / this.pageScale);
+    exchange.reply = "held";
+    const reply = await this.backend.serve({
+      method: method === "post" ? "POST" : "GET",
+      url: `/api${url}`,
+      query: JSON.parse(JSON.stringify({ ...params, limit })),
+      headers: headers.toJSON(true) as Record<string, string>,
+      payload: data,
     });
-    if (format) radio.writesSeen = this.writes;
-    if (isUpload && status === 200) {
-      const { entries }: Receipt = JSON.parse(data);
-      const sent: Upload = JSON.parse(request.data);
-      if (entries.length > 0) this.writes++;
-      entries.forEach(({ rejected }, index) => {
-        const undoes = sent.entries?.[index]?.[9];
-        if (undoes && rejected && rejected !== "unknown_scan") this.refusedUndos.add(undoes);
-      });
+    exchange.reply = reply;
+    if (url?.endsWith("/scans") && reply.status === 200) {
+      this.noteRefusals(JSON.parse(data), JSON.parse(reply.data));
     }
-    return { status, data };
+  }
+
+  private noteRefusals({ entries = [] }: Upload, receipt: Receipt): void {
+    entries.map(unpackFacts).forEach(({ undoes, userId }, index) => {
+      const reason = receipt.entries[index]?.rejected;
+      if (undoes && reason && reason !== "unknown_scan") {
+        this.refusedUndos.set(undoes, { reason, userId });
+      }
+    });
   }
 }

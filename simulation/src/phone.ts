@@ -1,3 +1,4 @@
+import type { FeedPage } from "@event-organizer/core";
 import {
   createApiClient,
   createDoorApi,
@@ -9,7 +10,9 @@ import { nodeSql } from "@event-organizer/door/node";
 import Sqlite from "better-sqlite3";
 import type { SignedIn } from "../../server/tests/support/issuer";
 import type { Chance } from "./chance";
+import type { ModelEntry, ModelRules, ModelTicket } from "./model";
 import type { Network, Radio } from "./network";
+import { Received, toModelEntry } from "./received";
 import type { Time } from "./time";
 
 interface Surroundings {
@@ -19,19 +22,31 @@ interface Surroundings {
   network: Network;
 }
 
+/** What a phone had of one code at the moment that it made an entry. */
+export interface Knowledge {
+  /** `unsure` where it had the ticket from a call's reply, and not from the feed. */
+  ticket: ModelTicket | undefined | "unsure";
+  entries: ModelEntry[];
+  ticketTypes: ModelRules["ticketTypes"];
+  entrance: string[] | null;
+}
+
 /** The real engine and its sync loop on a SQLite file, in an app that can die at any statement. */
 export class Phone implements Radio {
   hasSignal = true;
   canUpload = true;
-  writesSeen = -1;
+  canDownload = true;
   skewMs = 0;
   /** After that many statements the app is killed, or the one statement fails. */
   fuse: { statements: number; effect: "kill" | "diskError" } | null = null;
+  lastDiskErrorAt = -Infinity;
   /** Null while the app is dead. */
   door: Door | null = null;
-  readonly users = new Set<SignedIn>();
+  readonly received = new Received();
   /** Also those of scans that the app did not live to show. */
   readonly idsMade = new Set<string>();
+  /** The code being scanned, and what the phone knew of it when it made the scan's id. */
+  readonly scanning: { code: string; knew: Knowledge | null } = { code: "", knew: null };
   private sqlite: Sqlite.Database | null = null;
 
   constructor(
@@ -43,6 +58,7 @@ export class Phone implements Radio {
   async launch(): Promise<void> {
     const { chance, time } = this.around;
     this.fuse = null;
+    this.received.latest = null;
     this.sqlite = new Sqlite(this.file);
     this.door = await openDoor({
       sql: this.mortal(this.sqlite),
@@ -55,6 +71,7 @@ export class Phone implements Radio {
       newId: () => {
         const id = chance.hex(16);
         this.idsMade.add(id);
+        if (this.scanning.code) this.scanning.knew = this.knowledgeOf(this.scanning.code);
         return id;
       },
     });
@@ -68,7 +85,6 @@ export class Phone implements Radio {
     const transport = { adapter: network.adapterFor(this) };
     const client = createApiClient({ serverUrl: "", accessToken: user.token, transport });
     this.user = user;
-    this.users.add(user);
     await door?.signIn(user.user.id, createDoorApi(client));
     door?.follow(eventId);
     this.refreshEvents();
@@ -78,6 +94,10 @@ export class Phone implements Radio {
     this.door?.refreshEvents().catch(() => {});
   }
 
+  onPage(since: string | undefined, page: FeedPage): void {
+    this.received.hear(since, page, this.around.time.now);
+  }
+
   /** Closing the connection takes back an open transaction, as the next start would. */
   kill(): void {
     this.sqlite?.close();
@@ -85,16 +105,58 @@ export class Phone implements Radio {
     this.door = null;
   }
 
+  private column(query: string, ...values: string[]): string[] {
+    return (this.sqlite?.prepare(query).pluck().all(values) ?? []) as string[];
+  }
+
+  /** Other doors' confirmed entries and the ticket come from the wire; the rest only the phone has. */
+  private knowledgeOf(code: string): Knowledge {
+    const held = this.column(
+      `SELECT data FROM entries
+      WHERE code = ? AND (origin <> 'heard' OR log_id IS NULL) AND delivery <> 'rejected'`,
+      code
+    ).map((data) => toModelEntry(JSON.parse(data)));
+    const rejected = this.column("SELECT data ->> 0 FROM entries WHERE delivery = 'rejected'");
+    const heard = [...this.received.entries.values()].filter(
+      ({ id }) => !rejected.includes(id) && !held.some((entry) => entry.id === id)
+    );
+    const provisional = this.column(
+      "SELECT code FROM provisional_tickets JOIN tickets USING (list_id, id) WHERE code = ?",
+      code
+    );
+    const [event = "{}"] = this.column("SELECT event FROM events");
+    const [entrance = "null"] = this.column("SELECT type_ids FROM entrances");
+    return {
+      ticket: provisional.length > 0 ? "unsure" : this.received.ticket(code),
+      entries: [...held, ...heard],
+      ticketTypes: JSON.parse(event).ticketTypes,
+      entrance: JSON.parse(entrance),
+    };
+  }
+
   private mortal(sqlite: Sqlite.Database): Sql {
     const sql = nodeSql(sqlite);
     const unlessDead = async <T>(statement: () => Promise<T>): Promise<T> => {
       const effect = this.fuse && this.fuse.statements-- === 0 ? this.fuse.effect : null;
-      if (effect === "diskError") throw new Error("database or disk is full");
+      if (effect === "diskError") {
+        this.lastDiskErrorAt = this.around.time.now;
+        throw new Error("database or disk is full");
+      }
       if (effect === "kill") this.kill();
       return sqlite.open ? statement() : new Promise(() => {});
     };
+    let lastList = "";
+    const exec = async (statements: string): Promise<void> => {
+      await sql.exec(statements);
+      if (statements !== "COMMIT") return;
+      const [list = "[]"] = this.column(
+        "SELECT json_array(cursor, id) FROM lists WHERE state <> 'dropped' ORDER BY id DESC"
+      );
+      if (lastList && list !== lastList) this.received.follow(JSON.parse(list)[0]);
+      lastList = list;
+    };
     return {
-      exec: (statements) => unlessDead(() => sql.exec(statements)),
+      exec: (statements) => unlessDead(() => exec(statements)),
       query: (statement, params) => unlessDead(() => sql.query(statement, params)),
     };
   }

@@ -1,17 +1,21 @@
 import { join } from "node:path";
 import { DAY, type Event, SECOND } from "@event-organizer/core";
-import { addMember, buyTickets, CLUB, createEvent } from "../../server/tests/support/builders";
+import { addMember, buyTickets, createEvent } from "../../server/tests/support/builders";
 import type { SignedIn } from "../../server/tests/support/issuer";
 import { startServer, type TestServer } from "../../server/tests/support/server";
+import { Backend } from "./backend";
 import { Chance } from "./chance";
 import { Network } from "./network";
+import { CLUB_NIGHT, FESTIVAL, type Occasion } from "./occasions";
 import { Phone } from "./phone";
 import { Time } from "./time";
 
 export interface Banner {
   phone: Phone;
+  userId: string;
   scanId: string;
   code: string;
+  direction: string;
   shown: string;
   scannedAt: string;
 }
@@ -21,9 +25,13 @@ export interface Venue {
   time: Time;
   network: Network;
   server: TestServer;
+  backend: Backend;
   owner: SignedIn;
+  occasion: Occasion;
   event: Event;
   staff: (SignedIn & { membershipId: string })[];
+  /** Whom the owner has removed, or given another role, at some time. A restore may take it back. */
+  touched: { removed: Set<string>; demoted: Set<string> };
   phones: Phone[];
   tickets: { id: string; code: string }[];
   restore: (() => Promise<void>) | null;
@@ -33,31 +41,44 @@ export interface Venue {
   problems: string[];
 }
 
+const OWNER = "owner@example.com";
+
+export function anyType({ chance, event }: Venue): string {
+  return chance.pick(event.ticketTypes).id;
+}
+
 export async function sellTickets(venue: Venue, count: number): Promise<void> {
   const { server, event, chance, tickets } = venue;
   const buyers = Array.from({ length: count }, (_, index) => ({
     name: `Guest ${tickets.length + index}`,
     code: chance.hex(32),
+    ticketTypeId: anyType(venue),
   }));
   tickets.push(...(await buyTickets(server, event, buyers)));
 }
 
-/** The club as its doors open, with 2 to 8 phones that have yet to download the list. */
+/** A club or a festival as its doors open, with 2 to 8 phones that have yet to download the list. */
 export async function openVenue(seed: number): Promise<Venue> {
   const chance = new Chance(seed);
-  const server = await startServer({ now: CLUB.startsAt, storage: "file" });
+  const occasion = seed % 2 === 1 ? CLUB_NIGHT : FESTIVAL;
+  const now = occasion.input.startsAt;
+  const server = await startServer({ now, storage: "file", env: { ORGANIZERS: OWNER } });
   const time = new Time(server.clock.now(), server.clock.set);
-  const network = new Network(server, time, chance);
-  const owner = await server.signIn("owner@example.com");
-  const event = await createEvent(owner);
+  const backend = new Backend(server, time);
+  const network = new Network(backend, time, chance);
+  const owner = await server.signIn(OWNER);
+  const event = await createEvent(owner, occasion.input);
   const venue: Venue = {
     chance,
     time,
     network,
     server,
+    backend,
     owner,
+    occasion,
     event,
     staff: [],
+    touched: { removed: new Set(), demoted: new Set() },
     phones: [],
     tickets: [],
     restore: null,
@@ -65,7 +86,7 @@ export async function openVenue(seed: number): Promise<Venue> {
     undos: { tried: new Set(), confirmed: new Set() },
     problems: [],
   };
-  await sellTickets(venue, chance.between(25, 60));
+  await sellTickets(venue, occasion === FESTIVAL ? chance.between(10, 30) : chance.between(25, 60));
 
   const doors = chance.between(2, 8);
   for (let door = 0; door < doors; door++) {
