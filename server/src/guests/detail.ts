@@ -114,12 +114,3 @@ export async function readGuestDetail(
   const scans = toScans(eventId, entries, tickets, rules);
   return { ...guest, scans, earlierScans, ...(await guestExtras(context, role, guest, tickets)) };
 }
-
-export function readGuest(
-  context: Context,
-  eventId: string,
-  guestId: string,
-  role: Role
-): Promise<GuestDetail> {
-  return readGuestDetail(context, { eventId, guestId, role });
-}

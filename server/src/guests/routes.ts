@@ -1,4 +1,5 @@
 import {
+  guestDetailQuerySchema,
   guestDetailSchema,
   guestPageSchema,
   guestPatchSchema,
@@ -8,7 +9,7 @@ import {
 } from "@event-organizer/core";
 import { idParams, type Routes } from "../http/api";
 import { correctGuest } from "./correct";
-import { readGuest } from "./detail";
+import { readGuestDetail } from "./detail";
 import { searchGuests } from "./search";
 
 export const guestRoutes: Routes = (api, context) => {
@@ -33,10 +34,12 @@ export const guestRoutes: Routes = (api, context) => {
       config,
       schema: {
         params: idParams.extend({ guestId: idField }),
+        querystring: guestDetailQuerySchema,
         response: { 200: guestDetailSchema },
       },
     },
-    ({ params, role }) => readGuest(context, params.id, params.guestId, role)
+    ({ params: { id: eventId, guestId }, role, query }) =>
+      readGuestDetail(context, { eventId, guestId, role, ...query })
   );
 
   api.patch(

@@ -134,3 +134,25 @@ test("a pass's scans are judged by day and direction, and anew when its type cha
   expect(await door.results(...scans)).toEqual(["ok", "ok", "used", "used", "used"]);
   expect((await door.read()).event.arrived).toBe(1);
 });
+
+test("a guest's scans come in pages, the latest first", async () => {
+  const event = await createEvent(owner);
+  const [ticket] = await buyTickets(server, event, 1);
+  const door = doorOf(owner, event);
+  for (const [minute, count] of [
+    [0, 1],
+    [1, 999],
+    [2, 500],
+  ]) {
+    await door.send({ scans: Array.from({ length: count }, () => scanOf(ticket, at(minute))) });
+  }
+  const path = `/events/${event.id}/guests/${(await door.ticket(ticket)).guestId}`;
+  const latest = await bodyOf(owner.get(path));
+  const earlier = await bodyOf(owner.get(`${path}?before=${latest.earlierScans}`));
+  expect([latest.scans.length, latest.scans.at(-1).scannedAt]).toEqual([1000, at(2)]);
+  expect([earlier.scans.length, earlier.scans[0].result, earlier.earlierScans]).toEqual([
+    500,
+    "ok",
+    null,
+  ]);
+});
