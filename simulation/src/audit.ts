@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
-import { type Entry, type Feed, isClosed, passagesOf, type Ticket } from "@event-organizer/core";
+import {
+  type Entry,
+  type Feed,
+  isClosed,
+  passagesOf,
+  type Takings,
+  type Ticket,
+} from "@event-organizer/core";
 import { bodyOf } from "../../server/tests/support/caller";
 import { entriesOn } from "../../server/tests/support/door";
 import { type Case, expectedDay, expectedResult, expectedTicket, type ModelRules } from "./model";
@@ -80,6 +87,40 @@ class Audit {
     }
   }
 
+  /** A sale whose app died before it said so may be on the server too, and is then its seller's. */
+  async checkSales(): Promise<void> {
+    const { sales, phones, owner, event, server } = this.venue;
+    const stored = await server.context.db
+      .selectFrom("tickets")
+      .select(["id", "code", "amountPaidMinor as priceMinor", "issuedBy as userId"])
+      .where("source", "=", "cash")
+      .execute();
+    for (const sale of sales) {
+      const found = stored.filter(({ id, code }) => id === sale.id || code === sale.code);
+      if (isDeepStrictEqual(found, [sale])) continue;
+      this.findings.lost.push(
+        `Sale ${JSON.stringify(sale)} is on the server as ${JSON.stringify(found)}`
+      );
+    }
+    const unconfirmed = stored.filter(({ id }) => !sales.some((sale) => sale.id === id));
+    for (const { id } of unconfirmed) {
+      this.check(
+        `Sale ${id} came from a phone`,
+        phones.some(({ idsMade }) => idsMade.has(id)),
+        true
+      );
+    }
+    const taken = new Map<string | null, number>();
+    for (const { userId, priceMinor } of [...sales, ...unconfirmed]) {
+      taken.set(userId, (taken.get(userId) ?? 0) + priceMinor);
+    }
+    const { sellers }: Takings = await bodyOf(owner.get(`/events/${event.id}/takings`));
+    const counted = sellers
+      .filter(({ tickets }) => tickets > 0)
+      .map((each) => [each.userId, each.soldMinor]);
+    this.check("The takings", counted.sort(), [...taken].sort());
+  }
+
   checkCopy(who: string, tickets: Ticket[], counts: Counts | null): void {
     const expected = new Map([...this.cases].map(([code, one]) => [code, expectedTicket(one)]));
     const statuses = [...expected.values()].map(({ status }) => status);
@@ -149,6 +190,7 @@ export async function audit(venue: Venue): Promise<Findings> {
   const night = new Audit(venue, await entriesOn(venue.server), feed);
   night.checkBanners();
   night.checkUndos();
+  await night.checkSales();
   night.checkCopy("The server's", feed.tickets, feed.event);
   for (const [index, phone] of venue.phones.entries()) {
     await night.checkPhone(phone, `Phone ${index}'s`);

@@ -24,7 +24,7 @@ interface Surroundings {
 
 /** What a phone had of one code at the moment that it made an entry. */
 export interface Knowledge {
-  /** `unsure` where it had the ticket from a call's reply, and not from the feed. */
+  /** `unsure` where it had the ticket from a sale or a call's reply, and not from the feed. */
   ticket: ModelTicket | undefined | "unsure";
   entries: ModelEntry[];
   ticketTypes: ModelRules["ticketTypes"];
@@ -45,8 +45,9 @@ export class Phone implements Radio {
   readonly received = new Received();
   /** Also those of scans that the app did not live to show. */
   readonly idsMade = new Set<string>();
-  /** The code being scanned, and what the phone knew of it when it made the scan's id. */
-  readonly scanning: { code: string; knew: Knowledge | null } = { code: "", knew: null };
+  /** The codes being scanned, and what the phone knew of each when it made an id, by id and code. */
+  readonly shownCodes = new Set<string>();
+  readonly knew = new Map<string, Knowledge>();
   private sqlite: Sqlite.Database | null = null;
 
   constructor(
@@ -59,6 +60,7 @@ export class Phone implements Radio {
     const { chance, time } = this.around;
     this.fuse = null;
     this.received.latest = null;
+    this.shownCodes.clear();
     this.sqlite = new Sqlite(this.file);
     this.door = await openDoor({
       sql: this.mortal(this.sqlite),
@@ -71,7 +73,7 @@ export class Phone implements Radio {
       newId: () => {
         const id = chance.hex(16);
         this.idsMade.add(id);
-        if (this.scanning.code) this.scanning.knew = this.knowledgeOf(this.scanning.code);
+        for (const code of this.shownCodes) this.knew.set(id + code, this.knowledgeOf(code));
         return id;
       },
     });

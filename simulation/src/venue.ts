@@ -6,7 +6,7 @@ import { startServer, type TestServer } from "../../server/tests/support/server"
 import { Backend } from "./backend";
 import { Chance } from "./chance";
 import { Network } from "./network";
-import { CLUB_NIGHT, FESTIVAL, type Occasion } from "./occasions";
+import { CLUB_NIGHT, FESTIVAL, type Occasion, WALK_UP_TYPE } from "./occasions";
 import { Phone } from "./phone";
 import { Time } from "./time";
 
@@ -37,14 +37,16 @@ export interface Venue {
   restore: (() => Promise<void>) | null;
   /** What the people at the doors saw and did, kept outside the phones. */
   banners: Banner[];
+  sales: { id: string; code: string; priceMinor: number; userId: string }[];
   undos: { tried: Set<string>; confirmed: Set<string> };
   problems: string[];
 }
 
 const OWNER = "owner@example.com";
 
+/** Of those that never sell out. */
 export function anyType({ chance, event }: Venue): string {
-  return chance.pick(event.ticketTypes).id;
+  return chance.pick(event.ticketTypes.filter(({ id }) => id !== WALK_UP_TYPE)).id;
 }
 
 export async function sellTickets(venue: Venue, count: number): Promise<void> {
@@ -83,6 +85,7 @@ export async function openVenue(seed: number): Promise<Venue> {
     tickets: [],
     restore: null,
     banners: [],
+    sales: [],
     undos: { tried: new Set(), confirmed: new Set() },
     problems: [],
   };

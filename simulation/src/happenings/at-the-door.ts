@@ -1,4 +1,4 @@
-import { type Direction, SECOND, type Ticket } from "@event-organizer/core";
+import type { Direction } from "@event-organizer/core";
 import { expectedVerdict } from "../model";
 import { FESTIVAL } from "../occasions";
 import type { Knowledge, Phone } from "../phone";
@@ -36,16 +36,16 @@ export function present(
 ): void {
   const { chance, event, banners } = venue;
   const userId = phone.user.user.id;
-  phone.scanning.code = code;
+  phone.shownCodes.add(code);
   void phone.door
     ?.scan(event.id, code, { manual: chance.happens(0.1), direction })
     .then((outcome) => {
-      const { knew } = phone.scanning;
-      phone.scanning.code = "";
-      if (outcome.kind !== "verdict" || !knew) return;
+      phone.shownCodes.delete(code);
+      if (outcome.kind !== "verdict") return;
       const { scanId, result: shown, scannedAt } = outcome;
       const banner = { phone, userId, scanId, code, direction, shown, scannedAt };
-      checkVerdict(venue, banner, knew);
+      const knew = phone.knew.get(scanId + code);
+      if (knew) checkVerdict(venue, banner, knew);
       banners.push(banner);
       if (shown === "unknown") phone.door?.recheck(event.id, code).catch(() => {});
     });
@@ -102,24 +102,6 @@ export const changeUser: Happening = ({ chance, owner, staff }, phone) => {
 export const limitEntrance: Happening = (venue, phone) => {
   const types = venue.chance.happens(0.5) ? [anyType(venue), anyType(venue)] : null;
   phone.door?.limitEntrance(venue.event.id, types).catch(() => {});
-};
-
-/** Online. The reply reaches the phone's list at once, or after the feed has gone on meanwhile. */
-export const issueTicket: Happening = async (venue, phone) => {
-  const { chance, event, tickets, time } = venue;
-  const terms = chance.happens(0.5)
-    ? { mode: "cash", guest: { name: "Walk-up" }, cashReceivedMinor: 5000 }
-    : { mode: "exchange", replacesTicketId: chance.pick(tickets).id };
-  const issue = { id: chance.hex(16), eventId: event.id, ticketTypeId: anyType(venue), ...terms };
-  const { status, body } = await phone.user.post("/tickets", issue);
-  if (status !== 201) return;
-  const issued: Ticket[] = [body.replaced, body.ticket].filter(Boolean);
-  tickets.push(body.ticket);
-  const { door, user } = phone;
-  time.after(chance.pick([0, 0, 5 * SECOND]), () => {
-    if (phone.user !== user) return;
-    for (const ticket of issued) door?.rememberTicket(ticket).catch(() => {});
-  });
 };
 
 export const lightFuse =

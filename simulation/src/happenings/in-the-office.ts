@@ -5,8 +5,11 @@ import { anyType, type Venue } from "../venue";
 
 // The server refuses some of these, such as a refund of a ticket that a restore has lost.
 
-export function refund({ server, chance, tickets }: Venue): Promise<unknown> {
-  return server.platform.post("/platform/refunds", { ticketId: chance.pick(tickets).id });
+export function refund({ server, owner, chance, tickets, sales }: Venue): Promise<unknown> {
+  const { id } = chance.pick(tickets);
+  return sales.some((sale) => sale.id === id)
+    ? owner.post(`/tickets/${id}/refund`, { confirmUsed: true })
+    : server.platform.post("/platform/refunds", { ticketId: id });
 }
 
 export function removeMember({ chance, owner, event, staff, touched }: Venue): Promise<unknown> {

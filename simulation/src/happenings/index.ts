@@ -2,6 +2,7 @@ import { HOUR, MINUTE, SECOND } from "@event-organizer/core";
 import { FESTIVAL } from "../occasions";
 import { sellTickets } from "../venue";
 import * as door from "./at-the-door";
+import * as till from "./at-the-till";
 import * as office from "./in-the-office";
 
 /** With how often each comes up. */
@@ -10,7 +11,8 @@ export const HAPPENINGS: [weight: number, door.Happening][] = [
   [40, door.showAgain],
   [20, door.undo],
   [20, door.lookForUnused],
-  [4, door.issueTicket],
+  [12, till.sellForCash],
+  [3, till.exchange],
   [2, door.limitEntrance],
   [3, door.changeUser],
   [6, door.lightFuse("kill")],
