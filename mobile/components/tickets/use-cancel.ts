@@ -13,7 +13,7 @@ export function useCancel(ticket: Ticket): Action<void> {
     const message = [
       ticket.status === "used" && "It has been used already.",
       "It stops working, for good.",
-      ticket.paid && "No money is paid back here: refund it where it was sold.",
+      (ticket.paid || ticket.source === "import") && "Refund any money where it was sold.",
     ];
     const isSure = await confirm({
       title: `Cancel ${whose}?`,

@@ -1,4 +1,5 @@
 import { CODE_LIMITS, isUsableCode } from "@event-organizer/core";
+import { inSlices } from "../../db/slices";
 import type { Problems } from "../problems";
 import type { Entry } from "./entries";
 import { quoted } from "./words";
@@ -9,6 +10,7 @@ const EXPONENT = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 const FORMATTED = /^(?:[1-9]\d{0,2}([,.'’\u00a0\u202f])(?:\d{3}\1){2,}\d{3}|\d+[.,]00?)$/;
 const DIGITS = /^\d+$/;
 const SPREADSHEET_DIGITS = 15;
+const CODES_AT_ONCE = 10_000;
 const AS_EXPORTED = "Import the file as the seller exported it";
 
 const rounded = (code: string): string =>
@@ -46,15 +48,15 @@ function warnOfLostZeros(numbered: Entry[], problems: Problems): void {
 const FACTS = ["name", "email", "order", "typeId", "amountMinor", "standing", "count"] as const;
 
 /** The first row keeps a code, unless the rows disagree on whether it admits. */
-function withoutRepeats(entries: Entry[], problems: Problems): Entry[] {
+async function withoutRepeats(entries: Entry[], problems: Problems): Promise<Entry[]> {
   const firsts = new Map<string, Entry>();
   const dropped = new Set<Entry>();
   const drop = (entry: Entry, message: string): void => {
     if (!dropped.has(entry)) problems.leaveOut(entry.row, message);
     dropped.add(entry);
   };
-  for (const entry of entries) {
-    if (entry.code === null) continue;
+  function check(entry: Entry): void {
+    if (entry.code === null) return;
     const first = firsts.get(entry.code);
     if (!first) firsts.set(entry.code, entry);
     else if (first.standing !== entry.standing) {
@@ -64,11 +66,12 @@ function withoutRepeats(entries: Entry[], problems: Problems): Entry[] {
       drop(entry, `It repeats row ${first.row}`);
     } else drop(entry, `Row ${first.row} has the same code, and a code admits one guest`);
   }
+  await inSlices(entries, (slice) => slice.forEach(check), CODES_AT_ONCE);
   return dropped.size > 0 ? entries.filter((entry) => !dropped.has(entry)) : entries;
 }
 
 /** What only the whole column shows. Returns the entries that stand. */
-export function checkCodes(entries: Entry[], problems: Problems): Entry[] {
+export function checkCodes(entries: Entry[], problems: Problems): Promise<Entry[]> {
   const numbered = entries.filter(({ code }) => code !== null && DIGITS.test(code));
   const lost = new Set(roundedInFull(numbered));
   for (const { row, code } of lost) problems.leaveOut(row, rounded(code ?? ""));

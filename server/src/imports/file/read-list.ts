@@ -68,7 +68,7 @@ export async function readList(
   if (size === 0) throw new ApiError("invalid", "The file has headings but no guests");
   await giveWay();
   return {
-    entries: checkCodes(entries, problems),
+    entries: await checkCodes(entries, problems),
     columns: table.isTyped ? [] : headingsRead(columns),
   };
 }
