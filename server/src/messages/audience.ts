@@ -75,9 +75,9 @@ export async function countRecipients(reader: Db, selection: Selection): Promise
  * that receives them.
  */
 export async function readList(reader: Db, selection: Selection, after = ""): Promise<ListSlice[]> {
-  const texts = ["person", "channel", "address", "name"].map((name) =>
-    jsonOf(reader, sql.ref(name))
-  );
+  // A mail's address is its person.
+  const chat = sql`case when channel = 'email' then '' else address end`;
+  const texts = [sql`person`, chat, sql`name`].map((text) => jsonOf(reader, text));
   const { rows } = await sql<ListSlice>`
     select count(distinct person) as people, sum(metered) as metered, max(person) as "lastPerson",
       string_agg('[' || ${sql.join(texts, sql` || ',' || `)} || ',' || metered || ']', ',') as packed
@@ -91,11 +91,11 @@ export async function readList(reader: Db, selection: Selection, after = ""): Pr
 }
 
 export function unpack({ packed }: ListSlice): Addressee[] {
-  const rows = JSON.parse(`[${packed}]`) as [string, Channel, string, string, 0 | 1][];
-  return rows.map(([person, channel, address, name, metered]) => ({
+  const rows = JSON.parse(`[${packed}]`) as [string, string, string, 0 | 1][];
+  return rows.map(([person, chat, name, metered]) => ({
     person,
-    channel,
-    address,
+    channel: chat ? "telegram" : "email",
+    address: chat || person,
     name,
     metered,
   }));

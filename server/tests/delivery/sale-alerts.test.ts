@@ -38,24 +38,25 @@ test("a linked owner hears of a sale at once, and of those that follow fast toge
   expect(telegram.to(2)).toMatchObject([{ text: expect.stringContaining("only once") }]);
 });
 
-test("the news stops with the role, the link or a blocked bot", async () => {
+test("the news stops with the role, the link, the account, or a blocked bot", async () => {
   const office = await openBoxOffice();
   const { owner, server, event, path, telegram } = office;
   const editors = [];
-  for (const chatId of [1, 2, 3, 4]) {
+  for (const chatId of [1, 2, 3, 4, 5]) {
     editors.push(await addMember(server, owner, event, "editor"));
     await link(office, editors.at(-1), chatId);
   }
   await link(office, owner, 6);
-  const [demoted, removed, unlinked, blocking] = editors;
+  const [demoted, removed, unlinked, deleted, blocking] = editors;
   await bodyOf(owner.patch(`${path}/memberships/${demoted.membershipId}`, { role: "door" }));
   await bodyOf(owner.delete(`${path}/memberships/${removed.membershipId}`));
   await bodyOf(unlinked.delete("/me/telegram"));
-  telegram.failNext(4, TELEGRAM_ERRORS.blocked);
+  await bodyOf(deleted.delete("/me"));
+  telegram.failNext(5, TELEGRAM_ERRORS.blocked);
   await bodyOf(office.sell());
   await expect.poll(() => news(office, 6)).toHaveLength(1);
   await expect.poll(async () => (await bodyOf(blocking.get("/me/telegram"))).linked).toBe(false);
-  expect([1, 2, 3, 4].flatMap((chatId) => news(office, chatId))).toEqual([]);
+  expect([1, 2, 3, 4, 5].flatMap((chatId) => news(office, chatId))).toEqual([]);
   const kept = await server.context.db.selectFrom("saleAlerts").select("chatId").execute();
   expect(kept.map(({ chatId }) => chatId).sort()).toEqual(["1", "2", "6"]);
 });
