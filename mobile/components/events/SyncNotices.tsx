@@ -16,7 +16,7 @@ async function askThenDiscard({ eventId, pending }: Queue): Promise<void> {
   const confirmed = await confirm({
     title: `Discard ${countOf(pending, "scan")}?`,
     message: "Keep them if the server is being restored from a backup. This cannot be undone.",
-    confirmLabel: "Discard",
+    confirmLabel: "Discard for good",
     destructive: true,
   });
   if (confirmed) await getDoor().discardQueue(eventId);

@@ -19,7 +19,12 @@ export function UndoWatch({ last, guestId, scanId }: UndoWatchProps): null {
   useEffect(() => {
     const scan = last.getState();
     if (!isUndone || scan?.scanId !== scanId) return;
-    last.setState({ ...scan, scanId: null, banner: afterUndo(scan.banner) }, true);
+    const undone = { ...scan, banner: afterUndo(scan.banner) };
+    last.setState(undone, true);
+    // The server may refuse the undo.
+    return () => {
+      if (last.getState() === undone) last.setState(scan, true);
+    };
   }, [isUndone, last, scanId]);
   return null;
 }
