@@ -66,8 +66,10 @@ test("every screen passes axe in light and dark, with named controls of 44 point
   await answer(phone, "Cancel");
   await press("Back");
   await press("Issue ticket");
+  await field(page, "Email (optional)").fill("guest4");
   await press("Sell only");
-  await check("Issue ticket", "Enter the guest's name");
+  await check("Issue ticket", "Enter an email address");
+  await field(page, "Email (optional)").clear();
   await field(page, "Guest's name").fill("Guest 4");
   await press("Sell only");
   await check("Issued", "Ticket sold");

@@ -41,7 +41,7 @@ test("acceptance 10: a message to those who didn't come reaches three of five", 
   await write(phone, "We missed you");
   await choose(phone, "Didn't come");
   await expect(page.getByText("3 recipients")).toBeVisible();
-  await expect(page.getByText("North gate: 4 scans pending")).toBeVisible();
+  await expect(page.getByText("North gate: 4 pending")).toBeVisible();
   await send(phone);
   await expect(group(page, "We missed you")).toContainText(/Done.*Sent to 3 of 3/);
   expect(mailbox.mails.flatMap((mail) => mail.recipients).sort()).toEqual([

@@ -128,7 +128,7 @@ test("the takings count each seller's cash, name a door that is behind, and are 
     "Online1 ticket€24.50",
     "Cash1 ticket€20.00",
     "Entry2 sold, 0 arrived€44.50",
-    `${owner.user.displayName}0 tickets for €0.00 · €20.00 refunded-€20.00`,
+    `${owner.user.displayName}€20.00 refunded-€20.00`,
     `${door.user.displayName}2 tickets for €40.00€40.00`,
   ]);
   await expect(page.getByText(/Cellar: 3/)).toBeVisible();

@@ -1,14 +1,16 @@
 import type { Direction, Event, Ticket } from "@event-organizer/core";
 import { createSightingFilter, type ScanOutcome } from "@event-organizer/door";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 import { signalBanner } from "@/services/feedback";
 import { createFinder, type Finder } from "@/services/finder";
 import type { TicketList } from "@/services/typed-code";
 import { getDoor } from "@/stores/door";
+import { useWalkUpStore, type WalkUp } from "@/stores/walk-up";
 import { afterRecheck, type Banner } from "@/utils/banner";
 import { bannerForAll, type DoorGate } from "@/utils/order";
 import { hasReentry } from "@/utils/presence";
+import { joinParts } from "@/utils/words";
 import { useEvent, useOpenEvent } from "./use-event";
 
 export interface LastScan {
@@ -32,6 +34,8 @@ export interface Scanner {
   sight: (text: string) => void;
   /** By hand, in the direction that applies, with one banner for all of them. */
   checkIn: (tickets: readonly Ticket[]) => Promise<void>;
+  /** Gives the banner of guests whom the till has checked in. */
+  welcome: (walkUp: WalkUp) => void;
 }
 
 /** An organizer can take re-entry away during the night, and the switch goes with it. */
@@ -53,12 +57,13 @@ function createScanner(eventId: string): Scanner {
     return door.scan(eventId, text, { manual, direction });
   }
 
-  function show([first, ...others]: ScanOutcome[]): void {
+  function show([first, ...others]: ScanOutcome[], sale?: string): void {
     const state = door.getState();
     const event = currentEvent();
     if (!event || !first) return;
     const now = door.now();
-    const banner = bannerForAll([first, ...others], { event, state, now });
+    const verdict = bannerForAll([first, ...others], { event, state, now });
+    const banner = { ...verdict, detail: joinParts(sale, verdict.detail) };
     const guestId = first.kind === "verdict" ? (first.ticket?.guestId ?? null) : null;
     const number = ++banners;
     const scanId = first.kind === "verdict" && first.result === "ok" ? first.scanId : null;
@@ -98,6 +103,7 @@ function createScanner(eventId: string): Scanner {
     sight(text) {
       if (isNewSighting(text, Date.now())) scan(text);
     },
+    welcome: ({ outcomes, detail }) => show(outcomes, detail),
     async checkIn(tickets) {
       show(await Promise.all(tickets.map(({ code }) => judge(code, true))));
     },
@@ -107,7 +113,14 @@ function createScanner(eventId: string): Scanner {
 /** The same object for the screen's life: the web camera keeps the first callback it is given. */
 export function useScanner(): Scanner {
   const { id } = useEvent();
-  return useState(() => createScanner(id))[0];
+  const [scanner] = useState(() => createScanner(id));
+  const walkUp = useWalkUpStore((state) => state.walkUp);
+  useEffect(() => {
+    if (!walkUp) return;
+    useWalkUpStore.setState({ walkUp: null });
+    scanner.welcome(walkUp);
+  }, [scanner, walkUp]);
+  return scanner;
 }
 
 /** Whether matches are shown. */

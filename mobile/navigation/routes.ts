@@ -18,7 +18,7 @@ export type StackRoutes = {
   EventForm: { editId?: string; copyFromId?: string } | undefined;
   EventHome: InEvent & (NavigatorScreenParams<TabRoutes> | { screen?: never });
   Team: InEvent;
-  IssueTicket: InEvent & { guestId?: string; replacesTicketId?: string };
+  IssueTicket: InEvent & { guestId?: string; replacesTicketId?: string; walkUp?: boolean };
   GuestDetail: InEvent & { guestId: string };
   EditGuest: InEvent & { guestId: string };
   Import: InEvent;

@@ -7,18 +7,18 @@ import { Button, Card, ListRow, Screen, Text } from "@/components/common";
 import { LeaveTeamRow } from "@/components/team/LeaveTeamRow";
 import { signOut } from "@/services/session";
 import { confirm } from "@/stores/confirm";
-import { usePendingTotal } from "@/stores/door";
+import { useDoorState } from "@/stores/door";
 import { useSessionStore } from "@/stores/session";
 import { showError } from "@/stores/toast";
-import { countOf } from "@/utils/words";
+import { unsentWords } from "@/utils/sync-words";
 
-async function askThenSignOut(pending: number): Promise<void> {
+async function askThenSignOut(unsent: string): Promise<void> {
   const confirmed = await confirm(
-    pending > 0
+    unsent
       ? {
-          title: `${countOf(pending, "scan")} not sent yet`,
+          title: `${unsent} not sent yet`,
           message:
-            "Unsent scans stay on this phone, and go when a member of the event's team next signs in here. Until then the other doors do not know of them.",
+            "They stay on this phone, and go when a member of the event's team next signs in here. Until then the other doors do not know of them.",
           confirmLabel: "Sign out anyway",
           cancelLabel: "Stay signed in",
           destructive: true,
@@ -34,7 +34,7 @@ async function askThenSignOut(pending: number): Promise<void> {
 
 export function AccountScreen(): ReactElement {
   const user = useSessionStore((state) => state.user);
-  const pending = usePendingTotal();
+  const unsent = useDoorState(({ queues }) => unsentWords(queues));
   return (
     <Screen title="Account">
       <Card rows>
@@ -52,7 +52,7 @@ export function AccountScreen(): ReactElement {
         icon="log-out-outline"
         weight="outlined"
         tone="danger"
-        onPress={() => askThenSignOut(pending).catch(showError)}
+        onPress={() => askThenSignOut(unsent).catch(showError)}
       />
       <PrivacyLink />
       <DeleteAccount />

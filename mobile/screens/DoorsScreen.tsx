@@ -4,6 +4,7 @@ import { Card, Screen, Text } from "@/components/common";
 import { DeviceNameForm } from "@/components/door/DeviceNameForm";
 import { DoorRow } from "@/components/door/DoorRow";
 import { EntranceForm } from "@/components/door/EntranceForm";
+import { OwnCash } from "@/components/sales/OwnCash";
 import { useScene } from "@/hooks/use-scene";
 import { usePending } from "@/stores/door";
 import { useSessionStore } from "@/stores/session";
@@ -42,6 +43,7 @@ export function DoorsScreen(): ReactElement {
     <Screen title="Doors" subtitle={event.title}>
       <DeviceNameForm />
       <EntranceForm />
+      <OwnCash event={event} />
       <Card rows>
         <DoorRow
           {...{ scene, userId, pending }}

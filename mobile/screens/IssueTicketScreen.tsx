@@ -1,31 +1,29 @@
-import { type Event, isOver, may, openDays } from "@event-organizer/core";
-import { useNavigation } from "@react-navigation/native";
+import { type Event, may, openDays, whyNotOnSale } from "@event-organizer/core";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { EmptyState, Header, Page, QueryState } from "@/components/common";
+import { EmptyState, ErrorState, Header, LoadingState, Page } from "@/components/common";
+import type { Completed } from "@/components/issue/completed";
 import { IssuedTicket } from "@/components/issue/IssuedTicket";
 import { IssueForm, type IssueStart } from "@/components/issue/IssueForm";
-import type { Completed } from "@/components/issue/use-issue";
+import { asWalkUp, lastSoldType } from "@/components/issue/sell-for-cash";
+import { useOffers } from "@/components/issue/use-offers";
 import { useEvent } from "@/hooks/use-event";
 import type { ScreenProps } from "@/navigation/routes";
 import { getDoor } from "@/stores/door";
-
-function whyClosed(event: Event, now: string): string | null {
-  if (event.status === "draft") return "This event is a draft. Publish it first.";
-  if (event.status === "cancelled") return "This event is cancelled.";
-  return isOver(event, Date.parse(now)) ? "This event is over." : null;
-}
+import { useWalkUpStore } from "@/stores/walk-up";
 
 async function startOf(
   event: Event,
-  { guestId, replacesTicketId }: ScreenProps<"IssueTicket">["route"]["params"]
+  { guestId, replacesTicketId, walkUp }: ScreenProps<"IssueTicket">["route"]["params"]
 ): Promise<IssueStart> {
   const door = getDoor();
   const guest = guestId && may(event.role, "exchange") ? await door.guest(event.id, guestId) : null;
   const replaced = guest?.tickets.find(({ id }) => id === replacesTicketId);
   if (replaced) return { mode: "exchange", replaced, ticketTypeId: replaced.ticketTypeId };
   const isEventDay = openDays(event.days, door.now()).length > 0;
-  return { mode: isEventDay || !may(event.role, "invite") ? "cash" : "invitation" };
+  if (!walkUp && !isEventDay && may(event.role, "invite")) return { mode: "invitation" };
+  return { mode: "cash", ticketTypeId: await lastSoldType(event.id) };
 }
 
 export function IssueTicketScreen({ route }: ScreenProps<"IssueTicket">): ReactElement {
@@ -36,6 +34,7 @@ export function IssueTicketScreen({ route }: ScreenProps<"IssueTicket">): ReactE
     queryFn: () => startOf(event, route.params),
     gcTime: 0,
   });
+  const offers = useOffers(event);
   const [completed, setCompleted] = useState<Completed | null>(null);
   // Each ticket gets a fresh form, and with it a fresh id.
   const [round, setRound] = useState<{ count: number; start?: IssueStart }>({ count: 0 });
@@ -43,6 +42,13 @@ export function IssueTicketScreen({ route }: ScreenProps<"IssueTicket">): ReactE
   function restart(start?: IssueStart): void {
     setCompleted(null);
     setRound({ count: round.count + 1, start });
+  }
+
+  function finish(done: Completed): void {
+    const walkUp = route.params.walkUp ? asWalkUp(event, done) : null;
+    if (!walkUp) return setCompleted(done);
+    useWalkUpStore.setState({ walkUp });
+    navigation.dispatch(StackActions.popTo("EventHome", { eventId: event.id, screen: "Scan" }));
   }
 
   function body(): ReactElement {
@@ -57,15 +63,28 @@ export function IssueTicketScreen({ route }: ScreenProps<"IssueTicket">): ReactE
         />
       );
     }
-    const closed = whyClosed(event, getDoor().now());
+    const closed =
+      whyNotOnSale(event, getDoor().now()) ??
+      (offers.data?.length === 0 ? "No ticket type is sold at the door" : null);
+    const failure = first.error ?? offers.error;
     const start = round.start ?? first.data;
-    if (closed || !start) {
+    if (closed || !start || !offers.data) {
       return (
         <Page>
           {closed ? (
-            <EmptyState icon="ticket-outline" title="No tickets can be issued" message={closed} />
+            <EmptyState
+              icon="ticket-outline"
+              title="No tickets can be issued"
+              message={`${closed}.`}
+            />
+          ) : failure ? (
+            <ErrorState
+              title="Could not read the ticket types"
+              error={failure}
+              onRetry={() => void Promise.all([first.refetch(), offers.refetch()])}
+            />
           ) : (
-            <QueryState query={first} what="the ticket" />
+            <LoadingState />
           )}
         </Page>
       );
@@ -74,8 +93,9 @@ export function IssueTicketScreen({ route }: ScreenProps<"IssueTicket">): ReactE
       <IssueForm
         key={round.count}
         event={event}
+        offers={offers.data}
         start={start}
-        onIssued={setCompleted}
+        onIssued={finish}
         onGiveUp={() => restart(round.start)}
       />
     );

@@ -7,16 +7,16 @@ import { PrivacyLink } from "@/components/account/PrivacyLink";
 import { Button, Column, DemoMark, Notice, Page, Text } from "@/components/common";
 import { signIn, signInOptionsQuery } from "@/services/sign-in";
 import { PROVIDER_NAMES } from "@/services/sign-in/attempt";
-import { usePendingTotal } from "@/stores/door";
+import { useDoorState } from "@/stores/door";
 import { useSessionStore } from "@/stores/session";
-import { countOf } from "@/utils/words";
+import { unsentWords } from "@/utils/sync-words";
 import { styles } from "./SignInScreen.styles";
 
 const PROVIDERS = ["apple", "google"] as const;
 
 export function SignInScreen(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const pending = usePendingTotal();
+  const unsent = useDoorState(({ queues }) => unsentWords(queues));
   const busyWith = useSessionStore((state) => state.signingInWith);
   const { data: options } = useQuery(signInOptionsQuery);
   const offered = PROVIDERS.filter(
@@ -36,10 +36,10 @@ export function SignInScreen(): ReactElement {
         <DemoMark />
       </View>
       <Column>
-        {pending > 0 ? (
+        {unsent ? (
           <Notice
             tone="warning"
-            title={`${countOf(pending, "scan")} not sent yet`}
+            title={`${unsent} not sent yet`}
             message="Sign in as a member of the event's team to send them."
           />
         ) : null}

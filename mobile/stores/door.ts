@@ -33,7 +33,7 @@ export function useDoorState<T>(select: (state: DoorState) => T): T {
   return useStore(store, (current) => select(opened(current).state));
 }
 
-/** Scans and undos of every event that have not reached the server. */
+/** Scans, undos and sales of every event that have not reached the server. */
 export function usePendingTotal(): number {
   return useDoorState(({ queues }) => queues.reduce((total, queue) => total + queue.pending, 0));
 }

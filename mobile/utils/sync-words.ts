@@ -1,6 +1,7 @@
+import type { Queue } from "@event-organizer/door";
 import { formatMoment } from "./dates";
 import type { Scene } from "./door-words";
-import { formatCount } from "./words";
+import { countOf, formatCount } from "./words";
 
 const LEADS: Record<Scene["state"]["link"], string> = {
   outdated: "Update the app",
@@ -27,4 +28,12 @@ export function syncWords({ event, state, now }: Scene, pending: number): string
     return `${LEADS[link]}, list from ${formatMoment(event, open.listTime, now)}`;
   }
   return `${LEADS[link]}, ${progress ? `${progress} tickets` : "no list yet"}`;
+}
+
+/** "2 scans and 1 sale". */
+export function unsentWords(queues: readonly Queue[]): string {
+  const sales = queues.reduce((sum, { pendingSales }) => sum + pendingSales, 0);
+  const scans = queues.reduce((sum, { pending }) => sum + pending, 0) - sales;
+  const parts = [scans > 0 && countOf(scans, "scan"), sales > 0 && countOf(sales, "sale")];
+  return parts.filter(Boolean).join(" and ");
 }

@@ -24,7 +24,7 @@ export function OutcomeHost(): ReactElement | null {
           tone="warning"
           icon="time-outline"
           title={`No answer yet about ${oldest.what}${more}`}
-          message="It may have gone through. The app keeps asking, and nothing is done twice."
+          message="It may have gone through. It is never done twice."
           action={{ label: "Stop asking", onPress: oldest.stop }}
         />
       </Pinned>

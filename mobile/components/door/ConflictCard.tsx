@@ -8,6 +8,7 @@ import { exactMoment, resultWord, type Scene, typeName } from "@/utils/door-word
 import { formatCount, joinParts } from "@/utils/words";
 import { useStyles } from "./ConflictCard.styles";
 import { Passages } from "./Passages";
+import { SALE_CONFLICT_NAMES, SaleConflictLine } from "./SaleConflictLine";
 
 export function ConflictCard({
   scene,
@@ -56,7 +57,11 @@ export function ConflictCard({
           {[...new Set(conflicts.map(({ kind }) => kind))].map((kind) => (
             <Badge key={kind} label={names[kind]} tone="warning" />
           ))}
+          {ticket.saleConflict?.kinds.map((kind) => (
+            <Badge key={kind} label={SALE_CONFLICT_NAMES[kind]} tone="warning" />
+          ))}
         </Row>
+        <SaleConflictLine scene={scene} ticket={ticket} />
         <Passages scene={scene} ticket={ticket} passages={involved} offersUndo />
         {ticket.closedAt ? (
           <Row gap="md">

@@ -4,7 +4,7 @@ import { Column, Notice } from "@/components/common";
 import { getDoor, useDoorState } from "@/stores/door";
 import { confirm } from "@/stores/confirm";
 import { showError } from "@/stores/toast";
-import { countOf } from "@/utils/words";
+import { unsentWords } from "@/utils/sync-words";
 
 const PARKED: Record<NonNullable<Queue["parked"]>, string> = {
   not_member:
@@ -12,14 +12,14 @@ const PARKED: Record<NonNullable<Queue["parked"]>, string> = {
   not_found: "The server no longer has that event.",
 };
 
-async function askThenDiscard({ eventId, pending }: Queue): Promise<void> {
+async function askThenDiscard(queue: Queue): Promise<void> {
   const confirmed = await confirm({
-    title: `Discard ${countOf(pending, "scan")}?`,
+    title: `Discard ${unsentWords([queue])}?`,
     message: "Keep them if the server is being restored from a backup. This cannot be undone.",
     confirmLabel: "Discard for good",
     destructive: true,
   });
-  if (confirmed) await getDoor().discardQueue(eventId);
+  if (confirmed) await getDoor().discardQueue(queue.eventId);
 }
 
 function heldUpBy({ parked, awaitingAuthor }: Queue): string {
@@ -61,7 +61,7 @@ export function SyncNotices({ onRetry }: { onRetry: () => void }): ReactElement 
             key={queue.eventId}
             tone="warning"
             icon="cloud-upload-outline"
-            title={`${queue.title ?? "Another event"}: ${countOf(queue.pending, "scan")} not sent`}
+            title={`${queue.title ?? "Another event"}: ${unsentWords([queue])} not sent`}
             message={heldUpBy(queue)}
             action={
               queue.parked === "not_found"

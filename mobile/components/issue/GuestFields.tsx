@@ -5,7 +5,7 @@ import type { IssueValues } from "./form";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
 
-export function GuestFields(): ReactElement {
+export function GuestFields({ needsName }: { needsName: boolean }): ReactElement {
   const hasBot = useOwnTelegram().data?.available;
   return (
     <Card>
@@ -13,6 +13,7 @@ export function GuestFields(): ReactElement {
         {...VERBATIM}
         name="name"
         label="Guest's name"
+        placeholder={needsName ? undefined : "Optional"}
         autoCapitalize="words"
       />
       <FormField<IssueValues>

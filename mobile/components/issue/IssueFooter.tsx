@@ -1,10 +1,18 @@
 import { formatMoney } from "@event-organizer/core";
 import type { ReactElement } from "react";
-import { Button, type ButtonProps, Column, Notice, OfflineNotice, Row } from "@/components/common";
+import {
+  Button,
+  type ButtonProps,
+  Column,
+  DoubleTapGuard,
+  Notice,
+  OfflineNotice,
+  Row,
+} from "@/components/common";
 import type { Action } from "@/hooks/use-action";
 import { useIsOnline } from "@/hooks/use-is-online";
 import type { IssueTerms } from "./form";
-import type { Order } from "./use-issue";
+import type { Order } from "./completed";
 import type { PriceChange } from "./use-price-change";
 
 interface IssueFooterProps {
@@ -21,14 +29,12 @@ export function IssueFooter(props: IssueFooterProps): ReactElement {
   const { terms, obstacle, priceChange, admitsNow, action, onSubmit } = props;
   const isOnline = useIsOnline();
   const isCash = terms.mode === "cash";
+  const needsServer = !isOnline && !isCash;
 
   function notice(): ReactElement | null {
     // The call under way may be what took the last place, or moved the price on.
     if (action.isBusy) return null;
-    if (!isOnline) {
-      const advice = isCash ? " Take no cash until it is back." : "";
-      return <OfflineNotice message={`Issuing a ticket needs the server.${advice}`} />;
-    }
+    if (needsServer) return <OfflineNotice message="Invitations and exchanges need the server." />;
     if (obstacle) return <Notice tone="warning" message={obstacle} />;
     if (priceChange) {
       const accept = (): void => {
@@ -48,7 +54,9 @@ export function IssueFooter(props: IssueFooterProps): ReactElement {
   }
 
   const button = (checkIn: boolean): Omit<ButtonProps, "label"> => ({
-    disabled: !isOnline || obstacle !== null || priceChange !== null,
+    disabled: action.isBusy
+      ? action.input?.checkIn !== checkIn
+      : needsServer || obstacle !== null || priceChange !== null,
     busy: action.isBusy && action.input?.checkIn === checkIn,
     onPress: () => onSubmit(checkIn),
   });
@@ -59,7 +67,7 @@ export function IssueFooter(props: IssueFooterProps): ReactElement {
   }[terms.mode];
 
   return (
-    <>
+    <DoubleTapGuard>
       {notice()}
       {isCash && admitsNow ? (
         <Row>
@@ -71,6 +79,6 @@ export function IssueFooter(props: IssueFooterProps): ReactElement {
       ) : (
         <Button label={label} {...button(false)} />
       )}
-    </>
+    </DoubleTapGuard>
   );
 }

@@ -8,13 +8,16 @@ import {
   settleTicket,
   verdictFor,
 } from "@event-organizer/core";
+import { obstacleToSale, type Offer } from "@event-organizer/door";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { Choice, Labelled, Page } from "@/components/common";
+import { useOpenEvent } from "@/hooks/use-event";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { getDoor } from "@/stores/door";
 import { CashField } from "./CashField";
+import type { Completed } from "./completed";
 import { ExchangeFields } from "./ExchangeFields";
 import { BLANK_ISSUE, issueFormSchema, obstacleTo } from "./form";
 import { GuestFields } from "./GuestFields";
@@ -22,7 +25,8 @@ import { IssueFooter } from "./IssueFooter";
 import { TicketSearch } from "./TicketSearch";
 import { TypeChoice } from "./TypeChoice";
 import { Unanswered, UNANSWERED_WARNING } from "./Unanswered";
-import { type Completed, useIssue } from "./use-issue";
+import { useIssue } from "./use-issue";
+import { asOffered } from "./use-offers";
 import { usePriceChange } from "./use-price-change";
 
 const MODES = [
@@ -39,16 +43,22 @@ export interface IssueStart {
 
 interface IssueFormProps {
   event: Event;
+  /** At least one, unless the user may invite. */
+  offers: Offer[];
   start: IssueStart;
   onIssued: (completed: Completed) => void;
   onGiveUp: () => void;
 }
 
-export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps): ReactElement {
+export function IssueForm(props: IssueFormProps): ReactElement {
+  const { event, offers, start, onIssued, onGiveUp } = props;
+  const entrance = useOpenEvent((open) => open.entrance);
   const modes = MODES.filter(({ value }) => may(event.role, ISSUE_ACTIONS[value]));
   const admitsNow = ({ id }: TicketType): boolean =>
-    verdictFor({ ...settleTicket(null, []), ticketTypeId: id }, event, getDoor().now()) === "ok";
-  const types = event.ticketTypes;
+    verdictFor({ ...settleTicket(null, []), ticketTypeId: id }, event, getDoor().now(), {
+      entrance,
+    }) === "ok";
+  const types = offers.map(asOffered);
 
   const [chosenMode, setMode] = useState(start.mode);
   // The role can change while the form is open.
@@ -58,13 +68,17 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
   // Fixed at the start: a type that sells out must not give way to another under the seller's thumb.
   const [typeId, setTypeId] = useState(() => {
     const onSale = types.filter((type) => !obstacleTo(mode, type, event.role, null));
-    return start.ticketTypeId ?? (onSale.find(admitsNow) ?? onSale[0])?.id;
+    const asked = types.find(({ id }) => id === start.ticketTypeId);
+    return (asked ?? onSale.find(admitsNow) ?? onSale[0])?.id;
   });
   const type = types.find(({ id }) => id === typeId) ?? types[0]!;
 
   const isCash = mode === "cash";
   const isExchange = mode === "exchange";
-  const priceMinor = type.currentWave?.priceMinor ?? 0;
+  const [quantity, setQuantity] = useState(1);
+  const offer = offers.find((one) => one.type.id === type.id);
+  const prices = Array.from({ length: quantity }, (_, index) => offer?.prices[index] ?? 0);
+  const priceMinor = prices.reduce((sum, price) => sum + price, 0);
   const terms = { mode, keepsGuest: isExchange && sameGuest, priceMinor, currency: event.currency };
   const form = useForm({
     defaultValues: BLANK_ISSUE,
@@ -89,9 +103,8 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
         ticketTypeId: type.id,
         mode,
         replacesTicketId: isExchange ? replaced?.id : null,
-        expectedPriceMinor: isCash ? priceMinor : null,
       };
-      action.run({ issue, checkIn });
+      action.run({ issue, prices, checkIn });
     })();
   }
 
@@ -124,7 +137,10 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
   const footer = isSearching ? null : (
     <IssueFooter
       terms={terms}
-      obstacle={obstacleTo(mode, type, event.role, replaced)}
+      obstacle={
+        obstacleTo(mode, type, event.role, replaced) ??
+        (isCash ? obstacleToSale(offer, prices) : null)
+      }
       priceChange={isCash ? priceChange : null}
       admitsNow={admitsNow(type)}
       action={action}
@@ -163,8 +179,15 @@ export function IssueForm({ event, start, onIssued, onGiveUp }: IssueFormProps):
                 onChange={choosing(setTypeId)}
               />
             </Labelled>
-            {isCash ? <CashField terms={terms} /> : null}
-            {terms.keepsGuest ? null : <GuestFields />}
+            {isCash ? (
+              <CashField
+                terms={terms}
+                quantity={quantity}
+                most={Math.min(offer?.left ?? 0, offer?.prices.length ?? 0)}
+                onQuantity={choosing(setQuantity)}
+              />
+            ) : null}
+            {terms.keepsGuest ? null : <GuestFields needsName={!isCash} />}
           </>
         )}
       </Page>

@@ -1,27 +1,8 @@
 import { type Event, formatMoney } from "@event-organizer/core";
-import { type ReactElement, useState } from "react";
-import {
-  Button,
-  Card,
-  Choice,
-  Column,
-  DoubleTapGuard,
-  Notice,
-  Page,
-  QrCode,
-  Row,
-  Text,
-} from "@/components/common";
-import { TelegramLink } from "@/components/tickets/TelegramLink";
-import { TicketRecord } from "@/components/tickets/TicketRecord";
-import { useGuestRecord } from "@/components/tickets/use-guest-record";
-import { typeName } from "@/utils/door-words";
-import { type Completed, DONE } from "./use-issue";
-
-const CODES = [
-  { value: "ticket", label: "Ticket" },
-  { value: "telegram", label: "Telegram link" },
-] as const;
+import type { ReactElement } from "react";
+import { Button, Card, Column, DoubleTapGuard, Notice, Page, Row, Text } from "@/components/common";
+import { type Completed, doneWords } from "./completed";
+import { TicketCode } from "./TicketCode";
 
 interface IssuedTicketProps {
   event: Event;
@@ -32,10 +13,9 @@ interface IssuedTicketProps {
 
 export function IssuedTicket(props: IssuedTicketProps): ReactElement {
   const { event, completed, onAnother, onDone } = props;
-  const { ticket, guest, issue, outcome, changeMinor, telegramLink } = completed;
-  const [code, setCode] = useState<"ticket" | "telegram">("ticket");
-  const record = useGuestRecord(ticket).data;
-  const isCheckedIn = outcome?.kind === "verdict" && outcome.result === "ok";
+  const { tickets, outcomes, changeMinor, shortfall } = completed;
+  const isCheckedIn =
+    outcomes.length > 0 && outcomes.every((one) => one.kind === "verdict" && one.result === "ok");
 
   const footer = (
     <Row>
@@ -51,12 +31,21 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
     <Page footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}>
       <Notice
         tone="success"
-        title={isCheckedIn ? "Sold and checked in" : DONE[issue.mode]}
+        title={isCheckedIn ? "Sold and checked in" : doneWords(completed)}
         message={
-          isCheckedIn ? "The guest can go in." : "The guest can take a photo of the code below."
+          isCheckedIn
+            ? "The guest can go in, and take a photo of the code below."
+            : "The guest can take a photo of the code below."
         }
       />
-      {outcome && !isCheckedIn ? (
+      {shortfall ? <Notice tone="warning" message={shortfall} /> : null}
+      {tickets.some(({ isQueued }) => isQueued) ? (
+        <Notice
+          icon="cloud-upload-outline"
+          message="Saved on this phone. Other doors know the ticket, and it is sent, once this phone has synced."
+        />
+      ) : null}
+      {outcomes.length > 0 && !isCheckedIn ? (
         <Notice
           tone="warning"
           message="The check-in did not go through. Check them in from Guests."
@@ -69,35 +58,14 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
               Change to give
             </Text>
             <Text variant="title" tabular centered>
-              {formatMoney(changeMinor, ticket.currency)}
+              {formatMoney(changeMinor, event.currency)}
             </Text>
           </Column>
         </Card>
       ) : null}
-      <Card>
-        {code === "telegram" && telegramLink ? (
-          <TelegramLink link={telegramLink} />
-        ) : (
-          <>
-            <QrCode text={ticket.code} label="Ticket QR code" />
-            <Text variant="caption" tone="muted" centered selectable tabular testID="ticket-code">
-              {ticket.code}
-            </Text>
-          </>
-        )}
-        <Column gap="xs">
-          <Text variant="heading" centered>
-            {guest.name}
-          </Text>
-          <Text tone="muted" centered>
-            {typeName(event, ticket)}
-          </Text>
-        </Column>
-        <TicketRecord ticket={ticket} guest={record} />
-        {telegramLink ? (
-          <Choice label="Code to show" options={CODES} value={code} onChange={setCode} />
-        ) : null}
-      </Card>
+      {tickets.map((issued) => (
+        <TicketCode key={issued.ticket.id} event={event} {...issued} />
+      ))}
     </Page>
   );
 }

@@ -8,6 +8,7 @@ import {
   type Role,
   type Ticket,
   type TicketType,
+  WALK_UP_NAME,
 } from "@event-organizer/core";
 import { z } from "zod";
 
@@ -28,6 +29,7 @@ export interface IssueDetails {
 export interface IssueTerms {
   mode: IssueMode;
   keepsGuest: boolean;
+  /** Of all the tickets. */
   priceMinor: number;
   currency: string;
 }
@@ -76,7 +78,8 @@ export function issueFormSchema(terms: IssueTerms): z.ZodType<IssueDetails, Issu
     const refuse = (path: PropertyKey[], message: string): void =>
       context.addIssue({ code: "custom", path, message });
 
-    const guest = terms.keepsGuest ? null : guestInputSchema.safeParse(values);
+    const name = values.name.trim() || (terms.mode === "cash" ? WALK_UP_NAME : "");
+    const guest = terms.keepsGuest ? null : guestInputSchema.safeParse({ ...values, name });
     guest?.error?.issues.forEach(({ path, message }) => refuse(path, message));
     const cash = terms.mode === "cash" ? readCash(values.cash, terms) : null;
     if (cash?.error) refuse(["cash"], cash.error);

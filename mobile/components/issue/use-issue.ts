@@ -1,5 +1,5 @@
-import { type Event, formatMoney, type Issue, type Issued, may } from "@event-organizer/core";
-import { failedWith, type ScanOutcome } from "@event-organizer/door";
+import { type Event, type Issue, type Issued, may } from "@event-organizer/core";
+import { failedWith } from "@event-organizer/door";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { readEvent } from "@/api/events";
@@ -10,24 +10,8 @@ import { useIsMounted } from "@/hooks/use-is-mounted";
 import { confirm } from "@/stores/confirm";
 import { getDoor } from "@/stores/door";
 import { showError, showToast } from "@/stores/toast";
-import { joinParts } from "@/utils/words";
-
-export interface Order {
-  issue: Issue;
-  checkIn: boolean;
-}
-
-export interface Completed extends Issued {
-  issue: Issue;
-  /** Of the check-in, when one was asked for. */
-  outcome: ScanOutcome | null;
-}
-
-export const DONE = {
-  cash: "Ticket sold",
-  invitation: "Invitation issued",
-  exchange: "Ticket exchanged",
-};
+import { type Completed, type Order, outcomeWords } from "./completed";
+import { sellForCash } from "./sell-for-cash";
 
 function confirmOverCapacity(): Promise<boolean> {
   return confirm({
@@ -47,20 +31,15 @@ async function send(event: Event, issue: Issue): Promise<Issued | null> {
     if (mayExceed && !issue.overCapacity && failedWith(error, "sold_out")) {
       return (await confirmOverCapacity()) ? send(event, { ...issue, overCapacity: true }) : null;
     }
-    if (failedWith(error, "conflict", "sold_out", "no_price")) {
-      // The screen showed an old price or stock.
+    if (failedWith(error, "sold_out")) {
+      // The screen showed an old stock.
       await readEvent(event.id).then(getDoor().rememberEvent).catch(console.warn);
     }
     throw error;
   }
 }
 
-function announce({ issue, guest, ticket, changeMinor }: Completed): void {
-  const change = changeMinor ? `${formatMoney(changeMinor, ticket.currency)} change` : null;
-  showToast(joinParts(`${DONE[issue.mode]}: ${guest.name}`, change));
-}
-
-/** Issues one ticket, however often it is run. */
+/** Carries out one order, however often it is run. */
 export function useIssue(
   event: Event,
   onIssued: (completed: Completed) => void
@@ -69,22 +48,29 @@ export function useIssue(
   const [unanswered, setUnanswered] = useState<Order | null>(null);
   const isMounted = useIsMounted();
 
-  async function place(order: Order): Promise<void> {
-    const { issue, checkIn } = order;
+  async function issueOnServer(order: Order): Promise<Completed | null> {
+    const { issue } = order;
     const issued = await send(event, { ...issue, id }).catch((error: unknown) => {
       setUnanswered(mayHaveSucceeded(error) ? order : null);
       throw error;
     });
-    if (!issued) return setUnanswered(null);
-    const door = getDoor();
+    if (!issued) {
+      setUnanswered(null);
+      return null;
+    }
     // The ticket exists now, whether or not this phone can store it.
     for (const ticket of [issued.replaced, issued.ticket]) {
-      if (ticket) await door.rememberTicket(ticket).catch(showError);
+      if (ticket) await getDoor().rememberTicket(ticket).catch(showError);
     }
-    const outcome = checkIn
-      ? await door.scan(event.id, issued.ticket.code, { manual: true })
-      : null;
-    (isMounted() ? onIssued : announce)({ ...issued, issue, outcome });
+    const tickets = [{ ticket: issued.ticket, telegramLink: issued.telegramLink, isQueued: false }];
+    return { issue, tickets, outcomes: [], paidMinor: 0, changeMinor: 0, shortfall: null };
+  }
+
+  async function place(order: Order): Promise<void> {
+    const completed = await (order.issue.mode === "cash" ? sellForCash : issueOnServer)(order);
+    if (!completed) return;
+    if (isMounted()) onIssued(completed);
+    else showToast(outcomeWords(completed, event.currency));
   }
 
   const action = useAction(place, { errorInline: true, notDone: "No ticket was issued" });

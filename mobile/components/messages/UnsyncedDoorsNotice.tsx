@@ -4,7 +4,7 @@ import { Notice } from "@/components/common";
 import { useScene } from "@/hooks/use-scene";
 import { formatMoment } from "@/utils/dates";
 import { doorName } from "@/utils/door-words";
-import { countOf } from "@/utils/words";
+import { formatCount } from "@/utils/words";
 import { unsyncedDoors } from "./unsynced-doors";
 
 export function UnsyncedDoorsNotice({
@@ -22,7 +22,7 @@ export function UnsyncedDoorsNotice({
   function describe({ deviceId, pending, lastSeenAt }: DoorStatus): string {
     const state =
       pending > 0
-        ? `${countOf(pending, "scan")} pending`
+        ? `${formatCount(pending)} pending`
         : `last heard from ${formatMoment(event, lastSeenAt, now)}`;
     return `${doorName(scene, { deviceId })}: ${state}`;
   }

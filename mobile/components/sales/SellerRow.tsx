@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { countOf, joinParts } from "@/utils/words";
 import { AmountRow } from "./AmountRow";
 
-export type Cash = Pick<Seller, "tickets" | "soldMinor" | "refundedMinor">;
+type Cash = Pick<Seller, "tickets" | "soldMinor" | "refundedMinor">;
 
 interface SellerRowProps {
   title: string;
@@ -15,7 +15,7 @@ interface SellerRowProps {
 export function SellerRow({ title, cash, currency }: SellerRowProps): ReactElement {
   const { tickets, soldMinor, refundedMinor } = cash;
   const detail = joinParts(
-    `${countOf(tickets, "ticket")} for ${formatMoney(soldMinor, currency)}`,
+    tickets > 0 && `${countOf(tickets, "ticket")} for ${formatMoney(soldMinor, currency)}`,
     refundedMinor > 0 ? `${formatMoney(refundedMinor, currency)} refunded` : null
   );
   return <AmountRow {...{ title, detail, currency }} minor={soldMinor - refundedMinor} />;

@@ -59,7 +59,7 @@ export function DoorTools(): ReactElement {
       <Tool
         icon="cash-outline"
         label="Sell ticket"
-        onPress={() => navigation.navigate("IssueTicket", { eventId })}
+        onPress={() => navigation.navigate("IssueTicket", { eventId, walkUp: true })}
       />
     </View>
   );
