@@ -2,7 +2,7 @@ const common = {
   roots: ["<rootDir>/tests"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|p-queue|p-timeout))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|@scure|p-queue|p-timeout))",
   ],
 };
 
