@@ -5,6 +5,8 @@ import { scan } from "./actions/scan";
 import { sell } from "./actions/sell";
 import { undo } from "./actions/undo";
 import type { Engine } from "./engine";
+import { makeHandOver } from "./hand-over/give";
+import { takeFrame } from "./hand-over/take";
 import type { DoorPorts, Sql } from "./ports";
 import { Database, PRIORITY } from "./store/database";
 import { Entrances } from "./store/entrances";
@@ -148,6 +150,16 @@ export async function openDoor(ports: DoorPorts): Promise<Door> {
       return event ? read((sql) => readOffers(engine, sql, event)) : [];
     },
     phoneCash: (eventId) => read((sql) => readPhoneCash(engine, sql, eventId)),
+
+    handOver: (eventId) => makeHandOver(engine, eventId),
+    async takeFrame(eventId, text) {
+      const outcome = await takeFrame(engine, eventId, text);
+      if (outcome.kind === "taken") {
+        sync.queued();
+        state.announce("records");
+      }
+      return outcome;
+    },
 
     ticket: (eventId, input) => read((sql) => ticketByCode(engine, sql, eventId, input)),
     searchGuests: (eventId, search) => read((sql) => searchGuests(engine, sql, eventId, search)),

@@ -12,6 +12,7 @@ import type {
   Team,
   Ticket,
 } from "@event-organizer/core";
+import type { FrameOutcome, HandOver } from "./hand-over/types";
 import type { DoorApi } from "./ports";
 import type { CashOrder, Offer, PhoneCash, SaleOutcome } from "./till-types";
 
@@ -218,6 +219,11 @@ export interface Door {
   /** The ticket types that the user may sell for cash. */
   offers(eventId: string): Promise<Offer[]>;
   phoneCash(eventId: string): Promise<PhoneCash>;
+
+  /** Changes nothing on this phone. Throws an error fit to show until the feed has given the key. */
+  handOver(eventId: string): Promise<HandOver>;
+  /** Merges one frame of another phone's hand-over. Never throws. */
+  takeFrame(eventId: string, text: string): Promise<FrameOutcome>;
 
   /** A lookup that records nothing. */
   ticket(eventId: string, input: string): Promise<Ticket | null>;

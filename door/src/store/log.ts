@@ -6,11 +6,14 @@ import {
   signEntry,
   unpackEntry,
 } from "@event-organizer/core";
+import type { Sql, SqlValue } from "../ports";
 import { runOverRows } from "./bulk";
 import type { Transaction } from "./database";
 import type { Delivery } from "./queue";
 import { settleCodes } from "./states";
 import { IN_JSON } from "./tickets";
+
+const HEARSAY = "INDEXED BY entries_unlogged WHERE origin = 'heard' AND log_id IS NULL";
 
 interface HeldEntry {
   key: number;
@@ -60,7 +63,7 @@ export async function signUnsigned(
 }
 
 /** What the phone holds of these codes, by id, rejected entries too. */
-async function heldEntries(
+export async function heldEntries(
   tx: Transaction,
   eventId: string,
   codes: string[]
@@ -122,15 +125,42 @@ export async function storeLog(
   );
 }
 
-/** Once the log has been read to its end: drops what only an earlier reading had, as after a restore. */
-export async function dropUnlogged(tx: Transaction, event: Event, logId: number): Promise<void> {
+async function dropEntries(
+  tx: Transaction,
+  event: Event,
+  rows: string,
+  value: SqlValue
+): Promise<boolean> {
   const dropped = await tx.query<{ code: string }>(
-    "DELETE FROM entries WHERE origin = 'heard' AND log_id IS NOT ? AND event_id = ? RETURNING code",
-    [logId, event.id]
+    `DELETE FROM entries ${rows} AND event_id = ? RETURNING code`,
+    [value, event.id]
   );
   await settleCodes(
     tx,
     event,
     dropped.map(({ code }) => code)
   );
+  return dropped.length > 0;
+}
+
+/** Once the log has been read to its end: drops what only an earlier reading had, as after a restore. */
+export async function dropUnlogged(tx: Transaction, event: Event, logId: number): Promise<void> {
+  await dropEntries(tx, event, "WHERE origin = 'heard' AND log_id <> ?", logId);
+}
+
+/** The key of the latest entry that the phone has as confirmed only on another phone's word. */
+export async function latestHearsay(sql: Sql, eventId: string): Promise<number | null> {
+  const [found] = await sql.query<{ key: number | null }>(
+    `SELECT max(key) AS key FROM entries ${HEARSAY} AND event_id = ?`,
+    [eventId]
+  );
+  return found?.key ?? null;
+}
+
+/**
+ * The server had these entries before the reading that has just ended began, and that reading did
+ * not bring them. So a restore has taken them back. Returns whether there were any.
+ */
+export function dropHearsay(tx: Transaction, event: Event, upToKey: number): Promise<boolean> {
+  return dropEntries(tx, event, `${HEARSAY} AND key <= ?`, upToKey);
 }

@@ -6,6 +6,7 @@ import { isTimely, type TimeReading } from "../server-clock";
 import { PRIORITY } from "../store/database";
 import { readTags } from "../store/events";
 import { newestList } from "../store/lists";
+import { latestHearsay } from "../store/log";
 import { readQueues } from "../store/queue";
 import { findSales } from "../store/sales";
 import { provisionalTickets } from "../store/ticket-list";
@@ -15,7 +16,10 @@ import { dropEvent } from "./event-list";
 import { PageSize } from "./page-size";
 import { type FetchedPage, storePage } from "./store-page";
 
-type Start = Pick<PageRequest, "since" | "tags" | "pending"> & { provisional: string[] };
+type Start = Pick<PageRequest, "since" | "tags" | "pending"> & {
+  provisional: string[];
+  hearsay: number | null;
+};
 
 export interface DownloadListener {
   /** A page has come, so the server is in reach. */
@@ -68,7 +72,7 @@ export class Downloader {
     );
     if (connection.signal.aborted || !events.get(eventId)) return null;
 
-    const { provisional, ...position } = start;
+    const { provisional, hearsay, ...position } = start;
     // Without tags, the event that the phone holds may be out of date.
     const wait = position.tags ? how.wait : 0;
     let coming = this.fetch(connection, eventId, { ...position, ...how, wait });
@@ -86,7 +90,9 @@ export class Downloader {
       let writeStart = 0;
       const stored = await database.write(PRIORITY.sync, async (tx) => {
         writeStart = clock.now();
-        return connection.signal.aborted ? null : storePage(this.engine, tx, connection, fetched);
+        return connection.signal.aborted
+          ? null
+          : storePage(this.engine, tx, connection, fetched, hearsay);
       });
       if (!stored) return { wait: 0 };
       if (stored.isResendDue) this.listener.onResendDue();
@@ -95,7 +101,8 @@ export class Downloader {
       const isWhole = !wasLost && (stored.total === page.total || stored.provisional.length > 0);
       const reached = isTimely(time) ? "current" : "unknown";
       this.listener.onStored(eventId, page.more || !isWhole ? "behind" : reached);
-      this.engine.announce(rowsIn(page) > 0 || stored.isNewlyLive ? "records" : "status");
+      const hasChanged = rowsIn(page) > 0 || stored.isNewlyLive || stored.hasDroppedHearsay;
+      this.engine.announce(hasChanged ? "records" : "status");
 
       if (page.event || stored.isNewlyLive) await tidyUp(this.engine);
       if (page.more) {
@@ -123,6 +130,7 @@ export class Downloader {
       tags: (await readTags(sql, eventId)) ?? undefined,
       pending: queue?.pending ?? 0,
       provisional: provisional.filter((id) => !unsentIds.has(id)),
+      hearsay: await latestHearsay(sql, eventId),
     };
   }
 

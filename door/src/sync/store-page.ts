@@ -4,7 +4,7 @@ import type { PageRequest } from "../ports";
 import type { TimeReading } from "../server-clock";
 import type { Transaction } from "../store/database";
 import { advanceList, newestList, startList } from "../store/lists";
-import { dropUnlogged, signUnsigned, storeLog } from "../store/log";
+import { dropHearsay, dropUnlogged, signUnsigned, storeLog } from "../store/log";
 import { openQueue } from "../store/queue";
 import { relistSales, signUnsignedSales } from "../store/sales";
 import { provisionalTickets, storeTickets } from "../store/ticket-list";
@@ -23,14 +23,19 @@ export interface StoredPage {
   /** This page completed a new list. */
   isNewlyLive: boolean;
   isResendDue: boolean;
+  hasDroppedHearsay: boolean;
 }
 
-/** Stores a page and its cursor together. Null when it no longer follows what the phone holds. */
+/**
+ * Stores a page and its cursor together. Null when it no longer follows what the phone holds.
+ * `hearsay` is the `latestHearsay` from before the reading began.
+ */
 export async function storePage(
   { events, phone }: Engine,
   tx: Transaction,
   { userId }: Connection,
-  { eventId, request, page, time }: FetchedPage
+  { eventId, request, page, time }: FetchedPage,
+  hearsay: number | null
 ): Promise<StoredPage | null> {
   const held = events.get(eventId);
   const newest = await newestList(tx, eventId);
@@ -51,6 +56,8 @@ export async function storePage(
   await advanceList(tx, eventId, list, page);
   const isNewlyLive = !page.more && list.state === "loading";
   if (isNewlyLive) await dropUnlogged(tx, event, list.logId);
+  const hasDroppedHearsay =
+    !page.more && hearsay !== null && (await dropHearsay(tx, event, hearsay));
   const lacksSales = isNewlyLive && (await relistSales(tx, event, list));
 
   return {
@@ -58,5 +65,6 @@ export async function storePage(
     provisional: await provisionalTickets(tx, list.id),
     isNewlyLive,
     isResendDue: page.reset || givesWork || lacksSales,
+    hasDroppedHearsay,
   };
 }

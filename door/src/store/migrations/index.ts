@@ -3,6 +3,7 @@ import { ticketsAndQueue } from "./001-tickets-and-queue";
 import { doorLog } from "./003-door-log";
 import { refoldGuests } from "./004-refold-guests";
 import { sales } from "./005-sales";
+import { handOver } from "./006-hand-over";
 
 export type Migration = string | ((sql: Sql) => Promise<void>);
 
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly Migration[] = [
   doorLog,
   refoldGuests,
   sales,
+  handOver,
 ];
