@@ -56,17 +56,20 @@ function serveOnce() {
   const page = {
     event,
     tickets: [packTicket(ticket)],
-    checkIns: [],
+    entries: [],
+    isNewList: true,
+    more: false,
+    reset: false,
+    arrived: 0,
+    tags: "1",
     total: 1,
     cursor: "1",
-    members: [],
     doors: [],
   };
   createDoorApi.mockReturnValue({
     listEvents: async () => [event],
     readFeed: async (_, { since }) =>
       since ? outOfReach() : { ...page, serverTime: toInstant(Date.now()) },
-    readNews: outOfReach,
     sendScans: outOfReach,
   });
 }
