@@ -26,5 +26,8 @@ export async function deleteSomeRows(
   const statement = isSqlite(db)
     ? sql`delete ${some}`
     : sql`delete from ${table} where ctid = any(array(select ctid ${some}))`;
-  return Boolean((await statement.execute(db)).numAffectedRows);
+  const { numAffectedRows } = await statement.execute(db);
+  // Deleted rows lie all over their indexes. Left to pile up, their pages are one long write later.
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(passive)`.execute(db);
+  return Boolean(numAffectedRows);
 }
