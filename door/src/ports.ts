@@ -12,6 +12,8 @@ export type SqlValue = string | number | null;
 
 /** One SQLite connection. The engine never overlaps calls on it. */
 export interface Sql {
+  /** Each parameter is copied to another thread and into WebAssembly, so many go faster as JSON. */
+  bindsSlowly?: boolean;
   /** Statements without parameters. */
   exec(statements: string): Promise<void>;
   /**

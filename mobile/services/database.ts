@@ -17,6 +17,7 @@ export async function openDatabase(): Promise<Sql> {
 
   const prepared = new Map<string, SQLiteStatement>();
   return {
+    bindsSlowly: Platform.OS === "web",
     exec: (statements) => database.execAsync(statements),
     async query<Row>(text: string, params: SqlValue[] = []) {
       const statement = prepared.get(text) ?? (await database.prepareAsync(text));

@@ -60,6 +60,7 @@ export class Database {
       try {
         await sql.exec("BEGIN IMMEDIATE");
         result = await job({
+          bindsSlowly: sql.bindsSlowly,
           exec: (statements) => sql.exec(statements),
           query: (statement, params) => sql.query(statement, params),
           afterCommit: (call) => onCommit.push(call),

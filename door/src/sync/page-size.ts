@@ -8,7 +8,7 @@ const GROWTH = 4;
 /** Far inside the call's time-out, so that a slow link that drops often still gets pages through. */
 const FETCH_BUDGET_MS = 3 * SECOND;
 /** A verdict can wait behind one page's write. */
-const WRITE_BUDGET_MS = 120;
+const WRITE_BUDGET_MS = 180;
 
 /** Asks for the largest pages that the link and the phone handle within their budgets. */
 export class PageSize {
