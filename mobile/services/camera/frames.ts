@@ -19,7 +19,7 @@ function framesOfCamera(video: HTMLVideoElement, readable: ReadableStream<VideoF
   return {
     // An ended camera never has another frame.
     next: async () => (await reader.read()).value ?? new Promise<never>(() => {}),
-    rest: (isResting) => (isResting ? video.pause() : play()),
+    rest: (isResting) => (isResting ? video.paused || video.pause() : play()),
     close() {
       void reader.cancel();
       play();
