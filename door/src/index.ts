@@ -5,6 +5,7 @@ export * from "./api/failure";
 export * from "./door";
 export { isFrame } from "./hand-over/frame";
 export * from "./hand-over/play";
+export * from "./hand-over/progress";
 export type * from "./hand-over/types";
 export * from "./ports";
 export * from "./sightings";

@@ -31,8 +31,16 @@ test("a frame that is damaged, oversized, another event's or a newer app's is na
     frame.slice(0, -8),
     frame.replace(":0:1:1:", ":0:2:1:"),
     frame.slice(0, 99) + (frame[99] === "A" ? "B" : "A") + frame.slice(100),
-    sealFrame({ ...key, teamKey: "a guess" }, place, foldParcel({ doorName: null, items: [] })),
-    sealFrame(key, place, foldParcel({ doorName: "x".repeat(1_000_000), items: [] })),
+    sealFrame(
+      { ...key, teamKey: "a guess" },
+      place,
+      foldParcel({ deviceId: "a", doorName: null, items: [] })
+    ),
+    sealFrame(
+      key,
+      place,
+      foldParcel({ deviceId: "a", doorName: "x".repeat(1_000_000), items: [] })
+    ),
     sealFrame(key, place, foldParcel({ items: "none" })),
   ];
   for (const text of damaged) expect(await problemOf(text)).toBe("damaged");

@@ -1,9 +1,10 @@
 import type { Direction, Event, Ticket } from "@event-organizer/core";
-import { createSightingFilter, type ScanOutcome } from "@event-organizer/door";
+import { createSightingFilter, isFrame, type ScanOutcome } from "@event-organizer/door";
 import { useEffect, useState } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 import { signalBanner } from "@/services/feedback";
 import { createFinder, type Finder } from "@/services/finder";
+import { createFrameReader, type FrameReader } from "@/services/frame-reader";
 import type { TicketList } from "@/services/typed-code";
 import { getDoor } from "@/stores/door";
 import { useWalkUpStore, type WalkUp } from "@/stores/walk-up";
@@ -27,6 +28,7 @@ export interface Scanner {
   /** A store of its own, so that a scan renders the banner and nothing else. */
   last: StoreApi<LastScan | null>;
   finder: Finder;
+  frames: FrameReader;
   /** What the In/Out switch was last set to. `useGate` has what applies. */
   chosen: StoreApi<Direction>;
   turn: (direction: Direction) => void;
@@ -47,6 +49,9 @@ function createScanner(eventId: string): Scanner {
   const door = getDoor();
   const last = createStore<LastScan | null>(() => null);
   const chosen = createStore<Direction>(() => "in");
+  const frames = createFrameReader((text) => door.takeFrame(eventId, text));
+  // Or the last verdict would light up again when the hand-over makes way.
+  frames.report.subscribe((report) => report && last.setState(null, true));
   const isNewSighting = createSightingFilter();
   const currentEvent = (): Event | undefined =>
     door.getState().events?.find(({ id }) => id === eventId);
@@ -67,6 +72,7 @@ function createScanner(eventId: string): Scanner {
     const guestId = first.kind === "verdict" ? (first.ticket?.guestId ?? null) : null;
     const number = ++banners;
     const scanId = first.kind === "verdict" && first.result === "ok" ? first.scanId : null;
+    frames.makeWay();
     last.setState({ number, banner, at: now, guestId, scanId }, true);
     signalBanner(banner);
   }
@@ -79,6 +85,7 @@ function createScanner(eventId: string): Scanner {
   }
 
   function scan(text: string): void {
+    if (isFrame(text)) return frames.sight(text);
     void judge(text, false).then((outcome) => {
       show([outcome]);
       // If it fails, the banner keeps the list's age.
@@ -92,16 +99,20 @@ function createScanner(eventId: string): Scanner {
       (await door.searchGuests(eventId, { query, filter: "all", limit: 2 })).guests.length,
   };
 
+  const finder = createFinder(list, scan);
+  finder.state.subscribe(({ query }) => query && frames.dismiss());
+
   return {
     last,
-    finder: createFinder(list, scan),
+    finder,
+    frames,
     chosen,
     turn(direction) {
       if (direction !== chosen.getState()) last.setState(null, true);
       chosen.setState(direction, true);
     },
     sight(text) {
-      if (isNewSighting(text, Date.now())) scan(text);
+      if (isFrame(text) || isNewSighting(text, Date.now())) scan(text);
     },
     welcome: ({ outcomes, detail }) => show(outcomes, detail),
     async checkIn(tickets) {

@@ -9,6 +9,7 @@ import { EditGuestScreen } from "@/screens/EditGuestScreen";
 import { EventFormScreen } from "@/screens/EventFormScreen";
 import { EventsScreen } from "@/screens/EventsScreen";
 import { GuestDetailScreen } from "@/screens/GuestDetailScreen";
+import { HandOverScreen } from "@/screens/HandOverScreen";
 import { HistoryScreen } from "@/screens/HistoryScreen";
 import { ImportScreen } from "@/screens/ImportScreen";
 import { IssueTicketScreen } from "@/screens/IssueTicketScreen";
@@ -77,6 +78,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Conflicts" component={ConflictsScreen} />
             <Stack.Screen name="Doors" component={DoorsScreen} />
+            <Stack.Screen name="HandOver" component={HandOverScreen} />
           </>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -12,6 +12,7 @@ const TAB_BEHIND: Record<string, keyof TabRoutes> = {
   History: "Scan",
   Conflicts: "Scan",
   Doors: "Scan",
+  HandOver: "Scan",
   IssueTicket: "Guests",
   GuestDetail: "Guests",
   EditGuest: "Guests",
@@ -60,6 +61,7 @@ export const links: LinkingOptions<Linked> = {
       History: "events/:eventId/history",
       Conflicts: "events/:eventId/conflicts",
       Doors: "events/:eventId/doors",
+      HandOver: "events/:eventId/hand-over",
     },
   },
 };

@@ -25,6 +25,7 @@ export type StackRoutes = {
   History: InEvent;
   Conflicts: InEvent;
   Doors: InEvent;
+  HandOver: InEvent;
 };
 
 export interface ScreenProps<Name extends keyof StackRoutes> {

@@ -1,6 +1,7 @@
 import { type DoorStatus, MINUTE, SECOND } from "@event-organizer/core";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Card, Screen, Text } from "@/components/common";
+import { Card, ListRow, Screen, Text } from "@/components/common";
 import { DeviceNameForm } from "@/components/door/DeviceNameForm";
 import { DoorRow } from "@/components/door/DoorRow";
 import { EntranceForm } from "@/components/door/EntranceForm";
@@ -35,12 +36,21 @@ function OtherDoor({ scene, door }: { scene: Scene; door: DoorStatus }): ReactEl
 export function DoorsScreen(): ReactElement {
   const scene = useScene(5 * SECOND);
   const { event, state } = scene;
+  const navigation = useNavigation();
   const pending = usePending(event.id);
   const userId = useSessionStore((session) => session.user?.id);
   const others = state.open?.doors.filter(({ deviceId }) => deviceId !== state.deviceId) ?? [];
   others.sort((a, b) => doorName(scene, a).localeCompare(doorName(scene, b)));
   return (
     <Screen title="Doors" subtitle={event.title}>
+      <Card rows>
+        <ListRow
+          icon="qr-code-outline"
+          title="Hand over"
+          detail="Pass scans to another phone, with no signal"
+          onPress={() => navigation.navigate("HandOver", { eventId: event.id })}
+        />
+      </Card>
       <DeviceNameForm />
       <EntranceForm />
       <OwnCash event={event} />

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Column, Page, Pinned, Row } from "@/components/common";
+import { BannerSlot } from "@/components/scanner/BannerSlot";
 import { DirectionSwitch } from "@/components/scanner/DirectionSwitch";
 import { DoorNotices } from "@/components/scanner/DoorNotices";
 import { DoorTools } from "@/components/scanner/DoorTools";
 import { FinderField } from "@/components/scanner/FinderField";
 import { GateFrame } from "@/components/scanner/GateFrame";
 import { Matches } from "@/components/scanner/Matches";
-import { VerdictBanner } from "@/components/scanner/VerdictBanner";
 import { Viewfinder } from "@/components/scanner/Viewfinder";
 import { useEvent } from "@/hooks/use-event";
 import { useIsInView } from "@/hooks/use-is-in-view";
@@ -33,7 +33,7 @@ export function ScanScreen(): ReactElement {
   return (
     <Page scroll={false}>
       <Pinned>
-        <VerdictBanner scanner={scanner} />
+        <BannerSlot scanner={scanner} />
         <GateFrame gate={gate}>
           <View style={styles.stage}>
             <View testID="camera" style={styles.camera}>

@@ -45,8 +45,9 @@ export async function makeHandOver(
   // The server would take an unsigned undo as that of whoever delivers it.
   const scans = queued.filter(([signature, [, kind]]) => signature !== null || kind !== "undo");
 
-  const { deviceId, deviceName } = phone.record;
-  const pack = (items: Item[]): Uint8Array[] => packParcels(deviceName, items, ROOM_BYTES);
+  const { deviceId, deviceName: doorName } = phone.record;
+  const pack = (items: Item[]): Uint8Array[] =>
+    packParcels({ deviceId, doorName }, items, ROOM_BYTES);
   const unsentParcels = pack([
     ...sales.map(({ sale }): Item => ["sale", sale]),
     ...scans.map(([signature, row]): Item => [

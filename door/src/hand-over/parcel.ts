@@ -8,6 +8,7 @@ import {
 } from "@event-organizer/core";
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
+import type { Giver } from "./types";
 
 /** Several times what a frame that this app makes can unfold to. */
 const MOST_UNFOLDED_BYTES = 64 * 1024;
@@ -20,8 +21,7 @@ export type Item =
   | [kind: "confirmed", entry: EntryRow];
 
 /** What one frame holds. */
-export interface Parcel {
-  doorName: string | null;
+export interface Parcel extends Giver {
   /** Null in place of one that is not valid, which must not keep the others out. */
   items: (Item | null)[];
 }
@@ -32,6 +32,7 @@ const itemSchema = z.union([
   z.tuple([z.literal("confirmed"), entryRowSchema]),
 ]);
 const parcelSchema = z.object({
+  deviceId: z.string(),
   doorName: z.string().nullable(),
   items: z.array(itemSchema.nullable().catch(null)),
 });
@@ -51,12 +52,12 @@ export function unfoldParcel(folded: Uint8Array): Parcel {
  * many fit, and that is slow on a phone. So each parcel starts from as many as the last would have
  * held, and gives some back if they are too many. An item that alone is too large goes alone.
  */
-export function packParcels(doorName: string | null, items: Item[], room: number): Uint8Array[] {
+export function packParcels(giver: Giver, items: Item[], room: number): Uint8Array[] {
   const parcels: Uint8Array[] = [];
   let count = MOST_ITEMS;
   for (let from = 0; from < items.length;) {
     const some = items.slice(from, from + count);
-    const folded = foldParcel({ doorName, items: some });
+    const folded = foldParcel({ ...giver, items: some });
     const share = room / folded.length;
     if (share >= 1 || some.length === 1) {
       parcels.push(folded);

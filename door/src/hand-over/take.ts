@@ -16,10 +16,10 @@ function isForbidden(signed: SignedEntry, members: Team["members"]): boolean {
   return signed[10] === null || role === null || (role !== undefined && !may(role, "undo"));
 }
 
-async function mergeParcel(
+async function mergeItems(
   tx: Transaction,
   event: Event,
-  { items }: Parcel
+  items: Parcel["items"]
 ): Promise<Pick<TakenFrame, "took" | "ignored" | "newConflicts">> {
   const { members } = await readCrew(tx, event.id);
   const sales = items.flatMap((item) => (item?.[0] === "sale" ? [item[1]] : []));
@@ -53,9 +53,8 @@ export async function takeFrame(
     if (!event || !teamKey) return { kind: "refused", problem: "noKey" };
     const frame = openFrame({ eventId, teamKey }, text);
     if (typeof frame === "string") return { kind: "refused", problem: frame };
-    const { place, parcel } = frame;
-    const merged = await mergeParcel(tx, event, parcel);
-    return { kind: "taken", doorName: parcel.doorName, ...place, ...merged };
+    const { items, ...giver } = frame.parcel;
+    return { kind: "taken", ...giver, ...frame.place, ...(await mergeItems(tx, event, items)) };
   }
 
   try {

@@ -35,9 +35,14 @@ export type FrameProblem =
   | "noKey"
   | "notSaved";
 
-export interface TakenFrame extends FramePlace {
-  kind: "taken";
+/** The phone that hands over, which need not have made the entries. */
+export interface Giver {
+  deviceId: string;
   doorName: string | null;
+}
+
+export interface TakenFrame extends FramePlace, Giver {
+  kind: "taken";
   /** What this phone did not have, or did not have to send. */
   took: Load;
   /** Undos whose author may not undo, and anything that the server would call invalid. */

@@ -1,9 +1,10 @@
 import { SECOND } from "@event-organizer/core";
 import { useNavigation } from "@react-navigation/native";
 import { Fragment, type ReactElement, useEffect, useState } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { type IconName, TapShield, Text } from "@/components/common";
+import { useBannerHeight } from "@/hooks/use-banner-height";
 import { useEvent, useOpenEvent } from "@/hooks/use-event";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { type LastScan, type Scanner, useGate, useIsSearching } from "@/hooks/use-scanner";
@@ -28,9 +29,6 @@ const WITH_ORDER: Signal[] = ["green", "yellow", "out"];
 /** A green left standing would pass the next guest, whose code was never read. */
 const LIT_MS = 8 * SECOND;
 const FLASH_MS = 100;
-/** Tall enough for any verdict, so that the camera does not move under a guest's hand. */
-const HEIGHT = { short: 152, tall: 176 };
-const TALL_SCREEN = 700;
 
 function Waiting({ scanner }: { scanner: Scanner }): ReactElement {
   const isReady = useOpenEvent((open) => open.ready);
@@ -81,7 +79,7 @@ function useIsLit(scan: LastScan | null, { state }: Finder): boolean {
 export function VerdictBanner({ scanner }: { scanner: Scanner }): ReactElement {
   const event = useEvent();
   const navigation = useNavigation();
-  const height = useWindowDimensions().height < TALL_SCREEN ? HEIGHT.short : HEIGHT.tall;
+  const height = useBannerHeight();
   const scan = useStore(scanner.last);
   const isLit = useIsLit(scan, scanner.finder);
   const isSearching = useIsSearching(scanner);

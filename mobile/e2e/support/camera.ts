@@ -13,7 +13,12 @@ export interface Print {
 
 declare global {
   interface Window {
-    lens: { prints: Print[]; isAllowed: boolean; tracks: MediaStreamTrack[] };
+    lens: {
+      prints: Print[];
+      isAllowed: boolean;
+      tracks: MediaStreamTrack[];
+      picture?: ImageBitmap;
+    };
   }
 }
 
@@ -35,6 +40,8 @@ export function installCamera(context: BrowserContext, isAllowed: boolean) {
         if (track.readyState === "ended") clearInterval(timer);
         pen.fillStyle = "#4a4f58";
         pen.fillRect(0, 0, 480, 960);
+        const { picture } = window.lens;
+        if (picture) pen.drawImage(picture, 240 - picture.width / 2, 480 - picture.height / 2);
         for (const { modules, columns, dot, x = 0, y = 0 } of window.lens.prints) {
           const [width, height] = [columns * dot, (modules.length / columns) * dot];
           const [left, top] = [Math.round(240 + x - width / 2), Math.round(480 + y - height / 2)];
@@ -64,6 +71,14 @@ export function show(page: Page, prints: Print[]) {
 /** Holds a QR code before the lens, or with null takes it away. */
 export function holdUp(page: Page, text: string | null) {
   return show(page, text === null ? [] : [qrPrint(text)]);
+}
+
+/** Holds a screenshot before the lens, or with null takes it away. */
+export function showPicture(page: Page, png: Buffer | null) {
+  return page.evaluate(async (base64) => {
+    const bytes = base64 && Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+    window.lens.picture = bytes ? await createImageBitmap(new Blob([bytes])) : undefined;
+  }, png?.toString("base64"));
 }
 
 export function isCameraOn(page: Page) {
