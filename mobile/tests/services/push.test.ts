@@ -9,7 +9,7 @@ import { createServerGateway } from "@/services/push/server-gateway";
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
