@@ -9,10 +9,11 @@ export function rememberTicket({ database, events }: Engine, ticket: Ticket): Pr
   return database.write(PRIORITY.screen, async (tx) => {
     const event = events.get(ticket.eventId);
     if (!event) return;
+    const rows = [packTicket(ticket)];
     for (const list of await listsOf(tx, event.id)) {
-      const [known] = await findInList(tx, event.id, list, [ticket.id]);
+      const [known] = await findInList(tx, event.id, list, rows);
       if (known && (isClosed(known.ticket.status) || !isClosed(ticket.status))) continue;
-      await storeProvisional(tx, event, list, [packTicket(ticket)]);
+      await storeProvisional(tx, event, list, rows);
     }
   });
 }

@@ -13,7 +13,7 @@ import type { Transaction } from "./database";
 import { type List, listsOf } from "./lists";
 import type { Delivery } from "./queue";
 import { findInList, storeProvisional } from "./ticket-list";
-import { IN_JSON } from "./tickets";
+import { BY_CODE, IN_JSON } from "./tickets";
 
 export interface HeldSale {
   sale: DoorSale;
@@ -91,17 +91,11 @@ async function listSales(
   list: List,
   held: HeldSale[]
 ): Promise<void> {
-  const listed = await findInList(
-    tx,
-    event.id,
-    list,
-    held.map(({ sale }) => sale.id)
-  );
+  const rows = held.map(({ sale }) => packTicket(ticketOfSale(event, sale)));
+  const listed = await findInList(tx, event.id, list, rows);
   const known = new Set(listed.map(({ ticket }) => ticket.id));
-  const rows = held.flatMap(({ sale }) =>
-    known.has(sale.id) ? [] : [packTicket(ticketOfSale(event, sale))]
-  );
-  await storeProvisional(tx, event, list, rows);
+  const missing = rows.filter(([id]) => !known.has(id));
+  await storeProvisional(tx, event, list, missing);
 }
 
 /**
@@ -110,7 +104,8 @@ async function listSales(
  */
 export async function relistSales(tx: Transaction, event: Event, list: List): Promise<boolean> {
   const unlisted = `delivery <> 'rejected' AND NOT EXISTS (
-    SELECT 1 FROM tickets t WHERE t.list_id = ? AND t.id = sales.id)`;
+    SELECT 1 FROM lists l CROSS JOIN tickets t ON t.list_id = l.id
+    WHERE l.id = ? AND ${BY_CODE} = sales.data ->> 'code' AND t.id = sales.id)`;
   const held = await findSales(tx, event.id, unlisted, [list.id]);
   if (held.length === 0) return false;
   await tx.query(`UPDATE sales SET delivery = 'pending' WHERE event_id = ? AND ${unlisted}`, [

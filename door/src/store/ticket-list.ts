@@ -12,7 +12,7 @@ import { runOverRows } from "./bulk";
 import type { Transaction } from "./database";
 import type { List } from "./lists";
 import { saveStates } from "./states";
-import { COUNTS, findTickets, IN_JSON, parseEntries, type StoredTicket } from "./tickets";
+import { BY_CODE, COUNTS, findTickets, IN_JSON, parseEntries, type StoredTicket } from "./tickets";
 
 const PART_TICKETS = 8192;
 
@@ -100,22 +100,28 @@ async function updateTickets(
   await runOverRows(
     tx,
     (page) => `UPDATE tickets
-      SET code = column2, guest_id = column3, search = column4, digits = column5, data = column6
+      SET guest_id = column2, search = column3, digits = column4, data = column5
       FROM ${page} WHERE key = column1`,
     [],
     updated,
-    (stored) => [stored.key, stored.ticket.code, stored.ticket.guestId, ...searchAndData(stored)]
+    (stored) => [stored.key, stored.ticket.guestId, ...searchAndData(stored)]
   );
   return updated;
 }
 
-export function findInList(
+/** What the list holds of these rows. A ticket keeps its code, so ids need no index of their own. */
+export async function findInList(
   sql: Sql,
   eventId: string,
   list: List,
-  ids: string[]
+  rows: TicketRow[]
 ): Promise<StoredTicket[]> {
-  return findTickets(sql, eventId, `l.id = ? AND t.id ${IN_JSON}`, [list.id, JSON.stringify(ids)]);
+  const ids = new Set(rows.map(([id]) => id));
+  const found = await findTickets(sql, eventId, `l.id = ? AND ${BY_CODE} ${IN_JSON}`, [
+    list.id,
+    JSON.stringify(rows.map(([, code]) => code)),
+  ]);
+  return found.filter(({ ticket }) => ids.has(ticket.id));
 }
 
 /** Stores rows of the ticket list, and settles them with the entries that the phone holds. */
@@ -127,7 +133,7 @@ export async function storeTickets(
 ): Promise<void> {
   if (rows.length === 0) return;
   const byId = new Map(rows.map((row) => [row[0], row]));
-  const known = await findInList(tx, event.id, list, [...byId.keys()]);
+  const known = await findInList(tx, event.id, list, rows);
   const updated = await updateTickets(tx, known, byId);
   for (const { ticket } of known) byId.delete(ticket.id);
   const added = await addTickets(tx, event.id, list, [...byId.values()]);

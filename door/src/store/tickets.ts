@@ -31,8 +31,10 @@ interface Selected extends Omit<State, "ticketTypeId"> {
   entries: string | null;
 }
 
-/** Stands for `t.code` in a condition, so that each part of the list is looked up by its index. */
-export const BY_CODE = "t.part IN (SELECT part FROM parts WHERE list_id = l.id) AND t.code";
+const IN_ANY_PART = "t.part IN (SELECT part FROM parts WHERE list_id = l.id)";
+/** These stand for a column in a condition, so that each part of the list is looked up by its index. */
+export const BY_CODE = `${IN_ANY_PART} AND t.code`;
+export const BY_GUEST = `${IN_ANY_PART} AND t.guest_id`;
 export const IN_JSON = "IN (SELECT value FROM json_each(?))";
 /** For entries `e`: those that bear on a ticket, sent or not. */
 export const COUNTS = "e.is_refusal = 0 AND e.delivery <> 'rejected'";

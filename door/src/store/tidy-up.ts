@@ -43,7 +43,7 @@ async function sweepSome(tx: Transaction, events: Events): Promise<boolean> {
       0
     );
   };
-  if (await deletedAny("tickets", "INDEXED BY tickets_by_id WHERE list_id = ?", list.id))
+  if (await deletedAny("tickets", "INDEXED BY tickets_by_code WHERE list_id = ?", list.id))
     return true;
   const heard = "WHERE event_id = ? AND origin = 'heard'";
   if (!events.get(list.eventId) && (await deletedAny("entries", heard, list.eventId))) return true;

@@ -2,9 +2,16 @@ import { asSeenBy, readCode, type Ticket } from "@event-organizer/core";
 import type { Engine } from "../engine";
 import type { Sql } from "../ports";
 import { ANSWERING_LIST } from "../store/lists";
-import { BY_CODE, findByCode, findTickets, IN_JSON, type StoredTicket } from "../store/tickets";
+import {
+  BY_CODE,
+  BY_GUEST,
+  findByCode,
+  findTickets,
+  IN_JSON,
+  type StoredTicket,
+} from "../store/tickets";
 
-const COLUMNS = { code: BY_CODE, guest_id: "t.guest_id" };
+const COLUMNS = { code: BY_CODE, guest_id: BY_GUEST };
 
 /** After a change of role the old list still answers for a while, with the old role's amounts. */
 export function shownTicket({ events }: Engine, { ticket }: StoredTicket): Ticket {

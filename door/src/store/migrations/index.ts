@@ -4,6 +4,7 @@ import { doorLog } from "./003-door-log";
 import { refoldGuests } from "./004-refold-guests";
 import { sales } from "./005-sales";
 import { handOver } from "./006-hand-over";
+import { partedGuests } from "./007-parted-guests";
 
 export type Migration = string | ((sql: Sql) => Promise<void>);
 
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly Migration[] = [
   refoldGuests,
   sales,
   handOver,
+  partedGuests,
 ];
