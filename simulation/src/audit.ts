@@ -9,6 +9,7 @@ import {
 } from "@event-organizer/core";
 import { bodyOf } from "../../server/tests/support/caller";
 import { entriesOn } from "../../server/tests/support/door";
+import { Custody } from "./custody";
 import { type Case, expectedDay, expectedResult, expectedTicket, type ModelRules } from "./model";
 import type { Phone } from "./phone";
 import type { Venue } from "./venue";
@@ -49,11 +50,18 @@ class Audit {
     this.findings.diverged.push(`${what}: ${is}, not ${shouldBe}`);
   }
 
+  private checkOrigin(id: string): void {
+    const { phones, custody } = this.venue;
+    const wasMade = [...phones, ...custody.lostPhones].some(({ idsMade }) => idsMade.has(id));
+    this.check(`${id} came from a phone`, wasMade, true);
+  }
+
   checkBanners(): void {
-    const { banners, touched } = this.venue;
+    const { banners, touched, custody } = this.venue;
     for (const { scanId, code, direction, shown, scannedAt, userId } of banners) {
       const stored = this.entries.filter(({ id }) => id === scanId);
       const [entry] = stored;
+      if (!entry && !custody.mustArrive(scanId)) continue;
       const said = [1, code, direction, shown, scannedAt];
       const kept = [stored.length, entry?.code, entry?.kind, entry?.refusal ?? "ok", entry?.madeAt];
       if (!entry || !isDeepStrictEqual(kept, said)) {
@@ -67,16 +75,13 @@ class Audit {
   }
 
   checkUndos(): void {
-    const { undos, network, phones, touched } = this.venue;
+    const { undos, network, touched, custody } = this.venue;
     for (const { id, undoes } of this.entries) {
-      this.check(
-        `${id} came from a phone`,
-        phones.some(({ idsMade }) => idsMade.has(id)),
-        true
-      );
+      this.checkOrigin(id);
       if (undoes) this.check(`Someone undid ${undoes}`, undos.tried.has(undoes), true);
     }
     for (const scanId of undos.confirmed) {
+      if (!custody.mustArrive(Custody.undoOf(scanId))) continue;
       const refusal = network.refusedUndos.get(scanId);
       const hadLostRight = (id: string): boolean =>
         touched.removed.has(id) || touched.demoted.has(id);
@@ -89,12 +94,15 @@ class Audit {
 
   /** A sale whose app died before it said so may be on the server too, and is then its seller's. */
   async checkSales(): Promise<void> {
-    const { sales, phones, owner, event, server } = this.venue;
+    const { custody, owner, event, server } = this.venue;
     const stored = await server.context.db
       .selectFrom("tickets")
       .select(["id", "code", "amountPaidMinor as priceMinor", "issuedBy as userId"])
       .where("source", "=", "cash")
       .execute();
+    const sales = this.venue.sales.filter(
+      (sale) => custody.mustArrive(sale.id) || stored.some(({ id }) => id === sale.id)
+    );
     for (const sale of sales) {
       const found = stored.filter(({ id, code }) => id === sale.id || code === sale.code);
       if (isDeepStrictEqual(found, [sale])) continue;
@@ -103,13 +111,7 @@ class Audit {
       );
     }
     const unconfirmed = stored.filter(({ id }) => !sales.some((sale) => sale.id === id));
-    for (const { id } of unconfirmed) {
-      this.check(
-        `Sale ${id} came from a phone`,
-        phones.some(({ idsMade }) => idsMade.has(id)),
-        true
-      );
-    }
+    for (const { id } of unconfirmed) this.checkOrigin(id);
     const taken = new Map<string | null, number>();
     for (const { userId, priceMinor } of [...sales, ...unconfirmed]) {
       taken.set(userId, (taken.get(userId) ?? 0) + priceMinor);

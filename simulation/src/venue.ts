@@ -1,10 +1,12 @@
 import { join } from "node:path";
 import { DAY, type Event, SECOND } from "@event-organizer/core";
 import { addMember, buyTickets, createEvent } from "../../server/tests/support/builders";
+import { entriesOn } from "../../server/tests/support/door";
 import type { SignedIn } from "../../server/tests/support/issuer";
 import { startServer, type TestServer } from "../../server/tests/support/server";
 import { Backend } from "./backend";
 import { Chance } from "./chance";
+import { Custody } from "./custody";
 import { Network } from "./network";
 import { CLUB_NIGHT, FESTIVAL, type Occasion, WALK_UP_TYPE } from "./occasions";
 import { Phone } from "./phone";
@@ -32,7 +34,9 @@ export interface Venue {
   staff: (SignedIn & { membershipId: string })[];
   /** Whom the owner has removed, or given another role, at some time. A restore may take it back. */
   touched: { removed: Set<string>; demoted: Set<string> };
+  /** Not those that are lost for good. */
   phones: Phone[];
+  custody: Custody;
   tickets: { id: string; code: string }[];
   restore: (() => Promise<void>) | null;
   /** What the people at the doors saw and did, kept outside the phones. */
@@ -59,6 +63,25 @@ export async function sellTickets(venue: Venue, count: number): Promise<void> {
   tickets.push(...(await buyTickets(server, event, buyers)));
 }
 
+export async function addPhone(venue: Venue, user: SignedIn): Promise<void> {
+  const { server, event, chance, time, network, phones, custody } = venue;
+  const name = `phone-${phones.length + custody.lostPhones.size}.sqlite`;
+  const file = join(server.env.DATA_DIR as string, name);
+  const phone = new Phone(file, user, { eventId: event.id, chance, time, network });
+  phone.skewMs = chance.pick([0, 0, 3 * SECOND, -40 * SECOND, DAY, -DAY]);
+  await phone.launch();
+  phones.push(phone);
+}
+
+export async function noteDelivered({ server, custody }: Venue): Promise<void> {
+  const entries = await entriesOn(server);
+  const tickets = await server.context.db.selectFrom("tickets").select("id").execute();
+  custody.markDelivered([
+    ...entries.map(({ id, undoes }) => (undoes ? Custody.undoOf(undoes) : id)),
+    ...tickets.map(({ id }) => id),
+  ]);
+}
+
 /** A club or a festival as its doors open, with 2 to 8 phones that have yet to download the list. */
 export async function openVenue(seed: number): Promise<Venue> {
   const chance = new Chance(seed);
@@ -82,6 +105,7 @@ export async function openVenue(seed: number): Promise<Venue> {
     staff: [],
     touched: { removed: new Set(), demoted: new Set() },
     phones: [],
+    custody: new Custody(),
     tickets: [],
     restore: null,
     banners: [],
@@ -96,11 +120,7 @@ export async function openVenue(seed: number): Promise<Venue> {
     const role = chance.pick(["editor", "door"] as const);
     const member = door === 0 ? null : await addMember(server, owner, event, role);
     if (member) venue.staff.push(member);
-    const file = join(server.env.DATA_DIR as string, `phone-${door}.sqlite`);
-    const phone = new Phone(file, member ?? owner, { eventId: event.id, chance, time, network });
-    phone.skewMs = chance.pick([0, 0, 3 * SECOND, -40 * SECOND, DAY, -DAY]);
-    await phone.launch();
-    venue.phones.push(phone);
+    await addPhone(venue, member ?? owner);
   }
   return venue;
 }

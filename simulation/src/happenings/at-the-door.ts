@@ -1,4 +1,5 @@
 import type { Direction } from "@event-organizer/core";
+import { Custody } from "../custody";
 import { expectedVerdict } from "../model";
 import { FESTIVAL } from "../occasions";
 import type { Knowledge, Phone } from "../phone";
@@ -47,6 +48,7 @@ export function present(
       const knew = phone.knew.get(scanId + code);
       if (knew) checkVerdict(venue, banner, knew);
       banners.push(banner);
+      venue.custody.add(scanId, phone);
       if (shown === "unknown") phone.door?.recheck(event.id, code).catch(() => {});
     });
 }
@@ -79,7 +81,7 @@ export const lookForUnused: Happening = (venue, phone) => {
   );
 };
 
-export const undo: Happening = ({ chance, banners, event, undos }, phone) => {
+export const undo: Happening = ({ chance, banners, event, undos, custody }, phone) => {
   const green = chance.pick(banners.filter(({ shown }) => shown === "ok").slice(-8));
   if (!green || !phone.door) return;
   const { code, scanId } = green;
@@ -87,7 +89,11 @@ export const undo: Happening = ({ chance, banners, event, undos }, phone) => {
   const wasTried = undos.tried.has(scanId);
   undos.tried.add(scanId);
   phone.door.undo({ eventId: event.id, code }, { id: scanId }).then(
-    () => wasTried || undos.confirmed.add(scanId),
+    () => {
+      if (wasTried) return;
+      undos.confirmed.add(scanId);
+      custody.add(Custody.undoOf(scanId), phone);
+    },
     () => wasTried || undos.tried.delete(scanId)
   );
 };

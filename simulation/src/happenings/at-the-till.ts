@@ -19,6 +19,7 @@ export const sellForCash: Happening = (venue, phone) => {
     for (const { ticket, priceMinor } of sold) {
       sales.push({ id: ticket.id, code: ticket.code, priceMinor, userId: user.user.id });
       tickets.push(ticket);
+      venue.custody.add(ticket.id, phone);
     }
     if (sold[0] && phone.door === door) present(venue, phone, sold[0].ticket.code);
   };

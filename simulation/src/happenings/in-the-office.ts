@@ -1,7 +1,7 @@
 import { backUp } from "../../../door/tests/support/backup";
 import { bodyOf } from "../../../server/tests/support/caller";
 import { FESTIVAL } from "../occasions";
-import { anyType, type Venue } from "../venue";
+import { anyType, noteDelivered, type Venue } from "../venue";
 
 // The server refuses some of these, such as a refund of a ticket that a restore has lost.
 
@@ -47,8 +47,9 @@ export function makeBackup(venue: Venue): void {
   venue.restore = backUp(venue.server);
 }
 
-export async function restore({ restore: putBack, backend }: Venue): Promise<void> {
-  if (!putBack) return;
-  await putBack();
-  backend.attach();
+export async function restore(venue: Venue): Promise<void> {
+  if (!venue.restore) return;
+  await noteDelivered(venue);
+  await venue.restore();
+  venue.backend.attach();
 }

@@ -3,6 +3,7 @@ import { FESTIVAL } from "../occasions";
 import { sellTickets } from "../venue";
 import * as door from "./at-the-door";
 import * as till from "./at-the-till";
+import * as phones from "./between-phones";
 import * as office from "./in-the-office";
 
 /** With how often each comes up. */
@@ -13,6 +14,8 @@ export const HAPPENINGS: [weight: number, door.Happening][] = [
   [20, door.lookForUnused],
   [12, till.sellForCash],
   [3, till.exchange],
+  [14, phones.handOver],
+  [2, phones.losePhone],
   [2, door.limitEntrance],
   [3, door.changeUser],
   [6, door.lightFuse("kill")],
