@@ -67,7 +67,7 @@ test("a first visit that loses the signal fetches the decoder and the offline co
   await phone.page.goto(`/events/${event.id}/scan`);
   await expect(phone.page.getByTestId("sync-state")).toHaveText("Up to date");
   await expect.poll(phone.link.lost).toBeGreaterThan(0);
-  await expect(phone.page.getByText("Getting the code reader")).toBeVisible();
+  await expect(phone.verdict).toContainText("Getting the code reader");
   await expect(notReady).toBeVisible();
 
   phone.link.lose(/icon-512/);

@@ -25,7 +25,7 @@ test("half a list gives no red, and its greens outlast a kill in mid-download", 
   await phone.page.route("**/scans", (route) => route.abort());
   release();
   for (const { code } of arrived.slice(0, 3)) await phone.typeCode(code);
-  await expectBanner(phone, "green", `Guest ${tickets.indexOf(arrived[2]) + 1}Entry`);
+  await expectBanner(phone, "green", `EntryGuest ${tickets.indexOf(arrived[2]) + 1}`);
   await phone.restart(`/events/${event.id}/scan`);
   await expect(phone.verdict).toContainText("Ready to scan", { timeout: 90_000 });
   await expectArrived(phone, "3/6,000");

@@ -91,7 +91,7 @@ test("sign-out warns of pending scans, and a stranger sees only that they are he
   await phone.goOnline();
   await signInWith(phone, "Google", "stranger@example.com");
   await expect(phone.page.getByText("No events yet")).toBeVisible();
-  await expect(phone.page.getByText("Club night: 1 scan not sent")).toBeVisible();
+  await expect(phone.page.getByText("Another event: 1 scan not sent")).toBeVisible();
   await expect(phone.page.getByText("This account is not on that event's team")).toBeVisible();
 });
 
