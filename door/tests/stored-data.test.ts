@@ -67,6 +67,26 @@ test("an undo of format 1 waits, visibly, until its author's key has signed it",
   ]);
 });
 
+test("a phone of format 2 scans offline, and sends what it had queued and what it carried", async () => {
+  const { server, phone } = await startStoredPhone("format-2");
+  phone.link = LINKS.down;
+  expect((await phone.state()).open).toMatchObject({ ready: true, entrance: ["pass"] });
+  expect([await phone.count(), await phone.pending()]).toEqual(["4/8", 5]);
+  expect(await phone.conflicts(event)).toEqual(["Özge Müller: admittedTwice"]);
+  const verdicts = ["1".repeat(32), "2".repeat(32), "00Seller-7"].map((code) =>
+    phone.verdict(event, { code })
+  );
+  expect(await Promise.all(verdicts)).toEqual(["used", "ok", "wrongDoor"]);
+
+  await phone.sync(event);
+  expect([await phone.count(), await phone.pending()]).toEqual(["4/8", 0]);
+  expect((await entriesOn(server)).filter(({ unverified }) => unverified)).toEqual([]);
+  const { sellers } = await bodyOf(phone.user.get("/events/club/takings"));
+  const cashOf = Object.fromEntries(sellers.map(({ userId, soldMinor }) => [userId, soldMinor]));
+  const staff = await server.signIn("door@example.com");
+  expect(cashOf).toEqual({ [phone.user.user.id]: 2000, [staff.user.id]: 4000 });
+});
+
 test("a database from a later release is refused, not damaged", async () => {
   const { phone } = await startStoredPhone("format-1");
   phone.sqlite.pragma("user_version = 1000");

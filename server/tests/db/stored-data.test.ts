@@ -57,3 +57,34 @@ test("a database of format 1 opens whole", async () => {
     (await read("/memberships")).memberships.map(({ role, status }) => `${role} ${status}`).sort()
   ).toEqual(["door active", "editor pending", "owner active"]);
 });
+
+test("a database of format 2 opens whole", async () => {
+  const server = await startFromFixture("format-2");
+  onTestFinished(() => server.close());
+  const owner = await server.signIn("owner@example.com");
+  const read = (path) => bodyOf(owner.get(`/events/club${path}`));
+
+  const { event, tickets } = await read("/tickets");
+  expect(event).toMatchObject({ sold: 6, arrived: 3, hasSellerCodes: true });
+  expect(event.ticketTypes).toMatchObject([{ admits: "daily", reentry: true }, { admits: "once" }]);
+  expect((await fetch(server.url + event.posterUrl)).status).toBe(200);
+  expect(
+    tickets
+      .map(({ guestName, source, status, guestNote, admissions, exits }) =>
+        [guestName, source, status, admissions.length, exits.length, guestNote].join(" ").trim()
+      )
+      .sort()
+  ).toEqual([
+    "Ana de la Vega online valid 0 0 Step-free entrance",
+    "Imported guest import valid 0 0",
+    "Refunded guest online refunded 0 0",
+    "Sent sale cash valid 0 0",
+    "Undone guest online used 1 0",
+    "Özge Müller online used 2 0",
+    "Иван Петров online used 1 1",
+  ]);
+  expect((await read("/guests?q=mueller")).guests).toMatchObject([{ name: "Özge Müller" }]);
+  expect(await read("/stats?days=7")).toMatchObject({ allTime: { revenueMinor: 19_000 } });
+  expect((await read("/takings")).sellers).toMatchObject([{ tickets: 1, soldMinor: 2000 }]);
+  expect((await read("/messages")).messages).toMatchObject([{ status: "done", sentCount: 4 }]);
+});
