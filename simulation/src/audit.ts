@@ -81,7 +81,8 @@ class Audit {
       if (undoes) this.check(`Someone undid ${undoes}`, undos.tried.has(undoes), true);
     }
     for (const scanId of undos.confirmed) {
-      if (!custody.mustArrive(Custody.undoOf(scanId))) continue;
+      const hasScan = this.entries.some(({ id }) => id === scanId);
+      if (!hasScan || !custody.mustArrive(Custody.undoOf(scanId))) continue;
       const refusal = network.refusedUndos.get(scanId);
       const hadLostRight = (id: string): boolean =>
         touched.removed.has(id) || touched.demoted.has(id);
