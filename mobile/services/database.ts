@@ -8,6 +8,9 @@ import { Platform } from "react-native";
  */
 const BROWSER_PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768;";
 
+/** The text of a search differs with its number of words and spellings. */
+const MOST_PREPARED = 200;
+
 /** Statements stay prepared: on the web each call is a round trip to a worker. */
 export async function openDatabase(): Promise<Sql> {
   const database = await openDatabaseAsync("door.db");
@@ -16,18 +19,30 @@ export async function openDatabase(): Promise<Sql> {
   if (Platform.OS === "ios") await database.execAsync("PRAGMA fullfsync = ON");
 
   const prepared = new Map<string, SQLiteStatement>();
+  async function prepare(text: string): Promise<SQLiteStatement> {
+    const statement = prepared.get(text) ?? (await database.prepareAsync(text));
+    prepared.delete(text);
+    prepared.set(text, statement);
+    const [leastRecent = text] = prepared.keys();
+    if (prepared.size > MOST_PREPARED) await release(leastRecent);
+    return statement;
+  }
+  async function release(text: string): Promise<void> {
+    const statement = prepared.get(text);
+    prepared.delete(text);
+    await statement?.finalizeAsync().catch(() => {});
+  }
+
   return {
     bindsSlowly: Platform.OS === "web",
     exec: (statements) => database.execAsync(statements),
     async query<Row>(text: string, params: SqlValue[] = []) {
-      const statement = prepared.get(text) ?? (await database.prepareAsync(text));
-      prepared.set(text, statement);
+      const statement = await prepare(text);
       try {
         return await (await statement.executeAsync<Row>(params)).getAllAsync();
       } catch (error) {
         // SQLite repeats a statement's error when it is next reset or finalized.
-        prepared.delete(text);
-        await statement.finalizeAsync().catch(() => {});
+        await release(text);
         throw error;
       }
     },

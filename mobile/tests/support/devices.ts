@@ -32,6 +32,7 @@ jest.mock("expo-audio", () => ({
   createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
   setAudioModeAsync: jest.fn(),
 }));
+export const mockOpenStatements = new Set();
 jest.mock("expo-sqlite", () => ({
   async openDatabaseAsync() {
     const database = new (require("better-sqlite3"))(":memory:");
@@ -39,12 +40,13 @@ jest.mock("expo-sqlite", () => ({
       execAsync: async (text) => void database.exec(text),
       async prepareAsync(text) {
         const statement = database.prepare(text);
+        mockOpenStatements.add(statement);
         return {
           async executeAsync(params) {
             const rows = statement.reader ? statement.all(params) : (statement.run(params), []);
             return { getAllAsync: async () => rows };
           },
-          finalizeAsync: async () => {},
+          finalizeAsync: async () => void mockOpenStatements.delete(statement),
         };
       },
     };
