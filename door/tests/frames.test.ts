@@ -1,9 +1,11 @@
 import { createHash } from "node:crypto";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createEvent } from "../../server/tests/support/builders";
 import { isFrame, playFrames } from "../src";
-import { sealFrame } from "../src/hand-over/frame";
-import { foldParcel } from "../src/hand-over/parcel";
+import { compress, expand } from "../src/hand-over/compress";
+import { openFrame, sealFrame } from "../src/hand-over/frame";
+import { encodeParcel } from "../src/hand-over/parcel";
 import { contentsOf, startBasement } from "./support/hand-over";
 import { LINKS } from "./support/phone";
 
@@ -34,14 +36,14 @@ test("a frame that is damaged, oversized, another event's or a newer app's is na
     sealFrame(
       { ...key, teamKey: "a guess" },
       place,
-      foldParcel({ deviceId: "a", doorName: null, items: [] })
+      encodeParcel({ deviceId: "a", doorName: null, items: [] })
     ),
     sealFrame(
       key,
       place,
-      foldParcel({ deviceId: "a", doorName: "x".repeat(1_000_000), items: [] })
+      encodeParcel({ deviceId: "a", doorName: "x".repeat(1_000_000), items: [] })
     ),
-    sealFrame(key, place, foldParcel({ items: "none" })),
+    sealFrame(key, place, encodeParcel({ items: "none" })),
   ];
   for (const text of damaged) expect(await problemOf(text)).toBe("damaged");
   b.sqlite.pragma("query_only = ON");
@@ -68,6 +70,34 @@ test("the longest code fits a frame, and an invalid entry does not keep the othe
   expect(await b.door.ticket(event.id, tickets[1].code)).toMatchObject({
     admissions: [{ doorName: "Ворота 🚪", unverified: false }],
   });
+});
+
+test("a frame of format 1 opens, as phones of different releases meet at one door", () => {
+  const frame =
+    "HAND-OVER:1:870E5041:0000ABCD:1:3:2:T7Z6P6TMYJ5BHOBUEGTUO6NW54SULLN4MKUCL6YZYHJFGRKLEFAEJGRKEXBMSES3O3WCRD4YWSLO3BQDP5RKE5Q7JRPQMC7IVPSLQNZFLKEIMXMUFTJZJY7UOKOJSNWAREQB63RI6Y32X4J5LVTB3CJVH25AEUMHIWWFWC652WT3NNSGEZFR5XUAUV6A";
+  const deviceId = "11111111-2222-3333-4444-555555555555";
+  const facts = ["scan", "in", "a".repeat(32), "2027-06-11T21:00:00.000Z", deviceId, "Cellar"];
+  const entry = [...facts, "user", 0, null, null, "b".repeat(32)];
+  expect(openFrame({ eventId: "club", teamKey: "key" }, frame)).toEqual({
+    place: { handOverId: "0000ABCD", index: 1, frames: 3, unsentFrames: 2 },
+    parcel: { deviceId, doorName: "Cellar", items: [["unsent", entry]] },
+  });
+});
+
+test("compression gives any JSON back, with ids in any place", () => {
+  const piece = fc.oneof(
+    fc.uuid(),
+    fc.stringMatching(/^[\da-fA-]{28,70}$/),
+    fc.constantFrom("a".repeat(32), "\x01", "\x030;", "7", "$1", "\ud800", "\ufeff"),
+    fc.string({ unit: "binary" })
+  );
+  const texts = fc.array(fc.array(piece).map((pieces) => pieces.join("")));
+  fc.assert(
+    fc.property(texts, (value) => {
+      expect(JSON.parse(expand(compress(JSON.stringify(value))))).toEqual(value);
+    }),
+    { seed: 1 }
+  );
 });
 
 test.each([

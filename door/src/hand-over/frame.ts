@@ -3,7 +3,7 @@ import { aessiv } from "@noble/ciphers/aes.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 import { base32nopad } from "@scure/base";
-import { type Parcel, unfoldParcel } from "./parcel";
+import { type Parcel, decodeParcel } from "./parcel";
 import type { FramePlace, FrameProblem } from "./types";
 
 // A frame is HAND-OVER:format:event:id:index:frames:unsentFrames:body. All of it is in QR's
@@ -16,8 +16,8 @@ const FRAME = /^(HAND-OVER:1:(\w{8}):(\w{8}):(\d{1,5}):(\d{1,5}):(\d{1,5}):)([A-
 const LONGEST_HEADER = "HAND-OVER:1:AAAAAAAA:AAAAAAAA:99999:99999:99999:".length;
 const TAG_BYTES = 16;
 
-/** The characters that QR codes of versions 18 and 40 hold, at error correction level L. */
-export const FRAME_LENGTH = { usual: 1046, most: 4296 } as const;
+/** The characters that QR codes of versions 19 and 40 hold, at error correction level L. */
+export const FRAME_LENGTH = { usual: 1153, most: 4296 } as const;
 /** For a parcel, in a frame of the usual length. */
 export const ROOM_BYTES = Math.floor(((FRAME_LENGTH.usual - LONGEST_HEADER) * 5) / 8) - TAG_BYTES;
 
@@ -41,14 +41,14 @@ function cipherFor(teamKey: string, header: string): ReturnType<typeof aessiv> {
   return aessiv(sha256(utf8ToBytes(PREFIX + teamKey)), utf8ToBytes(header));
 }
 
-export function sealFrame(key: EventKey, place: FramePlace, folded: Uint8Array): string {
+export function sealFrame(key: EventKey, place: FramePlace, encoded: Uint8Array): string {
   const { handOverId, index, frames, unsentFrames } = place;
   const fields = [FORMAT, shortName(key.eventId), handOverId, index, frames, unsentFrames];
   const header = `${PREFIX}${fields.join(":")}:`;
-  return header + base32nopad.encode(cipherFor(key.teamKey, header).encrypt(folded));
+  return header + base32nopad.encode(cipherFor(key.teamKey, header).encrypt(encoded));
 }
 
-/** Nothing is unfolded or parsed until the team's key has vouched for it. */
+/** Nothing is expanded or parsed until the team's key has vouched for it. */
 export function openFrame(
   { eventId, teamKey }: EventKey,
   text: string
@@ -61,7 +61,7 @@ export function openFrame(
   if (eventName !== shortName(eventId)) return "otherEvent";
   try {
     return {
-      parcel: unfoldParcel(cipherFor(teamKey, header).decrypt(base32nopad.decode(body))),
+      parcel: decodeParcel(cipherFor(teamKey, header).decrypt(base32nopad.decode(body))),
       place: {
         handOverId,
         index: Number(index),

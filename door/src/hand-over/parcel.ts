@@ -6,13 +6,11 @@ import {
   type SignedEntry,
   signedEntrySchema,
 } from "@event-organizer/core";
-import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
+import { compress, expand } from "./compress";
 import type { Giver } from "./types";
 
-/** Several times what a frame that this app makes can unfold to. */
-const MOST_UNFOLDED_BYTES = 64 * 1024;
-/** More would fit only if they were nearly alike, and would unfold to too much. */
+/** More would fit only if they were nearly alike, and would expand to too much. */
 const MOST_ITEMS = 24;
 
 export type Item =
@@ -37,33 +35,34 @@ const parcelSchema = z.object({
   items: z.array(itemSchema.nullable().catch(null)),
 });
 
-export function foldParcel(parcel: Parcel): Uint8Array {
-  return deflateSync(strToU8(JSON.stringify(parcel)));
+export function encodeParcel(parcel: Parcel): Uint8Array {
+  return compress(JSON.stringify(parcel));
 }
 
 /** Throws for bytes that are not a parcel. */
-export function unfoldParcel(folded: Uint8Array): Parcel {
-  const json = inflateSync(folded, { out: new Uint8Array(MOST_UNFOLDED_BYTES) });
-  return parcelSchema.parse(JSON.parse(strFromU8(json)));
+export function decodeParcel(encoded: Uint8Array): Parcel {
+  return parcelSchema.parse(JSON.parse(expand(encoded)));
 }
 
 /**
- * Cuts the items, in order, into folded parcels of at most `room` bytes. Only compressing tells how
- * many fit, and that is slow on a phone. So each parcel starts from as many as the last would have
- * held, and gives some back if they are too many. An item that alone is too large goes alone.
+ * Cuts the items, in order, into encoded parcels of at most `room` bytes. Only compressing tells
+ * how many fit, and that is slow on a phone. So each parcel first tries a little more than the last
+ * one's size suggests, and gives some back if they are too many. An item that is too large goes alone.
  */
 export function packParcels(giver: Giver, items: Item[], room: number): Uint8Array[] {
   const parcels: Uint8Array[] = [];
   let count = MOST_ITEMS;
   for (let from = 0; from < items.length;) {
     const some = items.slice(from, from + count);
-    const folded = foldParcel({ ...giver, items: some });
-    const share = room / folded.length;
-    if (share >= 1 || some.length === 1) {
-      parcels.push(folded);
+    const encoded = encodeParcel({ ...giver, items: some });
+    const estimate = (some.length * room) / encoded.length;
+    if (encoded.length <= room || some.length === 1) {
+      parcels.push(encoded);
       from += some.length;
+      count = Math.min(MOST_ITEMS, Math.ceil(estimate));
+    } else {
+      count = Math.max(1, Math.floor(estimate));
     }
-    count = Math.max(1, Math.min(MOST_ITEMS, Math.floor(some.length * share)));
   }
   return parcels;
 }
