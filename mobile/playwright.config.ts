@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: 2,
+  workers: "75%",
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
