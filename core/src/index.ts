@@ -4,6 +4,7 @@ export * from "./code";
 export * from "./conflicts";
 export * from "./currencies";
 export * from "./days";
+export * from "./door-name";
 export * from "./door-sale";
 export * from "./entry";
 export { fold } from "./fold";

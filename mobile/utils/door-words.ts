@@ -1,4 +1,10 @@
-import type { Event, Passage, ScanResult, Ticket } from "@event-organizer/core";
+import {
+  type Event,
+  type Passage,
+  type ScanResult,
+  type Ticket,
+  unnamedDoor,
+} from "@event-organizer/core";
 import type { DoorState } from "@event-organizer/door";
 import type { Tone } from "@/theme";
 import { formatMoment } from "./dates";
@@ -28,10 +34,6 @@ export function resultWord(result: ScanResult, ticket: Ticket | null): string {
 
 export function typeName(event: Event, ticket: Pick<Ticket, "ticketTypeId">): string {
   return event.ticketTypes.find(({ id }) => id === ticket.ticketTypeId)?.name ?? "Ticket";
-}
-
-export function unnamedDoor(deviceId: string): string {
-  return `Phone ${deviceId.slice(-4).toUpperCase()}`;
 }
 
 /** The name that a scan was made under. A door that had none then goes by the one it has now. */

@@ -1,3 +1,4 @@
+import { unnamedDoor } from "@event-organizer/core";
 import type { Progress } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
@@ -6,7 +7,6 @@ import { Button, Icon, IconButton, ProgressBar, Row, Text } from "@/components/c
 import { useBannerHeight } from "@/hooks/use-banner-height";
 import { useEvent } from "@/hooks/use-event";
 import type { FrameReport } from "@/services/frame-reader";
-import { unnamedDoor } from "@/utils/door-words";
 import { PROBLEM_WORDS, progressWords } from "@/utils/hand-over-words";
 import { countOf } from "@/utils/words";
 import { useStyles } from "./HandOverBanner.styles";

@@ -4,6 +4,7 @@ import {
   priceText,
   type TicketSource,
   type TicketStatus,
+  unnamedDoor,
   wallClock,
   winnerOf,
 } from "@event-organizer/core";
@@ -85,6 +86,13 @@ async function rowWriter(db: Db, event: EventRow): Promise<(record: GuestTicket)
       .where("eventId", "=", event.id)
       .execute()
   );
+  const doors = byId(
+    await db
+      .selectFrom("doors")
+      .select(["deviceId as id", "name"])
+      .where("eventId", "=", event.id)
+      .execute()
+  );
 
   return (record) => {
     const { id, status, amountPaidMinor, currency } = record;
@@ -102,7 +110,7 @@ async function rowWriter(db: Db, event: EventRow): Promise<(record: GuestTicket)
       Seller: members.get(record.issuedBy),
       "First check-in":
         first && wallClock(first.scannedAt, event.timezone).format("YYYY-MM-DD HH:mm:ss"),
-      Door: first && (first.doorName ?? first.deviceId),
+      Door: first && (first.doorName ?? doors.get(first.deviceId) ?? unnamedDoor(first.deviceId)),
       "Payment reference": asText(record.paymentRef),
       "Ticket id": id,
     };

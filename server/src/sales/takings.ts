@@ -12,12 +12,24 @@ import { readSnapshot } from "../db/open";
 import type { Db } from "../db/tables";
 import { readEventRow } from "../events/view";
 
-/** An exchange carries these columns over, so it counts where its first ticket came from. */
+const FIRST_SOURCE = sql`(
+  with recursive earlier (source, replaces) as (
+    select tickets.source, tickets."replacesTicketId"
+    union all
+    select replaced.source, replaced."replacesTicketId"
+    from earlier join tickets as replaced on replaced.id = earlier.replaces
+  ) select source from earlier where replaces is null)`;
+
+/**
+ * An exchange carries these columns over, so it counts where its first ticket came from. What an
+ * import made has none of them, whether it is a seller's ticket or a guest list's invitation.
+ */
 const CHANNEL = sql<SaleChannel>`case
   when "soldTicketId" is not null and "paymentRef" is not null then 'online'
   when "soldTicketId" is not null then 'cash'
-  when "soldAt" is null then 'import'
-  else 'invitation' end`;
+  when "soldAt" is not null then 'invitation'
+  when tickets.source = 'exchange' then ${FIRST_SOURCE}
+  else tickets.source end`;
 
 const COUNT = sql<number>`count(*)`;
 const AMOUNT = sql<number>`sum("amountPaidMinor")`;

@@ -92,6 +92,38 @@ test("takings and the export add up to the Sales figure, with imports outside th
   ]);
 });
 
+test("a guest list's invitations count as invitations, also after two exchanges", async () => {
+  const { server, owner, event, path, exchange } = await openBoxOffice({ bare: true });
+  const [listed] = await writeEvent(server.context, event.id, async (write) => {
+    const [guest] = await insertGuests(write, [{ name: "Listed", email: null, phone: null }]);
+    const ticket = { ticketTypeId: event.ticketTypes[0].id, guestId: guest.id, amountPaidMinor: 0 };
+    const sources = ["invitation", "invitation", "import"];
+    return insertTickets(
+      write,
+      sources.map((source) => ({ ...ticket, source }))
+    );
+  });
+  await bodyOf(exchange((await bodyOf(exchange(listed))).ticket));
+  const { channels } = (await bodyOf(owner.get(`${path}/takings`))).totals;
+  expect(channels.slice(2)).toMatchObject([
+    { channel: "import", tickets: 1 },
+    { channel: "invitation", tickets: 2 },
+  ]);
+});
+
+test("the export calls a door what the app calls it", async () => {
+  const office = await openBoxOffice({ bare: true });
+  const { server, owner, event, path } = office;
+  const tickets = await buyTickets(server, event, 2);
+  for (const [index, deviceId] of ["3e76ccd7-ea72", "named-later"].entries()) {
+    const scans = [scanOf(tickets[index], "2027-06-11T20:30:05Z")];
+    await bodyOf(owner.post(`${path}/scans`, { deviceId, scans }));
+  }
+  const naming = { deviceId: "named-later", deviceName: "North gate", scans: [] };
+  await bodyOf(owner.post(`${path}/scans`, naming));
+  expect((await exportOf(office)).map(({ Door }) => Door)).toEqual(["Phone EA72", "North gate"]);
+});
+
 test("door staff get their own cash alone, and no export", async () => {
   const { owner, door, path } = await closeTheNight();
   expect(await bodyOf(door.get(`${path}/takings`))).toEqual({
