@@ -31,7 +31,8 @@ export function useEventActions(
   const cancel = useAction(async () => {
     const isSure = await confirm({
       title: "Cancel this event?",
-      message: "Sales stop at once. No one is refunded or told until you do so.",
+      message:
+        "Sales stop at once, and its tickets no longer admit. No one is refunded or told until you do so.",
       confirmLabel: "Cancel event",
       cancelLabel: "Keep it",
       destructive: true,
