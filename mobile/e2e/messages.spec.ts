@@ -33,6 +33,7 @@ test("acceptance 10: a message to those who didn't come reaches three of five", 
   const scans = tickets.slice(0, 2).map((ticket) => scanOf(ticket, Date.now()));
   const door = { deviceId: "north", deviceName: "North gate" };
   await owner.post(`/events/${event.id}/scans`, { ...door, scans, pending: 4 });
+  await owner.post(`/events/${event.id}/scans`, { deviceId: "5c-ea72", scans: [], pending: 1 });
   const phone = await newPhone({ as: owner });
   const { page } = phone;
   await page.goto(`/events/${event.id}/messages`);
@@ -42,6 +43,7 @@ test("acceptance 10: a message to those who didn't come reaches three of five", 
   await choose(phone, "Didn't come");
   await expect(page.getByText("3 recipients")).toBeVisible();
   await expect(page.getByText("North gate: 4 pending")).toBeVisible();
+  await expect(page.getByText(`Phone EA72 · ${owner.user.displayName}: 1 pending`)).toBeVisible();
   await send(phone);
   await expect(group(page, "We missed you")).toContainText(/Done.*Sent to 3 of 3/);
   expect(mailbox.mails.flatMap((mail) => mail.recipients).sort()).toEqual([

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/common";
 import { useScene } from "@/hooks/use-scene";
 import { formatMoment } from "@/utils/dates";
-import { doorName } from "@/utils/door-words";
-import { formatCount } from "@/utils/words";
+import { doorName, memberName } from "@/utils/door-words";
+import { formatCount, joinParts } from "@/utils/words";
 import { unsyncedDoors } from "./unsynced-doors";
 
 export function UnsyncedDoorsNotice({
@@ -19,12 +19,14 @@ export function UnsyncedDoorsNotice({
   const doors = unsyncedDoors(event, scene.state.open?.doors ?? [], now);
   if (doors.length === 0) return null;
 
-  function describe({ deviceId, pending, lastSeenAt }: DoorStatus): string {
+  function describe({ deviceId, name, userId, pending, lastSeenAt }: DoorStatus): string {
     const state =
       pending > 0
         ? `${formatCount(pending)} pending`
-        : `last heard from ${formatMoment(event, lastSeenAt, now)}`;
-    return `${doorName(scene, { deviceId })}: ${state}`;
+        : `last contact ${formatMoment(event, lastSeenAt, now)}`;
+    // No one knows where "Phone EA72" stands, but they know whom to ask.
+    const holder = !name && userId ? memberName(scene, userId) : null;
+    return `${joinParts(doorName(scene, { deviceId }), holder)}: ${state}`;
   }
 
   return (
