@@ -4,7 +4,7 @@ import { space, themedStyles } from "@/theme";
 export const useStyles = themedStyles((colors) => ({
   controls: {
     gap: space.sm,
-    padding: space.md,
+    padding: space.sm,
     borderBottomColor: colors.line,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },

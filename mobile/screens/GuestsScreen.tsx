@@ -91,7 +91,7 @@ export function GuestsScreen(): ReactElement {
               label="Search guests"
               labelHidden
               icon="search-outline"
-              placeholder="Name, email or phone"
+              placeholder="Name, email, phone"
               value={query}
               onChangeText={setQuery}
               maxLength={LIMITS.searchLength}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { useStyles } from "./Choice.styles";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 interface ChipProps {
@@ -35,7 +36,14 @@ export function Chip({
         (pressed || disabled) && styles.faded,
       ]}
     >
-      <Text variant="label" centered style={selected && styles.selectedLabel}>
+      {role === "checkbox" ? (
+        <Icon
+          name={selected ? "checkbox-outline" : "square-outline"}
+          size={18}
+          color={selected ? styles.selectedLabel.color : undefined}
+        />
+      ) : null}
+      <Text variant="label" centered style={[styles.label, selected && styles.selectedLabel]}>
         {label}
       </Text>
     </Pressable>

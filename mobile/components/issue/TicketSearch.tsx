@@ -29,7 +29,7 @@ export function TicketSearch({ event, onChoose }: TicketSearchProps): ReactEleme
       <Field
         label="Ticket to replace"
         icon="search-outline"
-        placeholder="Name, email or phone"
+        placeholder="Name, email, phone"
         autoCapitalize="none"
         autoCorrect={false}
         value={query}
