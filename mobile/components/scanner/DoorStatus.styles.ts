@@ -7,4 +7,6 @@ export const styles = StyleSheet.create({
   // As tall as the badge, which comes and goes with every scan.
   state: { minHeight: 22, marginBottom: 2 },
   words: { flex: 1 },
+  // Gives way after the title, so that a festival's count stays whole on a narrow phone.
+  inside: { flexShrink: 1 },
 });

@@ -30,7 +30,14 @@ export function DoorStatus(): ReactElement {
           {scene.event.title}
         </Text>
         {inside === null ? null : (
-          <Text variant="caption" tone="muted" tabular testID="inside">
+          <Text
+            variant="caption"
+            tone="muted"
+            tabular
+            numberOfLines={1}
+            testID="inside"
+            style={styles.inside}
+          >
             {formatCount(inside)} inside
           </Text>
         )}
