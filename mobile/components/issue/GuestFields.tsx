@@ -20,7 +20,7 @@ export function GuestFields({ needsName }: { needsName: boolean }): ReactElement
         {...VERBATIM}
         name="email"
         label="Email (optional)"
-        hint="The ticket is sent here."
+        hint="The ticket is sent to this address."
         inputMode="email"
       />
       <FormField<IssueValues> {...VERBATIM} name="phone" label="Phone (optional)" inputMode="tel" />

@@ -42,7 +42,7 @@ export function IssuedTicket(props: IssuedTicketProps): ReactElement {
       {tickets.some(({ isQueued }) => isQueued) ? (
         <Notice
           icon="cloud-upload-outline"
-          message="Saved on this phone. Other doors know the ticket, and it is sent, once this phone has synced."
+          message="Saved on this phone. Other doors know the ticket once this phone has synced. Any email goes out then."
         />
       ) : null}
       {outcomes.length > 0 && !isCheckedIn ? (
