@@ -6,7 +6,11 @@ import { causeOfFailure } from "../db/failures";
 import { ApiError } from "../errors";
 
 /** On PostgreSQL, writes to two events can both find a client-made id free. The later one fails. */
-const CLIENT_ID_KEYS = new Set<string | undefined>(["tickets_pkey", "messages_pkey"]);
+const CLIENT_ID_KEYS = new Set<string | undefined>([
+  "tickets_pkey",
+  "guests_pkey",
+  "messages_pkey",
+]);
 
 function toApiError(error: Error & Partial<FastifyError>, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
