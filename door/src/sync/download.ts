@@ -97,7 +97,9 @@ export class Downloader {
       if (!stored) return { wait: 0 };
       if (stored.isResendDue) this.listener.onResendDue();
       wasRelisted ||= page.isNewList;
-      const wasLost = !page.more && provisional.some((id) => stored.provisional.includes(id));
+      // What is provisional in a new list was put there since the reading began.
+      const wasLost =
+        !page.more && !wasRelisted && provisional.some((id) => stored.provisional.includes(id));
       const isWhole = !wasLost && (stored.total === page.total || stored.provisional.length > 0);
       const reached = isTimely(time) ? "current" : "unknown";
       this.listener.onStored(eventId, page.more || !isWhole ? "behind" : reached);
