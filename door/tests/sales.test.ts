@@ -148,3 +148,41 @@ test.each(["upload", "download"])(
     expect(await sellers()).toMatchObject([{ tickets: 2, soldMinor: 4000 }]);
   }
 );
+
+test("a sale that a restore took before the feed brought it returns, and the feed does not fail", async () => {
+  const { server, event, till, sell, sellers } = await startTill({ storage: "file" });
+  const restore = backUp(server);
+  await sell(till);
+  await till.door.upload();
+  await restore();
+
+  await till.door.download(event.id);
+  expect([await till.pending(), await till.count()]).toEqual([1, "0/1"]);
+  await till.sync(event);
+  expect(await sellers()).toMatchObject([{ tickets: 1, soldMinor: 2000 }]);
+});
+
+test("scans, undos and cash stay those of a member whose account a restore took", async () => {
+  const { server, event, owner, path, phone, sell, sellers, feed } = await startTill({
+    storage: "file",
+  });
+  await bodyOf(owner.post(`${path}/memberships`, { email: "new@example.com", role: "editor" }));
+  const restore = backUp(server);
+  const till = await phone(await server.signIn("new@example.com"));
+  const { sold } = await sell(till, [2000, 2000]);
+  await till.verdict(event, sold[0].ticket);
+  const { ticket } = await till.door.scan(event.id, sold[1].ticket.code);
+  await till.door.undo(ticket, ticket.admissions[0]);
+  await till.sync(event);
+  await restore();
+
+  const member = await server.signIn("new@example.com");
+  await till.signIn(member);
+  await till.door.refreshEvents();
+  await till.sync(event);
+  expect((await feed()).tickets.flatMap(({ checkedInBy }) => checkedInBy ?? [])).toEqual([
+    member.user.id,
+  ]);
+  expect(await sellers()).toMatchObject([{ userId: member.user.id, soldMinor: 4000 }]);
+  expect(await till.door.conflicts(event.id)).toEqual([]);
+});
