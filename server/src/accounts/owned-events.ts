@@ -13,12 +13,13 @@ import { writeEvent } from "../events/write";
 
 type Owned = Pick<EventRow, "id" | "status" | "endsAt">;
 
+/** Only what was sold here can be refunded here. */
 async function owesRefunds(db: Db, eventId: string): Promise<boolean> {
   const owed = await db
     .selectFrom("tickets")
     .select("id")
     .where("eventId", "=", eventId)
-    .where("source", "!=", "import")
+    .where("soldTicketId", "is not", null)
     .where("amountPaidMinor", ">", 0)
     .where("status", "=", "valid")
     .limit(1)

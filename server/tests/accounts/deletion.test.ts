@@ -3,6 +3,7 @@ import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import { startApple } from "../support/apple";
 import { addMember, buyTickets, createEvent, scanOf, underWay } from "../support/builders";
 import { bodyOf, type Caller, outcomeOf } from "../support/caller";
+import { importList } from "../support/imports";
 import { signedInAt } from "../support/issuer";
 import { startMailbox } from "../support/mailbox";
 import { startPaymentService } from "../support/payment-service";
@@ -72,6 +73,17 @@ test("an owner cannot leave guests who are expected, or owed a refund", async ()
     ["Club night", "kept"],
   ]);
   expect(await outcomeOf(owner.delete("/me"))).toBe(204);
+});
+
+test("no refund is owed for another seller's ticket, also after an exchange", async () => {
+  const { owner } = await serve();
+  const event = await createEvent(owner);
+  await importList(owner, event, "Barcode,Name,Price\n00Ab-1,Ana,20.00");
+  const [{ id, ticketTypeId }] = (await bodyOf(owner.get(`/events/${event.id}/tickets`))).tickets;
+  const exchange = { eventId: event.id, ticketTypeId, mode: "exchange", replacesTicketId: id };
+  expect((await bodyOf(owner.post("/tickets", exchange))).ticket).toMatchObject({ paid: true });
+  await bodyOf(owner.patch(`/events/${event.id}`, { status: "cancelled" }));
+  expect(await fatesOf(owner)).toEqual([["Club night", "kept"]]);
 });
 
 test("an owner's events with tickets stay for their teams and sell no more; the others go", async () => {
