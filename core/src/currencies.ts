@@ -17,8 +17,6 @@ const DECIMALS = new Map(
   )
 );
 
-export const CURRENCIES: readonly string[] = [...DECIMALS.keys()].sort();
-
 export function isCurrency(code: string): boolean {
   return DECIMALS.has(code);
 }

@@ -8,8 +8,8 @@ import { settleEarlierScans } from "./entries";
 import { publishTickets, republish } from "./ticket-list";
 import { GUEST_COLUMNS, type GuestTicket } from "./ticket-view";
 
-// Whatever changes a ticket as the doors see it goes through here or entries.ts, to keep the ticket
-// list and the event's counters right.
+// Whatever changes a ticket as the doors see it goes through this folder, to keep the ticket list
+// and the event's counters right.
 
 type Given = "ticketTypeId" | "guestId" | "source" | "amountPaidMinor";
 type Optional =
