@@ -193,6 +193,24 @@ describe("around a restore", () => {
   });
 });
 
+test("a sale that is handed over during a new download does not reopen its refunded ticket", async () => {
+  const { owner, event, path, member, offline, hand } = await startBasement();
+  const editor = await member("editor");
+  const [a, b] = [await offline(), await offline(editor)];
+  const order = { ticketTypeId: event.ticketTypes[0].id, prices: [2000] };
+  const [{ ticket }] = (await a.door.sell(event.id, order)).sold;
+  a.link = LINKS.losingReplies;
+  await a.door.upload().catch(() => {});
+  await bodyOf(owner.post(`/tickets/${ticket.id}/refund`, {}));
+  await b.sync(event);
+  await bodyOf(owner.patch(`${path}/memberships/${editor.membershipId}`, { role: "door" }));
+  b.link = LINKS.cutAfter(1);
+  await b.door.download(event.id).catch(() => {});
+
+  await hand(a, b);
+  expect(await b.verdict(event, ticket)).toBe("refunded");
+});
+
 test("sign-out keeps what a phone carries, and wipes what it heard and the key", async () => {
   const { event, tickets, member, offline, framesOf, show, serverScans } = await startBasement();
   const [a, b] = [await offline(), await offline()];

@@ -70,7 +70,10 @@ export async function findSales(
   return rows.map(({ data, ...held }) => ({ ...held, sale: JSON.parse(data) }));
 }
 
-/** Keeps those that the phone lacks, and puts their tickets into its lists, where they work at once. */
+/**
+ * Keeps those that the phone lacks, and puts their tickets into its list, where they work at once.
+ * A list that is to replace it gets them only once it is whole, or they could hide a known refund.
+ */
 export async function addSales(tx: Transaction, event: Event, held: HeldSale[]): Promise<void> {
   await runOverRows(
     tx,
@@ -82,7 +85,8 @@ export async function addSales(tx: Transaction, event: Event, held: HeldSale[]):
   );
   const ids = JSON.stringify(held.map(({ sale }) => sale.id));
   const kept = await findSales(tx, event.id, `id ${IN_JSON} AND delivery <> 'rejected'`, [ids]);
-  for (const list of await listsOf(tx, event.id)) await listSales(tx, event, list, kept);
+  const [answering] = await listsOf(tx, event.id);
+  if (answering) await listSales(tx, event, answering, kept);
 }
 
 async function listSales(
