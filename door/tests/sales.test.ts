@@ -113,6 +113,18 @@ test("cash is never refused: what was wrong with a sale is a conflict, until it 
   expect(await saleConflicts(office)).toEqual([]);
 });
 
+test("a phone sells nothing until the feed has given it the seller's key", async () => {
+  const { event, till, sell, member } = await startTill();
+  await till.signIn(await member("door"));
+  await till.door.refreshEvents();
+  till.link = LINKS.down;
+  expect(await sell(till)).toEqual({ sold: [], refusal: expect.stringContaining("ticket list") });
+
+  await till.sync(event);
+  till.link = LINKS.down;
+  expect((await sell(till)).sold).toHaveLength(1);
+});
+
 test("a sale stays its seller's through a change of user, and still admits", async () => {
   const { event, till, sell, seller, sellers, member } = await startTill();
   till.link = LINKS.down;

@@ -80,6 +80,8 @@ export async function sell(
   const key = events.keysOf(eventId)?.member;
   const sold: SoldTicket[] = [];
   if (!event || !userId) return { sold, refusal: "This phone no longer has that event" };
+  // Unsigned, the cash would count as that of whoever delivers the sale.
+  if (!key) return { sold, refusal: "Wait until this phone has begun to get the ticket list" };
 
   try {
     const offers = await database.alone(PRIORITY.verdict, (sql) => readOffers(engine, sql, event));
@@ -99,7 +101,7 @@ export async function sell(
         guest: walkUpSchema.parse(guest),
         userId,
       };
-      sale.signature = key ? signSale(key, sale) : null;
+      sale.signature = signSale(key, sale);
       const asksServer = api !== null && !sold.at(-1)?.isQueued;
       const issued = asksServer ? await askServer(engine, api, event, sale) : null;
       const delivery = issued ? "logged" : "pending";

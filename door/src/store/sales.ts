@@ -4,7 +4,6 @@ import {
   packTicket,
   type Receipt,
   saleGuestId,
-  signSale,
   type Ticket,
 } from "@event-organizer/core";
 import type { Sql, SqlValue } from "../ports";
@@ -120,37 +119,10 @@ export async function relistSales(tx: Transaction, event: Event, list: List): Pr
   return true;
 }
 
-export async function signUnsignedSales(
-  tx: Transaction,
-  eventId: string,
-  userId: string,
-  key: string
-): Promise<void> {
-  const unsigned = "data ->> 'signature' IS NULL AND data ->> 'userId' = ?";
-  await runOverRows(
-    tx,
-    (rows) => `UPDATE sales SET data = column2 FROM ${rows}
-      WHERE id = column1 AND event_id = column3`,
-    [],
-    await findSales(tx, eventId, unsigned, [userId]),
-    ({ sale }) => [sale.id, JSON.stringify({ ...sale, signature: signSale(key, sale) }), eventId]
-  );
-}
-
-/** Oldest first. As with a scan, another's unsigned sale waits for a member. */
-export function nextSales(
-  sql: Sql,
-  eventId: string,
-  { userId, isMember }: { userId: string; isMember: boolean },
-  size: number
-): Promise<HeldSale[]> {
-  return findSales(
-    sql,
-    eventId,
-    `delivery IN ('pending', 'logged')
-      AND (? OR data ->> 'signature' NOT NULL OR data ->> 'userId' = ?) ORDER BY key LIMIT ? + 0`,
-    [Number(isMember), userId, size]
-  );
+/** Oldest first. */
+export function nextSales(sql: Sql, eventId: string, size: number): Promise<HeldSale[]> {
+  const due = "delivery IN ('pending', 'logged') ORDER BY key LIMIT ? + 0";
+  return findSales(sql, eventId, due, [size]);
 }
 
 /** A sale leaves the queue only when the receipt names it. Returns how many it does not name. */

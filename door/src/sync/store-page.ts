@@ -6,7 +6,7 @@ import type { Transaction } from "../store/database";
 import { advanceList, newestList, startList } from "../store/lists";
 import { dropHearsay, dropUnlogged, signUnsigned, storeLog } from "../store/log";
 import { openQueue } from "../store/queue";
-import { relistSales, signUnsignedSales } from "../store/sales";
+import { relistSales } from "../store/sales";
 import { provisionalTickets, storeTickets } from "../store/ticket-list";
 
 export interface FetchedPage {
@@ -42,10 +42,7 @@ export async function storePage(
   if (!held || newest?.cursor !== request.since) return null;
 
   const event = await events.saveParts(tx, held, page, request.tags ?? null);
-  if (page.team) {
-    await signUnsigned(tx, eventId, userId, page.team.keys.member);
-    await signUnsignedSales(tx, eventId, userId, page.team.keys.member);
-  }
+  if (page.team) await signUnsigned(tx, eventId, userId, page.team.keys.member);
   await openQueue(tx, event);
   await phone.setClock(tx, time);
 

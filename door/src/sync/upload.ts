@@ -84,7 +84,7 @@ export class Uploader {
     const sender = { userId, isMember: events.get(eventId) !== null };
     const { queue, sales, batch } = await database.alone(PRIORITY.sync, async (sql) => ({
       queue: (await readQueues(sql, userId, eventId))[0],
-      sales: await nextSales(sql, eventId, sender, SALES_BATCH),
+      sales: await nextSales(sql, eventId, SALES_BATCH),
       batch: await nextBatch(sql, eventId, sender, this.batchSize),
     }));
     if (!queue) return false;
