@@ -41,11 +41,16 @@ export function nextPrices(
   count: number
 ): number[] {
   const prices: number[] = [];
+  const placed = new Map<number, number>();
   for (const wave of currentWave ? waves.slice(currentWave.order) : []) {
     if (wave.endsAt !== null && wave.endsAt <= now) continue;
     const places =
       (wave.id === currentWave?.id ? currentWave.left : wave.quantityLimit) ?? Infinity;
-    let left = places - uncounted.filter((price) => price === wave.priceMinor).length;
+    const inEarlierWaves = placed.get(wave.priceMinor) ?? 0;
+    const atItsPrice = uncounted.filter((price) => price === wave.priceMinor).length;
+    const taken = Math.min(places, atItsPrice - inEarlierWaves);
+    placed.set(wave.priceMinor, inEarlierWaves + taken);
+    let left = places - taken;
     while (left-- > 0 && prices.length < count) prices.push(wave.priceMinor);
   }
   return prices;
