@@ -2,7 +2,7 @@ import { type GuestFilter, LIMITS, may } from "@event-organizer/core";
 import type { LocalGuest } from "@event-organizer/door";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
-import { type ListRenderItem, View } from "react-native";
+import { type ListRenderItem, useWindowDimensions, View } from "react-native";
 import {
   Button,
   Choice,
@@ -25,10 +25,13 @@ import { getDoor, useDoorState } from "@/stores/door";
 import { namesakes } from "@/utils/guest-words";
 import { useStyles } from "./GuestsScreen.styles";
 
-const FILTERS: { value: GuestFilter; label: string }[] = [
+/** Below this width, the four filters share a row only if the longest takes two lines. */
+const NARROW_SCREEN = 360;
+
+const filterOptions = (isNarrow: boolean): { value: GuestFilter; label: string }[] => [
   { value: "all", label: "All" },
   { value: "checkedIn", label: "Checked in" },
-  { value: "notCheckedIn", label: "Not checked in" },
+  { value: "notCheckedIn", label: isNarrow ? "Not\nchecked in" : "Not checked in" },
   { value: "refunded", label: "Refunded" },
 ];
 
@@ -66,6 +69,7 @@ export function GuestsScreen(): ReactElement {
   const [filter, setFilter] = useState<GuestFilter>("all");
   const pages = useGuestSearch(eventId, query, filter);
   const { items } = pages;
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
   const renderGuest = useMemo((): ListRenderItem<LocalGuest> => {
     const alike = namesakes(items ?? []);
     return ({ item }) => (
@@ -78,8 +82,15 @@ export function GuestsScreen(): ReactElement {
   }, [items, filter]);
   // A keystroke's search starts only once this screen has rendered.
   const filters = useMemo(
-    () => <Choice label="Filter" options={FILTERS} value={filter} onChange={setFilter} />,
-    [filter]
+    () => (
+      <Choice
+        label="Filter"
+        options={filterOptions(isNarrow)}
+        value={filter}
+        onChange={setFilter}
+      />
+    ),
+    [filter, isNarrow]
   );
 
   return (

@@ -21,8 +21,7 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  // The four guest filters just fit one line of the narrowest phone.
-  segment: { flexGrow: 1, paddingHorizontal: 2 },
+  segment: { flexGrow: 1, paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accent },
   selectedLabel: { color: colors.onAccent },
