@@ -1,3 +1,4 @@
+import { unnamedDoor } from "@event-organizer/core";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { Button, Card, Field } from "@/components/common";
@@ -6,6 +7,7 @@ import { showToast } from "@/stores/toast";
 
 export function DeviceNameForm(): ReactElement {
   const saved = useDoorState((state) => state.deviceName) ?? "";
+  const deviceId = useDoorState((state) => state.deviceId);
   const [name, setName] = useState(saved);
   const save = useMutation({
     mutationFn: () => getDoor().nameDevice(name),
@@ -16,7 +18,7 @@ export function DeviceNameForm(): ReactElement {
       <Field
         label="This phone's name"
         placeholder="Such as North gate"
-        hint="The other doors see it beside this phone's scans."
+        hint={`The other doors see this phone as ${saved || unnamedDoor(deviceId)}.`}
         error={save.error?.message}
         value={name}
         onChangeText={setName}

@@ -41,6 +41,7 @@ export async function usedOnServer(caller: Caller, event: Event): Promise<number
 
 export async function nameDoor(phone: Phone, name: string) {
   await phone.button("Doors").click();
+  await expect(phone.page.getByText(/see this phone as Phone [0-9A-F]{4}\./)).toBeVisible();
   await phone.page.getByLabel("This phone's name").fill(name);
   await phone.button("Save name").click();
   await expect(phone.page.getByTestId("door-row").first()).toContainText(name);
