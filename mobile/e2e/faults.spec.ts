@@ -43,7 +43,7 @@ test("a scan that cannot be saved is never green, and is green once it can", asy
   await phone.openScanner(event);
   await phone.goOffline();
 
-  const [database] = phone.page.workers();
+  const database = phone.page.workers().find((worker) => worker.url().includes("/worker-"))!;
   await database.evaluate(() => {
     const handles = FileSystemSyncAccessHandle.prototype;
     const { write } = handles;
