@@ -165,9 +165,12 @@ test.describe("in June 2027", () => {
     await pickFile(phone, "wide.png", "image/png", clear);
     await expectPosterAspect(phone, 3);
     await page.emulateMedia({ colorScheme: "dark" });
-    const shown = await page.getByRole("img", { name: "Poster" }).screenshot();
-    const { channels } = await sharp(shown).stats();
-    expect(channels.slice(0, 3).map(({ mean }) => Math.round(mean / 10))).toEqual([15, 15, 15]);
+    // The last poster stays until this one has loaded.
+    await expect(async () => {
+      const shown = await page.getByRole("img", { name: "Poster" }).screenshot();
+      const { channels } = await sharp(shown).stats();
+      expect(channels.slice(0, 3).map(({ mean }) => Math.round(mean / 10))).toEqual([15, 15, 15]);
+    }).toPass({ timeout: 20_000 });
     await nextStep(phone, "Review");
     await phone.button("Save draft").click();
 
