@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomInt } from "node:crypto";
+import { hash, randomBytes, randomInt, timingSafeEqual } from "node:crypto";
 
 const base36 = (value: number, width: number): string => value.toString(36).padStart(width, "0");
 
@@ -24,4 +24,10 @@ export function newSecret(bytes = 24): string {
 
 export function sha256(text: string): string {
   return hash("sha256", text);
+}
+
+/** Its time tells nothing of the right one but its length. */
+export function isSameSecret(given: string, right: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(right)];
+  return a.length === b.length && timingSafeEqual(a, b);
 }

@@ -53,7 +53,6 @@ export type Upload = Omit<z.input<typeof uploadSchema>, "sales" | "scans" | "und
 };
 
 export const scanRejectionSchema = z.enum(["invalid", "access_ended"]);
-export type ScanRejection = z.infer<typeof scanRejectionSchema>;
 
 export const undoRejectionSchema = z.enum(["invalid", "forbidden", "too_late", "unknown_scan"]);
 export type UndoRejection = z.infer<typeof undoRejectionSchema>;

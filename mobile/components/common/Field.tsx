@@ -43,6 +43,13 @@ export function Labelled({
   );
 }
 
+/** For another person's details, which the keyboard must neither correct nor fill in. */
+export const VERBATIM = {
+  autoCapitalize: "none",
+  autoCorrect: false,
+  autoComplete: "off",
+} as const;
+
 export interface FieldProps extends Labelling, Omit<TextInputProps, "style"> {
   icon?: IconName;
   trailing?: ReactNode;

@@ -4,7 +4,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { correctGuest } from "@/api/guests";
-import { Button, Card, FormField, Notice, OfflineNotice, Page } from "@/components/common";
+import {
+  Button,
+  Card,
+  FormField,
+  Notice,
+  OfflineNotice,
+  Page,
+  VERBATIM,
+} from "@/components/common";
 import { useAction } from "@/hooks/use-action";
 import { useIsMounted } from "@/hooks/use-is-mounted";
 import { useIsOnline } from "@/hooks/use-is-online";
@@ -13,8 +21,6 @@ import { getDoor } from "@/stores/door";
 import { showToast } from "@/stores/toast";
 
 type Values = Record<keyof GuestPatch, string>;
-
-const VERBATIM = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
 
 export function GuestForm({ guest }: { guest: Guest }): ReactElement {
   const navigation = useNavigation();

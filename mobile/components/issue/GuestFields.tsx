@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { Card, FormField } from "@/components/common";
+import { Card, FormField, VERBATIM } from "@/components/common";
 import { useOwnTelegram } from "@/hooks/use-own-telegram";
 import type { IssueValues } from "./form";
-
-const VERBATIM = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
 
 export function GuestFields({ needsName }: { needsName: boolean }): ReactElement {
   const hasBot = useOwnTelegram().data?.available;

@@ -1,4 +1,3 @@
-import { timingSafeEqual } from "node:crypto";
 import {
   DAY,
   type DoorSale,
@@ -8,6 +7,7 @@ import {
   signSale,
 } from "@event-organizer/core";
 import type { EventWrite } from "../events/write";
+import { isSameSecret } from "../ids";
 import { listMembers } from "../team/memberships";
 import { readKeys } from "./keys";
 
@@ -28,11 +28,6 @@ export interface Authors {
   sender(userId: string): Author | null;
   of(entry: EntryFacts, signature: string | null, sender: Author): Author;
   ofSale(sale: DoorSale, sender: Author): Author;
-}
-
-function isSame(given: string, right: string): boolean {
-  const [a, b] = [Buffer.from(given), Buffer.from(right)];
-  return a.length === b.length && timingSafeEqual(a, b);
 }
 
 export async function readAuthors({
@@ -57,7 +52,7 @@ export async function readAuthors({
     sender: Author
   ): Author {
     if (signature === null) return sender;
-    const isGenuine = isSame(signature, sign(keys.of(userId)));
+    const isGenuine = isSameSecret(signature, sign(keys.of(userId)));
     return isGenuine ? standing(userId) : { ...sender, isUnverified: true };
   }
 

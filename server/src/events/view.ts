@@ -23,7 +23,7 @@ function withWaves(types: TicketTypeRow[], waves: WaveRow[]): StockedType[] {
   }));
 }
 
-function readTypes(db: Db, eventId: string): Promise<TicketTypeRow[]> {
+export function readTypes(db: Db, eventId: string): Promise<TicketTypeRow[]> {
   return db
     .selectFrom("ticketTypes")
     .selectAll()

@@ -1,9 +1,8 @@
 import type { Guest, GuestPatch } from "@event-organizer/core";
 import type { Context } from "../context";
-import { notFound } from "../errors";
 import { writeEvent } from "../events/write";
 import { republish } from "../store/ticket-list";
-import { asSupplied, changeGuests, CONTACT_FIELDS, toGuest } from "../store/guests";
+import { asSupplied, changeGuests, CONTACT_FIELDS, requireGuest, toGuest } from "../store/guests";
 
 /** Nothing is sent to a new address: that is what resending is for. */
 export function correctGuest(
@@ -13,12 +12,7 @@ export function correctGuest(
   patch: GuestPatch
 ): Promise<Guest> {
   return writeEvent(context, eventId, async (write) => {
-    const guest = await write.db
-      .selectFrom("guests")
-      .selectAll()
-      .where("id", "=", guestId)
-      .executeTakeFirst();
-    if (guest?.eventId !== eventId) throw notFound("guest");
+    const guest = await requireGuest(write.db, eventId, guestId);
     const isCorrection = CONTACT_FIELDS.some((field) => field in patch);
     const set = isCorrection ? { ...patch, uncorrected: JSON.stringify(asSupplied(guest)) } : patch;
     await changeGuests(write, [{ guest, set }]);

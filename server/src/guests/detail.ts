@@ -14,11 +14,11 @@ import { isAmongInEvent } from "../db/bulk";
 import { readSnapshot } from "../db/open";
 import type { Db } from "../db/tables";
 import { positionSchema } from "../door/cursor";
-import { ApiError, notFound } from "../errors";
+import { ApiError } from "../errors";
 import { readEventRow, readRules } from "../events/view";
 import { decodeOpaque, encodeOpaque } from "../http/opaque";
 import { parseEntry } from "../store/entries";
-import { toGuest } from "../store/guests";
+import { requireGuest, toGuest } from "../store/guests";
 import { guestExtras } from "../tickets/guest-extras";
 import { ticketsByGuest } from "./search";
 
@@ -92,12 +92,7 @@ export async function readGuestDetail(
   const { guest, tickets, rules, entries, earlierScans } = await readSnapshot(
     context.reader,
     async (db) => {
-      const row = await db
-        .selectFrom("guests")
-        .selectAll()
-        .where("id", "=", guestId)
-        .executeTakeFirst();
-      if (row?.eventId !== eventId) throw notFound("guest");
+      const row = await requireGuest(db, eventId, guestId);
       const held = (await ticketsByGuest(db, [guestId], role)).get(guestId) ?? [];
       return {
         guest: toGuest(row),

@@ -1,9 +1,8 @@
-import { timingSafeEqual } from "node:crypto";
 import type { FastifyRequest } from "fastify";
 import { userOfSession } from "../accounts/sessions";
 import type { Context } from "../context";
 import { ApiError } from "../errors";
-import { sha256 } from "../ids";
+import { isSameSecret, sha256 } from "../ids";
 import { requireStanding } from "../team/access";
 import type { Api } from "./api";
 import { rateLimit } from "./rate-limit";
@@ -15,7 +14,7 @@ export function bearerToken(request: FastifyRequest): string {
 }
 
 function requirePlatformKey(given: string, key: string | null): void {
-  if (!key || !timingSafeEqual(Buffer.from(sha256(given)), Buffer.from(sha256(key)))) {
+  if (!key || !isSameSecret(sha256(given), sha256(key))) {
     throw new ApiError("unauthorized", "That is not this server's platform key");
   }
 }

@@ -1,4 +1,4 @@
-import { isClosed } from "@event-organizer/core";
+import { isClosed, NAME_LENGTH } from "@event-organizer/core";
 import type { ImportKeyRow } from "../db/tables";
 import { newId } from "../ids";
 import { CONTACT_FIELDS, type GuestChange, asSupplied, type NewGuest } from "../store/guests";
@@ -154,7 +154,7 @@ export class Changes {
 
     const [home = newId()] = staying;
     if (staying.size === 0) {
-      const name = person.name ?? person.email?.slice(0, 200) ?? NAMELESS;
+      const name = person.name ?? person.email?.slice(0, NAME_LENGTH) ?? NAMELESS;
       this.newGuests.push({ ...person, id: home, name, telegramHandle: null });
     }
     for (const wanted of missing) this.#add(wanted, home);

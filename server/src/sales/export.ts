@@ -13,8 +13,9 @@ import Papa from "papaparse";
 import type { Context } from "../context";
 import { giveWay, SLICE_ROWS } from "../db/slices";
 import type { Db, EventRow } from "../db/tables";
-import { readEventRow } from "../events/view";
+import { readEventRow, readTypes } from "../events/view";
 import { type GuestTicket, selectTickets, toTicket } from "../store/ticket-view";
+import { listMembers } from "../team/memberships";
 
 const SOURCES: Record<TicketSource, string> = {
   online: "Online",
@@ -71,21 +72,9 @@ function byId(rows: { id: string; name: string | null }[]): Map<string | null, s
 }
 
 async function rowWriter(db: Db, event: EventRow): Promise<(record: GuestTicket) => Row> {
-  const types = byId(
-    await db
-      .selectFrom("ticketTypes")
-      .select(["id", "name"])
-      .where("eventId", "=", event.id)
-      .execute()
-  );
-  const members = byId(
-    await db
-      .selectFrom("memberships")
-      .innerJoin("users", "users.id", "memberships.userId")
-      .select(["users.id", "displayName as name"])
-      .where("eventId", "=", event.id)
-      .execute()
-  );
+  const types = byId(await readTypes(db, event.id));
+  const team = await listMembers(db, event.id);
+  const members = byId(team.map(({ userId, displayName }) => ({ id: userId, name: displayName })));
   const doors = byId(
     await db
       .selectFrom("doors")

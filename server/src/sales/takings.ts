@@ -10,7 +10,7 @@ import type { Context } from "../context";
 import { isAmong } from "../db/bulk";
 import { readSnapshot } from "../db/open";
 import type { Db } from "../db/tables";
-import { readEventRow } from "../events/view";
+import { readEventRow, readTypes } from "../events/view";
 
 const FIRST_SOURCE = sql`(
   with recursive earlier (source, replaces) as (
@@ -88,12 +88,7 @@ async function readTotals(db: Db, eventId: string): Promise<Takings["totals"]> {
     .where("closedAt", "is", null)
     .groupBy(["channel", "ticketTypeId"])
     .execute();
-  const types = await db
-    .selectFrom("ticketTypes")
-    .select(["id", "name", "sold", "arrived"])
-    .where("eventId", "=", eventId)
-    .orderBy("position")
-    .execute();
+  const types = await readTypes(db, eventId);
   const total = (figure: "tickets" | "minor", rows: typeof sums): number =>
     rows.reduce((sum, row) => sum + row[figure], 0);
 
@@ -103,9 +98,9 @@ async function readTotals(db: Db, eventId: string): Promise<Takings["totals"]> {
       const rows = sums.filter((row) => row.channel === channel);
       return { channel, tickets: total("tickets", rows), revenueMinor: total("minor", rows) };
     }),
-    ticketTypes: types.map((type) => {
-      const rows = sums.filter(({ ticketTypeId }) => ticketTypeId === type.id);
-      return { ...type, revenueMinor: total("minor", rows) };
+    ticketTypes: types.map(({ id, name, sold, arrived }) => {
+      const rows = sums.filter(({ ticketTypeId }) => ticketTypeId === id);
+      return { id, name, sold, arrived, revenueMinor: total("minor", rows) };
     }),
   };
 }

@@ -1,6 +1,7 @@
 import { type Guest, type GuestInput, phoneDigits, searchText } from "@event-organizer/core";
 import { insertMany, updateMany } from "../db/bulk";
-import type { GuestRow } from "../db/tables";
+import type { Db, GuestRow } from "../db/tables";
+import { notFound } from "../errors";
 import type { EventWrite } from "../events/write";
 import { newId } from "../ids";
 import { republish } from "./ticket-list";
@@ -23,6 +24,13 @@ function searchable({ name, email, phone }: Contact) {
   const searched = searchText(name, email);
   const sortKey = SORTED_CHARACTERS.exec(searched)?.[0] ?? "";
   return { name, email, phone, searchText: searched, sortKey, phoneDigits: phoneDigits(phone) };
+}
+
+/** For an id that a caller gave, which may be of another event. */
+export async function requireGuest(db: Db, eventId: string, id: string): Promise<GuestRow> {
+  const guest = await db.selectFrom("guests").selectAll().where("id", "=", id).executeTakeFirst();
+  if (guest?.eventId !== eventId) throw notFound("guest");
+  return guest;
 }
 
 export async function insertGuests(

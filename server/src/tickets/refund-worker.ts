@@ -1,6 +1,6 @@
-import { setTimeout } from "node:timers/promises";
 import { SECOND, toInstant } from "@event-organizer/core";
 import type { Context } from "../context";
+import { pause } from "../delivery/pause";
 import type { Worker } from "../http/api";
 import { callExpiry, LONGEST_RETRY_MS, pursueRefund } from "./refund";
 
@@ -37,7 +37,7 @@ export function refundWorker(context: Context): Worker {
       await retryDueRefunds(context).catch((error: unknown) =>
         context.log.warn({ err: error }, "A pending refund could not be tried again")
       );
-      await setTimeout(LOOK_EVERY_MS, undefined, { signal }).catch(() => {});
+      await pause(LOOK_EVERY_MS, signal);
     }
   }
 

@@ -3,6 +3,7 @@ import {
   emailField,
   guestInputSchema,
   isCurrency,
+  NAME_LENGTH,
   parsePrice,
 } from "@event-organizer/core";
 import { z } from "zod";
@@ -15,7 +16,7 @@ const GUARDED = /^="(.*)"$|^'([=+\-@].*|\d+)$/s;
 const NOTHING = /^(?:-+|–|n\/a|#n\/a|null)$/i;
 const ODD_SPACE = /[\p{Cc}\p{Z}]+/gu;
 const TIDY = /^(?:[!-~]+(?: |$))*$/;
-const NAME_START = /^.{0,200}/su;
+const NAME_START = new RegExp(`^.{0,${NAME_LENGTH}}`, "su");
 const FREE = new Set(["free", "comp", "gratis", "gratuit", "kostenlos", "frei"]);
 
 const emailSchema = z.compile(emailField);
@@ -49,7 +50,7 @@ export function readName(columns: Columns, cells: string[]): string {
     (isLast ? `${first} ${whole}` : whole || `${first} ${last}`).trim() ||
     of("buyerName") ||
     `${of("buyerFirstName")} ${of("buyerLastName")}`.trim();
-  const start = name.length > 200 ? (NAME_START.exec(name)?.[0] ?? "") : name;
+  const start = name.length > NAME_LENGTH ? (NAME_START.exec(name)?.[0] ?? "") : name;
   return TIDY.test(start) ? start : start.normalize().replace(ODD_SPACE, " ").trim();
 }
 
