@@ -17,12 +17,12 @@ export function conflictsOf(
   const conflicts: Conflict[] = [];
   for (const { passage, day, isRepeat } of passages) {
     if (!isStanding(passage)) continue;
-    const add = (kind: ConflictKind): number => conflicts.push({ kind, passage, day });
     const wasClosedUnaware =
       closedAt !== null && (closedAt <= passage.scannedAt || !closedAfterUse);
-    if (isRepeat) add("admittedTwice");
-    if (wasClosedUnaware && passage.direction === "in") add("admittedButRefunded");
-    if (passage.afterRemoval) add("sentAfterRemoval");
+    if (isRepeat) conflicts.push({ kind: "admittedTwice", passage, day });
+    if (wasClosedUnaware && passage.direction === "in")
+      conflicts.push({ kind: "admittedButRefunded", passage, day });
+    if (passage.afterRemoval) conflicts.push({ kind: "sentAfterRemoval", passage, day });
   }
   return conflicts;
 }

@@ -57,11 +57,14 @@ const TWO_LETTERS: Record<string, string> = {
   å: "aa",
   đ: "dj",
 };
-const WRITTEN_AS_TWO = new RegExp(`[${Object.keys(TWO_LETTERS).join("")}]`, "gi");
+const SPELLED_OUT = Object.keys(TWO_LETTERS).join("");
+const WRITTEN_AS_TWO = new RegExp(`[${SPELLED_OUT}]`, "gi");
+/** Composing can make one of them from an accent, or from the Ångström sign. */
+const MAY_HOLD_ONE = new RegExp(`[\u0300-\u036f\u212b${SPELLED_OUT}]`, "i");
 
 /** As passports and foreign keyboards write it: `mueller` for Müller. Null if that is no different. */
 export function spellOut(text: string): string | null {
-  if (PLAIN_ASCII.test(text)) return null;
+  if (!MAY_HOLD_ONE.test(text)) return null;
   const composed = text.normalize();
   const spelled = composed.replace(
     WRITTEN_AS_TWO,

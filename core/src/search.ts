@@ -12,6 +12,8 @@ import type { TicketStatus } from "./schemas/tickets";
 const UNSPACED = "[\u1100-\u11ff\u3005\u3040-\u30ff\u3400-\u9fff]";
 const SPACE_IN_UNSPACED = new RegExp(`(${UNSPACED}) +(?=${UNSPACED})`, "g");
 const JOINERS = /['`-]/g;
+/** True of nearly every email address, and of many names. */
+const NEEDS_ONLY_LOWERING = /^[\w .@+]*$/;
 const BETWEEN_WORDS = /[\s,\u060c\u3001\u30fb\uff0c\u2010-\u2015-]+/;
 /** Between the groups in which people type a long code. */
 const GROUPING = /[\s-]/g;
@@ -23,6 +25,7 @@ const MOST_NEAR_WORDS = 4;
 const SHORTEST_WITH_OTHER_VOWELS = 6;
 
 function searchable(text: string): string {
+  if (NEEDS_ONLY_LOWERING.test(text)) return text.toLowerCase();
   return fold(text).replace(JOINERS, "").replace(SPACE_IN_UNSPACED, "$1");
 }
 

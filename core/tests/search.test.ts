@@ -52,6 +52,7 @@ test.each([
   ["müller", "Jan Mueller"],
   ["müller", "Jan Muller"],
   ["soeren aaberg", "Søren Åberg"],
+  ["aaberg", "Eva \u212bberg"],
   ["احمد", "أحمد"],
   ["محمد", "مُحَمَّد"],
   ["فاطمه", "فاطمة"],
