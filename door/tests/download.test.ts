@@ -202,6 +202,34 @@ test.each([0, 1, 2, 3])("a sale after %i pages of a new list is kept", async (pa
   expect(await a.count()).toBe("1/7");
 });
 
+async function cutAfterFirstPage() {
+  const night = await startNight();
+  const a = await startPhone(night.server, night.owner);
+  await a.door.refreshEvents();
+  a.door.follow(night.event.id);
+  a.link = cutAfter(1);
+  await expect(a.door.download(night.event.id)).rejects.toThrow("cannot be reached");
+  inListOrder(night.tickets);
+  return { ...night, a };
+}
+
+test("a ticket that is refunded during the first download is held once", async () => {
+  const { server, event, tickets, a } = await cutAfterFirstPage();
+  await bodyOf(server.platform.post("/platform/refunds", { ticketId: tickets[0].id }));
+  a.link = cutAfter(2);
+  await a.door.download(event.id);
+  expect([await a.verdict(event, tickets[0]), await a.count()]).toEqual(["refunded", "0/4"]);
+});
+
+test("a ticket that is known before its page of the first download is held once", async () => {
+  const { event, tickets, feed, a } = await cutAfterFirstPage();
+  await a.door.rememberTicket((await feed()).tickets.find(({ id }) => id === tickets[4].id));
+  expect(await a.verdict(event, tickets[4])).toBe("ok");
+  a.link = cutAfter(2);
+  await a.door.download(event.id);
+  expect([await a.verdict(event, tickets[4]), await a.count()]).toEqual(["used", "1/5"]);
+});
+
 test("a new price stays when another door's scan follows it", async () => {
   const { server, owner, event, path, tickets, phone } = await startNight();
   const [a, b] = [await phone(), await phone()];

@@ -76,6 +76,8 @@ export const feedPageSchema = progressSchema.extend({
   tickets: z.array(ticketRowSchema),
   /** These tickets are the first of a list that replaces the phone's. */
   isNewList: z.boolean(),
+  /** False where no earlier page of this list had any of these tickets. */
+  mayRepeat: z.boolean(),
   arrived: z.number(),
   /** Names the state of the three parts below. Each is left out while it matches the request's. */
   tags: z.string(),

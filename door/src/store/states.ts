@@ -7,6 +7,7 @@ import {
   type Ticket,
   type TicketStatus,
 } from "@event-organizer/core";
+import type { SqlValue } from "../ports";
 import { runOverRows } from "./bulk";
 import { Tally } from "./counters";
 import type { Transaction } from "./database";
@@ -48,8 +49,7 @@ function stateOf(ticket: Ticket, event: Event): State {
   }
   const { passages, visits } = judgePassages(ticket, event);
   const conflicts = conflictsOf(ticket, passages);
-  const stored = Array.from(
-    status === "used" ? visits.values() : [],
+  const stored = (status === "used" ? [...visits.values()] : []).map(
     ({ day, last, admissions }): StoredVisit => [
       day,
       last.direction === "in" ? 1 : 0,
@@ -77,37 +77,45 @@ function needsWriting(before: State | null, after: State): boolean {
   );
 }
 
-/** Brings each ticket's state, and its list's counters, into line with its `ticket`. */
-export async function saveStates(
+type SettledTicket = Pick<StoredTicket, "key" | "listId" | "ticket" | "state">;
+
+/** Gathers what brings tickets' states, and their lists' counters, into line with each `ticket`. */
+export class StateChanges {
+  private readonly tally = new Tally();
+  private readonly rows: SqlValue[][] = [];
+
+  constructor(private readonly event: Event) {}
+
+  add({ key, listId, ticket, state: before }: SettledTicket): void {
+    const state = stateOf(ticket, this.event);
+    if (before) this.tally.add(listId, before, -1);
+    this.tally.add(listId, state, 1);
+    if (!needsWriting(before, state)) return;
+    const { status, conflict, conflictAt, visits, isDaily } = state;
+    this.rows.push([key, listId, status, conflict, conflictAt, visits, isDaily]);
+  }
+
+  async save(tx: Transaction): Promise<void> {
+    await runOverRows(
+      tx,
+      (rows) => `INSERT OR REPLACE INTO states
+        (ticket, list_id, status, conflict, conflict_at, visits, is_daily) SELECT * FROM ${rows}`,
+      [],
+      this.rows,
+      (row) => row
+    );
+    await this.tally.save(tx);
+  }
+}
+
+export function saveStates(
   tx: Transaction,
   event: Event,
-  tickets: readonly Pick<StoredTicket, "key" | "listId" | "ticket" | "state">[]
+  tickets: readonly SettledTicket[]
 ): Promise<void> {
-  const tally = new Tally();
-  const changed: { key: number; listId: number; state: State }[] = [];
-  for (const { key, listId, ticket, state: before } of tickets) {
-    const state = stateOf(ticket, event);
-    if (before) tally.add(listId, before, -1);
-    tally.add(listId, state, 1);
-    if (needsWriting(before, state)) changed.push({ key, listId, state });
-  }
-  await runOverRows(
-    tx,
-    (rows) => `INSERT OR REPLACE INTO states
-      (ticket, list_id, status, conflict, conflict_at, visits, is_daily) SELECT * FROM ${rows}`,
-    [],
-    changed,
-    ({ key, listId, state }) => [
-      key,
-      listId,
-      state.status,
-      state.conflict,
-      state.conflictAt,
-      state.visits,
-      state.isDaily,
-    ]
-  );
-  await tally.save(tx);
+  const changes = new StateChanges(event);
+  for (const ticket of tickets) changes.add(ticket);
+  return changes.save(tx);
 }
 
 /** After these codes' entries have changed. */

@@ -1,6 +1,7 @@
 import {
   type Entry,
   type Event,
+  type FeedPage,
   isClosed,
   phoneDigits,
   searchText,
@@ -11,12 +12,12 @@ import type { Sql, SqlValue } from "../ports";
 import { runOverRows } from "./bulk";
 import type { Transaction } from "./database";
 import type { List } from "./lists";
-import { saveStates } from "./states";
+import { saveStates, StateChanges } from "./states";
 import { BY_CODE, COUNTS, findTickets, IN_JSON, parseEntries, type StoredTicket } from "./tickets";
 
 const PART_TICKETS = 8192;
 
-function searchAndData({ row, ticket }: StoredTicket): SqlValue[] {
+function searchAndData({ row, ticket }: Pick<StoredTicket, "row" | "ticket">): SqlValue[] {
   const search = searchText(ticket.guestName, ticket.guestEmail);
   return [search, phoneDigits(ticket.guestPhone), JSON.stringify(row.slice(3))];
 }
@@ -43,31 +44,28 @@ async function entriesByCode(
 
 async function addTickets(
   tx: Transaction,
-  eventId: string,
+  event: Event,
   list: List,
   rows: TicketRow[]
-): Promise<StoredTicket[]> {
-  if (rows.length === 0) return [];
+): Promise<void> {
+  if (rows.length === 0) return;
   const [last] = await tx.query<{ key: number | null }>("SELECT max(key) AS key FROM tickets");
   const log = await entriesByCode(
     tx,
-    eventId,
+    event.id,
     rows.map(([, code]) => code)
   );
-  const added = rows.map((row, index): StoredTicket => {
-    const entries = log.get(row[1]) ?? [];
-    const ticket = unpackTicket(row, eventId, entries);
-    return {
-      key: (last?.key ?? 0) + 1 + index,
-      listId: list.id,
-      row,
-      entries,
-      ticket,
-      state: null,
-    };
-  });
   const part = Math.floor(list.total / PART_TICKETS);
   await tx.query("INSERT OR IGNORE INTO parts VALUES (?, ?)", [list.id, part]);
+
+  const states = new StateChanges(event);
+  let key = last?.key ?? 0;
+  // Each is settled as its turn comes, which is while SQLite's thread stores those before it.
+  function settleNext(row: TicketRow): SqlValue[] {
+    const ticket = unpackTicket(row, event.id, log.get(row[1]) ?? []);
+    states.add({ key: ++key, listId: list.id, ticket, state: null });
+    return [key, ticket.id, ticket.code, ticket.guestId, ...searchAndData({ row, ticket })];
+  }
   // A failure takes back the whole transaction anyway. Without OR FAIL, SQLite would keep a copy
   // of each changed page to take back this statement alone.
   await runOverRows(
@@ -75,13 +73,10 @@ async function addTickets(
     (page) => `INSERT OR FAIL INTO tickets
       (list_id, part, key, id, code, guest_id, search, digits, data) SELECT ?, ?, * FROM ${page}`,
     [list.id, part],
-    added,
-    (stored) => {
-      const { id, code, guestId } = stored.ticket;
-      return [stored.key, id, code, guestId, ...searchAndData(stored)];
-    }
+    rows,
+    settleNext
   );
-  return added;
+  await states.save(tx);
 }
 
 /** A closed ticket never opens again, so a row that says so is older than the one that is held. */
@@ -116,6 +111,7 @@ export async function findInList(
   list: List,
   rows: TicketRow[]
 ): Promise<StoredTicket[]> {
+  if (rows.length === 0) return [];
   const ids = new Set(rows.map(([id]) => id));
   const found = await findTickets(sql, eventId, `l.id = ? AND ${BY_CODE} ${IN_JSON}`, [
     list.id,
@@ -124,25 +120,42 @@ export async function findInList(
   return found.filter(({ ticket }) => ids.has(ticket.id));
 }
 
-/** Stores rows of the ticket list, and settles them with the entries that the phone holds. */
-export async function storeTickets(
+/**
+ * Stores rows of the ticket list, and settles them with the entries that the phone holds. Only
+ * those in `mayBeKnown` are looked for in the list; the rest must be new to it.
+ */
+async function storeTickets(
   tx: Transaction,
   event: Event,
   list: List,
-  rows: TicketRow[]
+  rows: TicketRow[],
+  mayBeKnown = rows
 ): Promise<void> {
   if (rows.length === 0) return;
-  const byId = new Map(rows.map((row) => [row[0], row]));
-  const known = await findInList(tx, event.id, list, rows);
-  const updated = await updateTickets(tx, known, byId);
-  for (const { ticket } of known) byId.delete(ticket.id);
-  const added = await addTickets(tx, event.id, list, [...byId.values()]);
-  await saveStates(tx, event, [...updated, ...added]);
+  const known = await findInList(tx, event.id, list, mayBeKnown);
+  const updated = await updateTickets(tx, known, new Map(mayBeKnown.map((row) => [row[0], row])));
+  const knownIds = new Set(known.map(({ ticket }) => ticket.id));
+  const unknown = known.length > 0 ? rows.filter(([id]) => !knownIds.has(id)) : rows;
+  await addTickets(tx, event, list, unknown);
   if (updated.length === 0) return;
+  await saveStates(tx, event, updated);
   await tx.query(`DELETE FROM provisional_tickets WHERE list_id = ? AND id ${IN_JSON}`, [
     list.id,
     JSON.stringify(updated.map(({ ticket }) => ticket.id)),
   ]);
+}
+
+/** A look-up tries every part of the index, so a first download spares itself those that it can. */
+export async function storeFromFeed(
+  tx: Transaction,
+  event: Event,
+  list: List,
+  { tickets, mayRepeat }: FeedPage
+): Promise<void> {
+  if (mayRepeat) return storeTickets(tx, event, list, tickets);
+  const provisional = new Set(await provisionalTickets(tx, list.id));
+  const mayBeKnown = tickets.filter(([id]) => provisional.has(id));
+  return storeTickets(tx, event, list, tickets, mayBeKnown);
 }
 
 /** Stores rows that the feed has yet to bring. */

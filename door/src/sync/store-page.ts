@@ -7,7 +7,7 @@ import { advanceList, newestList, startList } from "../store/lists";
 import { dropHearsay, dropUnlogged, signUnsigned, storeLog } from "../store/log";
 import { openQueue } from "../store/queue";
 import { relistSales } from "../store/sales";
-import { provisionalTickets, storeTickets } from "../store/ticket-list";
+import { provisionalTickets, storeFromFeed } from "../store/ticket-list";
 
 export interface FetchedPage {
   eventId: string;
@@ -49,7 +49,7 @@ export async function storePage(
   const logId = newest && !page.reset ? newest.logId : null;
   const list = newest && !page.isNewList ? newest : await startList(tx, eventId, logId);
   const givesWork = await storeLog(tx, event, list.logId, page.entries);
-  await storeTickets(tx, event, list, page.tickets);
+  await storeFromFeed(tx, event, list, page);
   await advanceList(tx, eventId, list, page);
   const isNewlyLive = !page.more && list.state === "loading";
   if (isNewlyLive) await dropUnlogged(tx, event, list.logId);

@@ -20,6 +20,11 @@ export interface Cursor {
   log: Position;
   /** Whether the reader's list was made with amounts. */
   withAmounts: boolean;
+  /**
+   * The event's version when the reader's list began. A change moves a ticket past it, so a ticket
+   * that is not past it comes for the first time.
+   */
+  listBegan: number;
 }
 
 export const START: Position = [0, ""];
@@ -38,7 +43,14 @@ export const positionSchema = z.tuple([
   versionField,
   z.string().refine((id) => !id.includes("\0")),
 ]);
-const cursorSchema = z.tuple([versionField, idField, positionSchema, positionSchema, z.boolean()]);
+const cursorSchema = z.tuple([
+  versionField,
+  idField,
+  positionSchema,
+  positionSchema,
+  z.boolean(),
+  versionField.default(0),
+]);
 
 export function writeMark({ version, token }: Head): string {
   return encodeOpaque([version, token]);
@@ -49,16 +61,16 @@ export function readMark(mark: string): Head | null {
   return parts && { version: parts[0], token: parts[1] };
 }
 
-export function writeCursor({ head, list, log, withAmounts }: Cursor): string {
-  return encodeOpaque([head.version, head.token, list, log, withAmounts]);
+export function writeCursor({ head, list, log, withAmounts, listBegan }: Cursor): string {
+  return encodeOpaque([head.version, head.token, list, log, withAmounts, listBegan]);
 }
 
 export function readCursor(cursor: string): Cursor | null {
   const parts = decodeOpaque(cursorSchema, cursor);
   if (!parts) return null;
-  const [version, token, list, log, withAmounts] = parts;
+  const [version, token, list, log, withAmounts, listBegan] = parts;
   const isWithinHead = Math.max(list[0], log[0]) <= version + 1;
-  return isWithinHead ? { head: { version, token }, list, log, withAmounts } : null;
+  return isWithinHead ? { head: { version, token }, list, log, withAmounts, listBegan } : null;
 }
 
 /** Looks the heads up at once, and returns the test of whether one is in the event's history. */

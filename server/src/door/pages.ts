@@ -69,6 +69,7 @@ export const writeAppPage: WritePage = async (snapshot, request) => {
   const isNewList = !cursor || query.relist === true || cursor.withAmounts !== withAmounts;
   const log = await snapshot.read(DOOR_LOG, cursor?.log ?? START, query.limit);
   const listFrom = isNewList ? START : cursor.list;
+  const listBegan = isNewList ? snapshot.row.version : cursor.listBegan;
   const list = await snapshot.read(ticketList(withAmounts), listFrom, query.limit - log.count);
 
   const event = snapshot.eventFor(member);
@@ -83,9 +84,10 @@ export const writeAppPage: WritePage = async (snapshot, request) => {
   // Arrivals go beside the event, or every scan would send all of it again.
   const parts = { event: { ...event, arrived: 0 }, team, doors: withCaller(snapshot, request) };
   const about: Omit<FeedPage, "entries" | "tickets"> = {
-    ...progressTo(snapshot, request, { list: list.next, log: log.next, withAmounts }),
+    ...progressTo(snapshot, request, { list: list.next, log: log.next, withAmounts, listBegan }),
     ...changedParts(parts, query.tags),
     isNewList,
+    mayRepeat: list.latest > listBegan,
     arrived: event.arrived,
   };
   if (about.event) about.event = event;
@@ -118,7 +120,7 @@ export const writeWholeTickets: WritePage = async (snapshot, request) => {
   const withAmounts = may(member.role, "seeFigures");
   return JSON.stringify({
     tickets: [...codes].flatMap((code) => byCode.get(code) ?? []),
-    ...progressTo(snapshot, request, { list: list.next, log: log.next, withAmounts }),
+    ...progressTo(snapshot, request, { list: list.next, log: log.next, withAmounts, listBegan: 0 }),
     event: snapshot.eventFor(member),
     members: snapshot.team.map(({ userId, displayName }) => ({ userId, displayName })),
     doors: withCaller(snapshot, request),

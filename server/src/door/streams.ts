@@ -13,6 +13,8 @@ export interface StreamPage {
   /** The rows' JSON between commas, which goes out without being parsed. */
   rows: Buffer;
   count: number;
+  /** The version of the last row, or 0 without one. */
+  latest: number;
   next: Position;
 }
 
@@ -42,17 +44,19 @@ export async function readStream(
   limit: number
 ): Promise<StreamPage> {
   const rows = rowsFrom(stream, event.id, from);
-  const page = await sql<{ json: Buffer | null; count: number }>`
-    select ${bytesOf(db, sql`string_agg(packed, ',')`)} as json, count(*) as count
-    from (select ${sql.ref(stream.column)} as packed ${rows} limit ${limit}) as page
+  const page = await sql<{ json: Buffer | null; count: number; latest: number | null }>`
+    select ${bytesOf(db, sql`string_agg(packed, ',')`)} as json, count(*) as count,
+      max(version) as latest
+    from (select version, ${sql.ref(stream.column)} as packed ${rows} limit ${limit}) as page
   `.execute(db);
-  const { json, count } = page.rows[0] ?? { json: null, count: 0 };
+  const { json, count = 0, latest } = page.rows[0] ?? {};
   const selectNext = sql<{ version: number; id: string }>`
     select version, id ${rows} limit 1 offset ${limit}`;
   const [next] = count < limit ? [] : (await selectNext.execute(db)).rows;
   return {
     rows: json ?? Buffer.alloc(0),
     count,
+    latest: latest ?? 0,
     next: next ? [next.version, next.id] : endOf(event),
   };
 }

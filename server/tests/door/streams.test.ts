@@ -33,6 +33,7 @@ function followStreams(door, event) {
       const count = page.tickets.length + page.entries.length;
       // Otherwise a steady line of guests could keep a reader from ever reaching a last page.
       expect(page.more ? count : Math.max(count, limit)).toBe(limit);
+      if (!page.mayRepeat) expect(page.tickets.filter(([id]) => rows.has(id))).toEqual([]);
       for (const row of page.tickets) rows.set(row[0], row);
       entries.push(...page.entries.map(unpackEntry));
       since = page.cursor;
@@ -121,4 +122,23 @@ test("a new role or `relist` starts the list again, and the log goes on", async 
   const page = await door.page({ since });
   expect(summary(page)).toEqual([true, false, 2, 1]);
   expect(JSON.stringify(page.tickets)).not.toMatch(/pay_|,2000[,\]]/);
+});
+
+test("a page may repeat a ticket only if one of its tickets changed after the list began", async () => {
+  const event = await createEvent(owner);
+  await buyTickets(server, event, 4);
+  const door = doorOf(owner, event);
+  const first = await door.page({ limit: 2 });
+  const [[ticketId]] = first.tickets;
+  await bodyOf(server.platform.post("/platform/refunds", { ticketId }));
+  const second = await door.page({ since: first.cursor, limit: 2 });
+  const third = await door.page({ since: second.cursor, limit: 2 });
+  const afresh = await door.page({ since: third.cursor, relist: "true" });
+  expect(third.tickets.map(([id]) => id)).toEqual([ticketId]);
+  expect([first, second, third, afresh].map(({ mayRepeat }) => mayRepeat)).toEqual([
+    false,
+    false,
+    true,
+    false,
+  ]);
 });
