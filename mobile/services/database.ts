@@ -4,9 +4,14 @@ import { Platform } from "react-native";
 
 /**
  * A browser has no shared memory for a write-ahead log; with this lock SQLite needs none. There a
- * write costs about the same whatever its size, so a new database gets large pages.
+ * write costs about the same whatever its size, so a new database gets larger pages than a phone's.
+ * Turning the log on fixes their size.
  */
-const BROWSER_PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768;";
+const BROWSER_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA page_size = 32768;
+  PRAGMA journal_mode = WAL;
+`;
 
 /** The text of a search differs with its number of words and spellings. */
 const MOST_PREPARED = 200;
@@ -19,9 +24,14 @@ export async function openDatabase(): Promise<Sql> {
   if (Platform.OS === "ios") await database.execAsync("PRAGMA fullfsync = ON");
 
   const prepared = new Map<string, SQLiteStatement>();
-  async function prepare(text: string): Promise<SQLiteStatement> {
-    const statement = prepared.get(text) ?? (await database.prepareAsync(text));
+  function reuse(text: string): SQLiteStatement | undefined {
+    const statement = prepared.get(text);
     prepared.delete(text);
+    if (statement) prepared.set(text, statement);
+    return statement;
+  }
+  async function prepare(text: string): Promise<SQLiteStatement> {
+    const statement = await database.prepareAsync(text);
     prepared.set(text, statement);
     const [leastRecent = text] = prepared.keys();
     if (prepared.size > MOST_PREPARED) await release(leastRecent);
@@ -37,7 +47,8 @@ export async function openDatabase(): Promise<Sql> {
     bindsSlowly: Platform.OS === "web",
     exec: (statements) => database.execAsync(statements),
     async query<Row>(text: string, params: SqlValue[] = []) {
-      const statement = await prepare(text);
+      // No wait comes before a known statement, so SQLite's thread works while the caller goes on.
+      const statement = reuse(text) ?? (await prepare(text));
       try {
         return await (await statement.executeAsync<Row>(params)).getAllAsync();
       } catch (error) {

@@ -22,7 +22,8 @@ function boundTable(rows: SqlValue[][]): Table {
 function jsonTable(rows: SqlValue[][]): Table {
   const columns = (rows[0] ?? []).map((_, index) => `value ->> ${index} AS column${index + 1}`);
   return {
-    text: `(SELECT ${columns} FROM json_each(?))`,
+    // The offset keeps the inner query apart. Merged, it would write out the row anew for each column.
+    text: `(SELECT ${columns} FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0))`,
     params: [JSON.stringify(rows)],
   };
 }
