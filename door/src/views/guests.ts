@@ -10,7 +10,7 @@ import {
 import type { Engine } from "../engine";
 import type { Sql, SqlValue } from "../ports";
 import { ANSWERING_LIST } from "../store/lists";
-import { IN_JSON } from "../store/tickets";
+import { BY_GUEST } from "../store/tickets";
 import type { GuestSearch, LocalGuest, LocalGuestPage } from "../types";
 import { ticketsBy } from "./answering";
 
@@ -59,27 +59,21 @@ const WRITER: ConditionWriter<Condition> = {
   any: (parts) => joined(parts, " OR ", "false"),
 };
 
-/** Nothing for most queries, which then cost no further test of each row. */
-async function holdsCode(sql: Sql, eventId: string, query: string): Promise<Condition[]> {
-  const ranges = codeRanges(query);
-  if (ranges.length === 0) return [];
-  const holders = await sql.query<{ guestId: string }>(
-    `SELECT t.guest_id AS guestId FROM json_each(?) AS range CROSS JOIN parts p
-    CROSS JOIN tickets t INDEXED BY tickets_by_code ON t.list_id = p.list_id AND t.part = p.part
-      AND t.code BETWEEN range.value ->> 0 AND range.value ->> 1
-    WHERE p.list_id = ${ANSWERING_LIST} LIMIT ${MOST_CODE_MATCHES}`,
-    [JSON.stringify(ranges), eventId]
-  );
-  const params = [JSON.stringify(holders.map(({ guestId }) => guestId))];
-  return holders.length > 0 ? [{ where: `guest_id ${IN_JSON}`, params }] : [];
-}
+/** The guests of list `l` who hold a code in one of the bound ranges. */
+const CODE_HOLDERS = `SELECT t.guest_id FROM json_each(?) AS range CROSS JOIN parts p
+  CROSS JOIN tickets t INDEXED BY tickets_by_code ON t.list_id = p.list_id AND t.part = p.part
+    AND t.code BETWEEN range.value ->> 0 AND range.value ->> 1
+  WHERE p.list_id = l.id LIMIT ${MOST_CODE_MATCHES}`;
 
 function meetsFilter({ filter }: GuestSearch, day: string | null): Condition[] {
   const status = FILTER_STATUS[filter];
   return status ? [{ where: `${STATUS} = ?`, params: [`["${day ?? ""}`, status] }] : [];
 }
 
-/** Walks each part's name index until it has a page, and takes the first of all those guests. */
+/**
+ * Walks each part's name index until it has a page, adds those who hold the query as a code, and
+ * takes the first of all those guests. It is one statement, which runs while the screen is drawn.
+ */
 export async function searchGuests(
   engine: Engine,
   sql: Sql,
@@ -89,22 +83,30 @@ export async function searchGuests(
   const limit = search.limit ?? PAGE_SIZE;
   const after: string[] = search.after ? JSON.parse(search.after) : ["", ""];
   const event = engine.events.get(eventId);
-  const { where, params } = WRITER.all([
-    WRITER.any([guestCondition(search, WRITER), ...(await holdsCode(sql, eventId, search.query))]),
+  const named = guestCondition(search, WRITER);
+  const wanted = WRITER.all([
+    { where: "(search, guest_id) > (?, ?)", params: after },
     ...meetsFilter(search, event && countedDay(event, engine.phone.now())),
   ]);
   const found = await sql.query<{ search: string; guestId: string }>(
-    `SELECT DISTINCT guest.value ->> 0 AS search, guest.value ->> 1 AS guestId
+    `SELECT guest.value ->> 0 AS search, guest.value ->> 1 AS guestId
     FROM parts p, json_each((
       SELECT json_group_array(json_array(search, guest_id)) FROM (
         SELECT DISTINCT search, guest_id FROM tickets t INDEXED BY tickets_by_name
-        WHERE t.list_id = p.list_id AND t.part = p.part
-          AND (search, guest_id) > (?, ?) AND ${where}
+        WHERE t.list_id = p.list_id AND t.part = p.part AND ${named.where} AND ${wanted.where}
         ORDER BY search, guest_id LIMIT ? + 0
       )
     )) AS guest
-    WHERE p.list_id = ${ANSWERING_LIST} ORDER BY 1, 2 LIMIT ? + 0`,
-    [...after, ...params, limit + 1, eventId, limit + 1]
+    WHERE p.list_id = ${ANSWERING_LIST}
+    UNION
+    SELECT search, guest_id FROM lists l CROSS JOIN tickets t INDEXED BY tickets_by_guest
+    WHERE l.id = ${ANSWERING_LIST} AND t.list_id = l.id
+      AND ${BY_GUEST} IN (${CODE_HOLDERS}) AND ${wanted.where}
+    ORDER BY 1, 2 LIMIT ? + 0`,
+    [
+      [...named.params, ...wanted.params, limit + 1, eventId],
+      [eventId, JSON.stringify(codeRanges(search.query)), ...wanted.params, limit + 1],
+    ].flat()
   );
   const guestIds = found.slice(0, limit).map(({ guestId }) => guestId);
   const last = found.length > limit ? found[limit - 1] : undefined;

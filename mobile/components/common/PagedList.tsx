@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from "react";
 import { FlatList, type FlatListProps } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import type { LocalPages } from "@/hooks/use-local";
 import { Divider } from "./Card";
 import { styles } from "./PagedList.styles";
@@ -44,6 +45,9 @@ export function PagedList<Item extends { id: string }>({
     });
   }
   const keyOf = useCallback(({ id }: Item) => view.places.get(id) ?? id, [view.places]);
+  // With the same props the list is not drawn again for a keystroke, whose search waits for that.
+  const onEndReached = useLatestCallback(loadMore);
+  const onFirstScroll = useCallback(() => setView((shown) => ({ ...shown, isScrolled: true })), []);
 
   if (error) return <ErrorState title={errorTitle} error={error} onRetry={retry} />;
   if (!items) return <LoadingState />;
@@ -53,14 +57,12 @@ export function PagedList<Item extends { id: string }>({
       {...list}
       data={items}
       keyExtractor={keyOf}
-      onEndReached={loadMore}
+      onEndReached={onEndReached}
       onEndReachedThreshold={2}
       windowSize={view.isScrolled ? DRAWN.scrolled : DRAWN.atTop}
-      onScroll={
-        view.isScrolled ? undefined : () => setView((shown) => ({ ...shown, isScrolled: true }))
-      }
+      onScroll={view.isScrolled ? undefined : onFirstScroll}
       ItemSeparatorComponent={Divider}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={items.length === 0 ? empty : null}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
     />
