@@ -24,3 +24,20 @@ test.each([false, true])(
     expect(await sql.query("SELECT * FROM kept")).toEqual(rows);
   }
 );
+
+test.each([false, true])(
+  "an array is stored as its JSON (bindsSlowly: %s)",
+  async (bindsSlowly) => {
+    const sql = { ...nodeSql(new Sqlite(":memory:")), bindsSlowly };
+    await sql.exec("CREATE TABLE kept (key, data)");
+    const data = ['"Öz\\ge"\n\0', "🎟 \ud83c", "007", 99_999_999_999, null, { kinds: [true] }];
+    await runOverRows(
+      sql,
+      (table) => `INSERT INTO kept SELECT * FROM ${table}`,
+      [],
+      [data],
+      (cell) => [1, cell]
+    );
+    expect(await sql.query("SELECT data FROM kept")).toEqual([{ data: JSON.stringify(data) }]);
+  }
+);

@@ -1,6 +1,11 @@
 import type { Sql, SqlValue } from "../ports";
 
-const MOST_ROWS = 512;
+/** An array is stored as its JSON. */
+export type Cell = SqlValue | unknown[];
+
+/** Batches start small, so that SQLite starts soon, and double, so that it seldom waits for one. */
+const FIRST_ROWS = 256;
+const MOST_ROWS = { bound: 512, json: 2048 };
 
 interface Table {
   text: string;
@@ -8,22 +13,26 @@ interface Table {
 }
 
 /** In Node this takes half the time of having SQLite parse the rows from JSON. */
-function boundTable(rows: SqlValue[][]): Table {
+function boundTable(rows: Cell[][]): Table {
   // Blank rows fill up to a power of two, so that few statements have to stay prepared.
   const length = 2 ** Math.ceil(Math.log2(rows.length));
   const blank = (rows[0] ?? []).map(() => null);
   const params: SqlValue[] = [];
-  for (let index = 0; index < length; index++) params.push(...(rows[index] ?? blank));
+  for (let index = 0; index < length; index++) {
+    for (const cell of rows[index] ?? blank) {
+      params.push(Array.isArray(cell) ? JSON.stringify(cell) : cell);
+    }
+  }
   const placeholders = `(${blank.map(() => "?")})`;
   const values = placeholders + `,${placeholders}`.repeat(length - 1);
   return { text: `(SELECT * FROM (VALUES ${values}) WHERE column1 NOT NULL)`, params };
 }
 
-function jsonTable(rows: SqlValue[][]): Table {
+function jsonTable(rows: Cell[][]): Table {
   const columns = (rows[0] ?? []).map((_, index) => `value ->> ${index} AS column${index + 1}`);
   return {
-    // The offset keeps the inner query apart. Merged, it would write out the row anew for each column.
-    text: `(SELECT ${columns} FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0))`,
+    // The offset keeps the inner query apart. Merged, it would parse the row anew for each column.
+    text: `(SELECT ${columns} FROM (SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0))`,
     params: [JSON.stringify(rows)],
   };
 }
@@ -37,16 +46,19 @@ export async function runOverRows<Item>(
   statement: (table: string) => string,
   params: SqlValue[],
   items: readonly Item[],
-  toRow: (item: Item) => SqlValue[]
+  toRow: (item: Item) => Cell[]
 ): Promise<void> {
   const toTable = sql.bindsSlowly ? jsonTable : boundTable;
+  const most = sql.bindsSlowly ? MOST_ROWS.json : MOST_ROWS.bound;
   let running: Promise<unknown> | undefined;
-  for (let from = 0; from < items.length; from += MOST_ROWS) {
+  for (let from = 0; from < items.length;) {
+    const batch = items.slice(from, from + Math.min(from || FIRST_ROWS, most));
+    from += batch.length;
     // Rows are made while SQLite's thread stores the last ones. Nor does the garbage collector
     // ever have a whole page's to keep.
     let table: Table;
     try {
-      table = toTable(items.slice(from, from + MOST_ROWS).map(toRow));
+      table = toTable(batch.map(toRow));
     } finally {
       await running;
     }

@@ -8,8 +8,8 @@ import {
   type TicketRow,
   unpackTicket,
 } from "@event-organizer/core";
-import type { Sql, SqlValue } from "../ports";
-import { runOverRows } from "./bulk";
+import type { Sql } from "../ports";
+import { type Cell, runOverRows } from "./bulk";
 import type { Transaction } from "./database";
 import type { List } from "./lists";
 import { saveStates, StateChanges } from "./states";
@@ -17,21 +17,21 @@ import { BY_CODE, COUNTS, findTickets, IN_JSON, parseEntries, type StoredTicket 
 
 const PART_TICKETS = 8192;
 
-function searchAndData({ row, ticket }: Pick<StoredTicket, "row" | "ticket">): SqlValue[] {
+function searchAndData({ row, ticket }: Pick<StoredTicket, "row" | "ticket">): Cell[] {
   const search = searchText(ticket.guestName, ticket.guestEmail);
-  return [search, phoneDigits(ticket.guestPhone), JSON.stringify(row.slice(3))];
+  return [search, phoneDigits(ticket.guestPhone), row.slice(3)];
 }
 
 async function entriesByCode(
   sql: Sql,
   eventId: string,
-  codes: string[]
+  rows: TicketRow[]
 ): Promise<Map<string, Entry[]>> {
   const [found] = await sql.query<{ entries: string | null }>(
     `SELECT group_concat(e.data) AS entries
     FROM json_each(?) CROSS JOIN entries e INDEXED BY entries_by_code
     WHERE e.code = value AND e.event_id = ? AND ${COUNTS}`,
-    [JSON.stringify(codes), eventId]
+    [JSON.stringify(rows.map(([, code]) => code)), eventId]
   );
   const byCode = new Map<string, Entry[]>();
   for (const entry of parseEntries(found?.entries)) {
@@ -49,20 +49,18 @@ async function addTickets(
   rows: TicketRow[]
 ): Promise<void> {
   if (rows.length === 0) return;
-  const [last] = await tx.query<{ key: number | null }>("SELECT max(key) AS key FROM tickets");
-  const log = await entriesByCode(
-    tx,
-    event.id,
-    rows.map(([, code]) => code)
+  const [held] = await tx.query<{ key: number | null; hasEntries: number }>(
+    "SELECT max(key) AS key, EXISTS (SELECT 1 FROM entries) AS hasEntries FROM tickets"
   );
+  const log = held?.hasEntries ? await entriesByCode(tx, event.id, rows) : null;
   const part = Math.floor(list.total / PART_TICKETS);
   await tx.query("INSERT OR IGNORE INTO parts VALUES (?, ?)", [list.id, part]);
 
   const states = new StateChanges(event);
-  let key = last?.key ?? 0;
+  let key = held?.key ?? 0;
   // Each is settled as its turn comes, which is while SQLite's thread stores those before it.
-  function settleNext(row: TicketRow): SqlValue[] {
-    const ticket = unpackTicket(row, event.id, log.get(row[1]) ?? []);
+  function settleNext(row: TicketRow): Cell[] {
+    const ticket = unpackTicket(row, event.id, log?.get(row[1]) ?? []);
     states.add({ key: ++key, listId: list.id, ticket, state: null });
     return [key, ticket.id, ticket.code, ticket.guestId, ...searchAndData({ row, ticket })];
   }
