@@ -133,3 +133,31 @@ test("a long list loads page after page as it scrolls, and a search starts at it
   await expect(phone.page.getByTestId("ticket-status")).toBeVisible();
   await expect(phone.page.getByText("Guest 77").last()).toBeVisible();
 });
+
+test("a search draws about a screenful, also where namesakes make some rows taller", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const initials = "AAAAAAAABC".padEnd(40, "D");
+  const guests = Array.from(initials, (last, n) => [{ name: `Ana ${n}` }, { name: `Zoe ${last}` }]);
+  await buyTickets(server, event, [{ name: "Aaron" }, ...guests.flat()]);
+  const { page } = await newPhone({ as: owner });
+  await page.goto(`/events/${event.id}/guests`);
+  const rows = page.getByTestId("guest-row");
+  await expect(rows.first()).toContainText("Aaron");
+  await page.getByLabel("Search guests").fill("ana");
+  await expect(rows.first()).toContainText("Ana");
+  await rows.nth(11).waitFor({ state: "attached" });
+  await page.getByLabel("Search guests").fill("zoe");
+  await expect(rows.first()).toContainText("Code …");
+  // The list adds rows in batches, 50 ms apart.
+  await page.waitForTimeout(500);
+  expect(await rows.count()).toBeLessThan(20);
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    expect(await rows.count()).toBeGreaterThan(20);
+  }).toPass({ intervals: [50] });
+});

@@ -11,13 +11,17 @@ export interface Transaction extends Sql {
   afterCommit(call: () => void): void;
 }
 
-/** The page size holds for a new database alone. A list is stored a tenth faster than in 4 kB pages. */
+/**
+ * The page size holds for a new database alone, which stores a list a tenth faster than in 4 kB
+ * pages. Searched text is folded, so LIKE need not try each letter in both cases.
+ */
 export const PRAGMAS = `
   PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -64000;
   PRAGMA temp_store = MEMORY;
+  PRAGMA case_sensitive_like = ON;
 `;
 
 /** Runs one job at a time, because an open transaction would take in anyone else's statements. */

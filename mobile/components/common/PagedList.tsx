@@ -1,5 +1,5 @@
-import { type ReactElement, useCallback, useState } from "react";
-import { FlatList, type FlatListProps } from "react-native";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { FlatList, type FlatListProps, useWindowDimensions } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import type { LocalPages } from "@/hooks/use-local";
 import { Divider } from "./Card";
@@ -29,6 +29,7 @@ interface ListView {
 
 /** In screens. Most searches are replaced by the next keystroke before anyone scrolls them. */
 const DRAWN = { atTop: 1.5, scrolled: 7 };
+const SHORTEST_ROW = 52;
 
 export function PagedList<Item extends { id: string }>({
   pages: { items, source, error, retry, loadMore },
@@ -48,6 +49,12 @@ export function PagedList<Item extends { id: string }>({
   // With the same props the list is not drawn again for a keystroke, whose search waits for that.
   const onEndReached = useLatestCallback(loadMore);
   const onFirstScroll = useCallback(() => setView((shown) => ({ ...shown, isScrolled: true })), []);
+  // On the web, a list whose rows change height loses track of them and draws all that it has.
+  const screenful = Math.ceil(useWindowDimensions().height / SHORTEST_ROW);
+  const given = useMemo(
+    () => (view.isScrolled ? items : items?.slice(0, screenful)),
+    [items, view.isScrolled, screenful]
+  );
 
   if (error) return <ErrorState title={errorTitle} error={error} onRetry={retry} />;
   if (!items) return <LoadingState />;
@@ -55,9 +62,9 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       key={view.mounts}
       {...list}
-      data={items}
+      data={given}
       keyExtractor={keyOf}
-      onEndReached={onEndReached}
+      onEndReached={given?.length === items.length ? onEndReached : null}
       onEndReachedThreshold={2}
       windowSize={view.isScrolled ? DRAWN.scrolled : DRAWN.atTop}
       onScroll={view.isScrolled ? undefined : onFirstScroll}

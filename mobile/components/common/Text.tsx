@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { textGrowth, type Tone, type typography } from "@/theme";
 import { useTextLimit } from "./Pinned";
@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   tone = "text",
   tabular,
@@ -35,4 +35,4 @@ export function Text({
       ]}
     />
   );
-}
+});
