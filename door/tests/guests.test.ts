@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { bodyOf } from "../../server/tests/support/caller";
 import { startNight } from "./support/night";
 import { LINKS, startPhone } from "./support/phone";
@@ -123,4 +123,16 @@ test("a long list pages in the server's order, and every part of it answers", as
     expect(ids.length).toBeGreaterThan(1);
     expect(ids).toEqual(guests.map(({ id }) => id));
   }
+});
+
+test("a search looks a code up once, however many parts the list has", async () => {
+  const { event, phone } = await startNight();
+  const a = await phone();
+  const prepare = vi.spyOn(a.sqlite, "prepare");
+  await a.door.searchGuests(event.id, { query: "abcdef12", filter: "all" });
+  const [text] = prepare.mock.calls.find(([statement]) => statement.includes("AS range"));
+  const params = text.match(/\?/g).map(() => null);
+  const plan = a.sqlite.prepare(`EXPLAIN QUERY PLAN ${text}`).all(params);
+  const lookUp = plan.find(({ detail }) => detail.startsWith("SCAN range"));
+  expect(plan.find(({ id }) => id === lookUp.parent).detail).toMatch(/^LIST SUBQUERY/);
 });

@@ -59,11 +59,11 @@ const WRITER: ConditionWriter<Condition> = {
   any: (parts) => joined(parts, " OR ", "false"),
 };
 
-/** The guests of list `l` who hold a code in one of the bound ranges. */
+/** The guests who hold a code in one of the bound ranges. It names no outer row, so it runs once. */
 const CODE_HOLDERS = `SELECT t.guest_id FROM json_each(?) AS range CROSS JOIN parts p
   CROSS JOIN tickets t INDEXED BY tickets_by_code ON t.list_id = p.list_id AND t.part = p.part
     AND t.code BETWEEN range.value ->> 0 AND range.value ->> 1
-  WHERE p.list_id = l.id LIMIT ${MOST_CODE_MATCHES}`;
+  WHERE p.list_id = ${ANSWERING_LIST} LIMIT ${MOST_CODE_MATCHES}`;
 
 function meetsFilter({ filter }: GuestSearch, day: string | null): Condition[] {
   const status = FILTER_STATUS[filter];
@@ -72,7 +72,8 @@ function meetsFilter({ filter }: GuestSearch, day: string | null): Condition[] {
 
 /**
  * Walks each part's name index until it has a page, adds those who hold the query as a code, and
- * takes the first of all those guests. It is one statement, which runs while the screen is drawn.
+ * takes the first of all those guests. It is one statement, as a second would have to wait for the
+ * app's busy thread to send it.
  */
 export async function searchGuests(
   engine: Engine,
@@ -105,7 +106,7 @@ export async function searchGuests(
     ORDER BY 1, 2 LIMIT ? + 0`,
     [
       [...named.params, ...wanted.params, limit + 1, eventId],
-      [eventId, JSON.stringify(codeRanges(search.query)), ...wanted.params, limit + 1],
+      [eventId, JSON.stringify(codeRanges(search.query)), eventId, ...wanted.params, limit + 1],
     ].flat()
   );
   const guestIds = found.slice(0, limit).map(({ guestId }) => guestId);
