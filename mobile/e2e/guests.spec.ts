@@ -161,3 +161,15 @@ test("a search draws about a screenful, also where namesakes make some rows tall
     expect(await rows.count()).toBeGreaterThan(20);
   }).toPass({ intervals: [50] });
 });
+
+test("a window that is taller than a page of guests gets the next page", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  await buyTickets(server, event, 50);
+  const { page } = await newPhone({ as: owner, viewport: { width: 390, height: 3840 } });
+  await page.goto(`/events/${event.id}/guests`);
+  await expect(page.getByTestId("guest-row")).toHaveCount(50);
+});

@@ -70,6 +70,8 @@ export const POSTER_GROUND = "#929292";
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 8, card: 14, sheet: 16, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
+/** Lists count on no row being lower. */
+export const SHORTEST_ROW = 52;
 export const PRESSED_OPACITY = 0.7;
 /** Keeps lines readable on a tablet or a desktop. */
 export const CONTENT_WIDTH = 640;

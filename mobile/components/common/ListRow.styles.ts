@@ -1,11 +1,11 @@
-import { space, themedStyles } from "@/theme";
+import { SHORTEST_ROW, space, themedStyles } from "@/theme";
 
 export const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    minHeight: 52,
+    minHeight: SHORTEST_ROW,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     backgroundColor: colors.card,

@@ -1,3 +1,3 @@
 import { StyleSheet } from "react-native";
 
-export const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+export const styles = StyleSheet.create({ filling: { flexGrow: 1 } });

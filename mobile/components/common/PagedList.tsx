@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { FlatList, type FlatListProps, useWindowDimensions } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import type { LocalPages } from "@/hooks/use-local";
+import { SHORTEST_ROW } from "@/theme";
 import { Divider } from "./Card";
 import { styles } from "./PagedList.styles";
 import { ErrorState, LoadingState } from "./States";
@@ -29,7 +30,6 @@ interface ListView {
 
 /** In screens. Most searches are replaced by the next keystroke before anyone scrolls them. */
 const DRAWN = { atTop: 1.5, scrolled: 7 };
-const SHORTEST_ROW = 52;
 
 export function PagedList<Item extends { id: string }>({
   pages: { items, source, error, retry, loadMore },
@@ -46,10 +46,11 @@ export function PagedList<Item extends { id: string }>({
     });
   }
   const keyOf = useCallback(({ id }: Item) => view.places.get(id) ?? id, [view.places]);
-  // With the same props the list is not drawn again for a keystroke, whose search waits for that.
+  // Steady props spare each keystroke a drawing of the list before its search can start.
   const onEndReached = useLatestCallback(loadMore);
   const onFirstScroll = useCallback(() => setView((shown) => ({ ...shown, isScrolled: true })), []);
   // On the web, a list whose rows change height loses track of them and draws all that it has.
+  // So until it is scrolled, it is given only enough to overflow the window.
   const screenful = Math.ceil(useWindowDimensions().height / SHORTEST_ROW);
   const given = useMemo(
     () => (view.isScrolled ? items : items?.slice(0, screenful)),
@@ -70,7 +71,8 @@ export function PagedList<Item extends { id: string }>({
       onScroll={view.isScrolled ? undefined : onFirstScroll}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={items.length === 0 ? empty : null}
-      contentContainerStyle={styles.content}
+      // Stretched content never changes size, and so would not ask for the next page.
+      contentContainerStyle={items.length === 0 && styles.filling}
       keyboardShouldPersistTaps="handled"
     />
   );
