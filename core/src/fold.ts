@@ -59,7 +59,7 @@ const TWO_LETTERS: Record<string, string> = {
 };
 const SPELLED_OUT = Object.keys(TWO_LETTERS).join("");
 const WRITTEN_AS_TWO = new RegExp(`[${SPELLED_OUT}]`, "gi");
-/** Composing can make one of them from an accent, or from the Ångström sign. */
+/** Composing can make such a letter from an accent, or from the Ångström sign. */
 const MAY_HOLD_ONE = new RegExp(`[\u0300-\u036f\u212b${SPELLED_OUT}]`, "i");
 
 /** As passports and foreign keyboards write it: `mueller` for Müller. Null if that is no different. */

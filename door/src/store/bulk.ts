@@ -3,7 +3,7 @@ import type { Sql, SqlValue } from "../ports";
 /** An array is stored as its JSON. */
 export type Cell = SqlValue | unknown[];
 
-/** Batches start small, so that SQLite starts soon, and double, so that it seldom waits for one. */
+/** Batches start small, so that SQLite starts soon, and grow, so that it seldom waits for one. */
 const FIRST_ROWS = 256;
 const MOST_ROWS = { bound: 512, json: 2048 };
 
@@ -52,6 +52,7 @@ export async function runOverRows<Item>(
   const most = sql.bindsSlowly ? MOST_ROWS.json : MOST_ROWS.bound;
   let running: Promise<unknown> | undefined;
   for (let from = 0; from < items.length;) {
+    // As many again as have been stored.
     const batch = items.slice(from, from + Math.min(from || FIRST_ROWS, most));
     from += batch.length;
     // Rows are made while SQLite's thread stores the last ones. Nor does the garbage collector

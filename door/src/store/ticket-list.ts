@@ -143,7 +143,7 @@ async function storeTickets(
   ]);
 }
 
-/** A look-up tries every part of the index, so a first download spares itself those that it can. */
+/** Look-ups are dear, and of a page that repeats nothing only provisional tickets can be held. */
 export async function storeFromFeed(
   tx: Transaction,
   event: Event,
