@@ -38,9 +38,9 @@ export const FEST: EventInput = {
   ],
 };
 
-/** Dates for an event that is under way at `now`. */
+/** Dates for an event that is under way at `now`, and short enough to be one day at any hour. */
 export function underWay(now = Date.now()) {
-  return { startsAt: toInstant(now - HOUR), endsAt: toInstant(now + 9 * HOUR) };
+  return { startsAt: toInstant(now - HOUR), endsAt: toInstant(now + 6 * HOUR) };
 }
 
 export function createEvent(owner: Caller, changes: Partial<EventInput> = {}): Promise<Event> {
