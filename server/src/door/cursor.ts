@@ -49,6 +49,7 @@ const cursorSchema = z.tuple([
   positionSchema,
   positionSchema,
   z.boolean(),
+  // A stored cursor may lack it, and then any page may repeat a ticket.
   versionField.default(0),
 ]);
 
