@@ -10,7 +10,7 @@ const WASM = Asset.fromModule(require("zxing-wasm/reader/zxing_reader.wasm")).ur
 /** A download that takes longer has hung. */
 const PATIENCE_MS = MINUTE;
 
-/** The worker has one question at a time. */
+/** The worker has one question at a time. A promised one is sent when it is there. */
 function ask<Answer>(worker: Worker, question: unknown, transfer: Transferable[]): Promise<Answer> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(reject, PATIENCE_MS);
@@ -20,14 +20,18 @@ function ask<Answer>(worker: Worker, question: unknown, transfer: Transferable[]
       event.preventDefault();
       reject(new Error(event.message));
     };
-    worker.postMessage(question, transfer);
+    Promise.resolve(question)
+      .then((message) => worker.postMessage(message, transfer))
+      .catch(reject);
   });
 }
 
 async function startWorker(): Promise<Worker> {
   const worker = new Worker(new URL("./decoder.worker", window.location.href));
+  // The worker could ask for it only after its own script had come.
+  const wasm = fetch(WASM).then((response) => response.arrayBuffer());
   try {
-    await ask(worker, new URL(WASM, location.href).href, []);
+    await ask(worker, wasm, []);
   } catch (error) {
     worker.terminate();
     throw error;

@@ -120,12 +120,12 @@ async function read(request: FrameRequest): Promise<Reading> {
   return reading;
 }
 
-async function answer(question: string | FrameRequest): Promise<Reading | null> {
-  if (typeof question !== "string") return read(question).finally(() => question.frame.close());
+async function answer(question: ArrayBuffer | FrameRequest): Promise<Reading | null> {
+  if ("frame" in question) return read(question).finally(() => question.frame.close());
   // Left alone, the library fetches its WebAssembly from a CDN.
-  await prepareZXingModule({ overrides: { locateFile: () => question }, fireImmediately: true });
+  await prepareZXingModule({ overrides: { wasmBinary: question }, fireImmediately: true });
   return null;
 }
 
-self.onmessage = async ({ data }: MessageEvent<string | FrameRequest>) =>
+self.onmessage = async ({ data }: MessageEvent<ArrayBuffer | FrameRequest>) =>
   self.postMessage(await answer(data).catch((error: unknown) => new Error(String(error))));
