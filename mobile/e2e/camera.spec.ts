@@ -1,4 +1,4 @@
-import { HOUR } from "@event-organizer/core";
+import { HOUR, MINUTE } from "@event-organizer/core";
 import { printOf } from "./support/barcodes";
 import { qrPrint, show } from "./support/camera";
 import { expectArrived, expectBanner } from "./support/door";
@@ -82,6 +82,29 @@ test("a first visit that loses the signal fetches the decoder and the offline co
   await phone.restart(`/events/${event.id}/scan`);
   await phone.holdUp(y.code);
   await expectBanner(phone, "green", "Guest 2");
+});
+
+test("a download of the decoder that stalls is begun again", async ({
+  server,
+  owner,
+  newPhone,
+}) => {
+  const event = await createEvent(owner, underWay());
+  const [x] = await buyTickets(server, event, 1);
+  const phone = await newPhone({ as: owner });
+  await phone.page.clock.install();
+  phone.link.stall(/zxing_reader/);
+  const begun = phone.page.waitForResponse(/zxing_reader/);
+  await phone.page.goto(`/events/${event.id}/scan`);
+  await begun;
+  await expect(phone.page.getByTestId("sync-state")).toHaveText("Up to date");
+  await expect(phone.verdict).toContainText("Getting the code reader");
+
+  phone.link.stall(null);
+  await phone.page.clock.fastForward(MINUTE);
+  await expect(phone.verdict).toContainText("Ready to scan");
+  await phone.holdUp(x.code);
+  await expectBanner(phone, "green", "Guest 1");
 });
 
 test("a browser with no frames of the camera's own reads other sellers' formats too", async ({

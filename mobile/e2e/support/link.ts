@@ -10,6 +10,7 @@ export async function startLink(hosts: string[]) {
   let state: LinkState = "up";
   let losing: RegExp | null = null;
   let lost = 0;
+  let stalling: RegExp | null = null;
   const proxy = createServer((incoming, outgoing) => {
     const { url = "", method, headers } = incoming;
     if (state === "cut" || !hosts.includes(new URL(url).host)) return void outgoing.destroy();
@@ -20,7 +21,9 @@ export async function startLink(hosts: string[]) {
     if (state === "hanging") return;
     const onward = request(url, { method, headers, agent: false }, (reply) => {
       if (state !== "up") return void outgoing.destroy();
-      reply.pipe(outgoing.writeHead(reply.statusCode!, reply.headers));
+      outgoing.writeHead(reply.statusCode!, reply.headers);
+      if (stalling?.test(url)) reply.once("data", (start) => outgoing.write(start));
+      else reply.pipe(outgoing);
     });
     onward.on("error", () => outgoing.destroy());
     outgoing.on("close", () => onward.destroy());
@@ -38,6 +41,10 @@ export async function startLink(hosts: string[]) {
       [losing, lost] = [addresses, 0];
     },
     lost: () => lost,
+    /** The replies for these addresses begin, and never end. */
+    stall(addresses: RegExp | null) {
+      stalling = addresses;
+    },
     close() {
       proxy.close();
       proxy.closeAllConnections();

@@ -28,11 +28,14 @@ function ask<Answer>(worker: Worker, question: unknown, transfer: Transferable[]
 
 async function startWorker(): Promise<Worker> {
   const worker = new Worker(new URL("./decoder.worker", window.location.href));
+  const download = new AbortController();
   // The worker could ask for it only after its own script had come.
-  const wasm = fetch(WASM).then((response) => response.arrayBuffer());
+  const wasm = fetch(WASM, { signal: download.signal }).then((response) => response.arrayBuffer());
   try {
     await ask(worker, wasm, []);
   } catch (error) {
+    // The next try would join a download that has hung.
+    download.abort();
     worker.terminate();
     throw error;
   }
